@@ -1,0 +1,60 @@
+import { configure } from '@testing-library/react-native';
+
+declare const nodeGlobals: Record<string, unknown>;
+
+Object.assign(globalThis, nodeGlobals);
+
+// The default of 1 second is too short with a cold cache or a loaded machine.
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock'
+  )
+);
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('./mocks/dateTimePicker')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('./mocks/netInfo').createNetInfoMock()
+);
+jest.mock('@sentry/react-native', () => jest.requireActual('./mocks/sentry'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+  ),
+  ...jest.requireActual('./mocks/flashListLayout'),
+}));
+jest.mock('expo-constants', () =>
+  jest
+    .requireActual('./mocks/constants')
+    .createConstantsMock('https://api.trapward.test')
+);
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+}));
+jest.mock('expo-notifications', () =>
+  jest.requireActual('./mocks/notifications')
+);
+jest.mock('expo-secure-store', () =>
+  jest.requireActual('./mocks/secureStore').createSecureStoreMock()
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock('react-native-maps', () => jest.requireActual('./mocks/maps'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock')
+);

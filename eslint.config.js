@@ -1,0 +1,101 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/**
+ * Imports run one way: screen, hook, store, service. Each product directory
+ * lists the directories whose values it must not import; types are exempt.
+ */
+const FORBIDDEN_IMPORTS = {
+  app: [],
+  components: ['app', 'stores', 'services'],
+  contexts: ['app'],
+  hooks: ['app'],
+  stores: ['app', 'components', 'contexts', 'hooks'],
+  services: ['app', 'components', 'contexts', 'hooks', 'stores'],
+  adapters: ['app', 'hooks', 'stores', 'services'],
+  config: ['app', 'components', 'hooks', 'stores', 'services'],
+  theme: ['app', 'components', 'hooks', 'stores', 'services'],
+  types: ['app', 'components', 'hooks', 'stores', 'services'],
+  utils: ['app', 'components', 'hooks', 'stores', 'services'],
+};
+
+const COLOR_PATTERN =
+  '/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(\\d/i';
+
+const DEV_IMPORT_PATTERN = {
+  regex: '^(@/|\\./|(\\.\\./)+)(dev|e2e|__tests__)(/|$)',
+  message: 'Product code must not import dev/, e2e/ or __tests__/.',
+};
+
+function restrictImports(files, directories) {
+  const layerPatterns = directories.map(directory => ({
+    regex: `^(@/|(\\.\\./)+)${directory}(/|$)`,
+    allowTypeImports: true,
+    message: `Importing ${directory}/ here reverses the order screen, hook, store, service.`,
+  }));
+  return {
+    files,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORT_PATTERN, ...layerPatterns] },
+      ],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/.expo/',
+    '**/dist/',
+    'android/',
+    'e2e/.output/',
+    'ios/',
+    'server/',
+    'types/api.generated.ts',
+  ]),
+  expoConfig,
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'max-lines': ['error', 300],
+      // tsc reports the same errors, and these rules parse every dependency.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  restrictImports(['index.ts'], []),
+  ...Object.entries(FORBIDDEN_IMPORTS).map(([directory, forbidden]) =>
+    restrictImports([`${directory}/**/*.{ts,tsx}`], forbidden)
+  ),
+  {
+    files: Object.keys(FORBIDDEN_IMPORTS).map(
+      directory => `${directory}/**/*.{ts,tsx}`
+    ),
+    ignores: ['theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
+          message: 'Colour literals belong in theme/.',
+        },
+      ],
+    },
+  },
+  {
+    // Playwright names a fixture's callback `use`, which is not a React hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

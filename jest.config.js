@@ -1,0 +1,36 @@
+// Expected dates in tests must not depend on the machine's time zone.
+process.env.TZ = 'UTC';
+
+/** Prefixes of the packages that ship ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'kdbush',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+const createProject = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/__tests__/support/environment.js',
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/e2e/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // With a cold cache, the first render also transforms React Native.
+  testTimeout: 180_000,
+};
