@@ -1,0 +1,9 @@
+// The server enforces the same values. Text lengths are in code points.
+export const MAX_TEXT_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_VISIT_TRAP_COUNT = 1000;
+export const MAX_BATCH_TRAP_COUNT = 200;
+export const MAX_PAGE_SIZE = 500;
+export const MAX_IDS_PER_REQUEST = 100;

@@ -1,0 +1,30 @@
+import { sendRequest } from '@/services/httpClient';
+import type {
+  CodeVerification,
+  LoginRequest,
+  Session,
+  SignupRequest,
+} from '@/types/api';
+
+export function signUp(request: SignupRequest): Promise<Session> {
+  return sendRequest('POST', '/auth/signup', { data: request });
+}
+
+export function signInWithPassword(request: LoginRequest): Promise<Session> {
+  return sendRequest('POST', '/auth/login', { data: request });
+}
+
+export function requestCode(email: string): Promise<void> {
+  return sendRequest('POST', '/auth/code/request', { data: { email } });
+}
+
+export function verifyCode(
+  email: string,
+  code: string
+): Promise<CodeVerification> {
+  return sendRequest('POST', '/auth/code/verify', { data: { email, code } });
+}
+
+export function revokeSession(): Promise<void> {
+  return sendRequest('POST', '/auth/logout');
+}

@@ -1,0 +1,15 @@
+import { sendRequest } from '@/services/httpClient';
+import { hasRecordId } from '@/services/httpErrors';
+import type { Company, UpdateCompanyRequest } from '@/types/api';
+
+export function fetchCompany(): Promise<Company> {
+  return sendRequest('GET', '/company', { isExpectedBody: hasRecordId });
+}
+
+export function updateCompany(request: UpdateCompanyRequest): Promise<Company> {
+  return sendRequest('PATCH', '/company', { data: request });
+}
+
+export function transferOwnership(userId: string): Promise<void> {
+  return sendRequest('PUT', '/company/owner', { data: { userId } });
+}

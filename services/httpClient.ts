@@ -1,0 +1,71 @@
+import { create, type AxiosRequestConfig } from 'axios';
+
+import { getAppConfig } from '@/config/appConfig';
+import {
+  createResponseError,
+  createTransportError,
+  isJsonObject,
+} from '@/services/httpErrors';
+import { isConnectionError, type ApiError } from '@/types/errors';
+import { createEventChannel } from '@/utils/eventChannel';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface RequestOptions extends AxiosRequestConfig {
+  /** Decides whether a 2xx body came from the API. The default accepts a 204 or a JSON object. */
+  isExpectedBody?: (body: unknown, contentType: string) => boolean;
+}
+
+/** Emits, after each request, whether the API answered it. */
+export const reachabilityEvents = createEventChannel<boolean>();
+/** Emits a session token that the API refused. */
+export const refusedTokenEvents = createEventChannel<string>();
+
+export const axiosClient = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+  validateStatus: null,
+});
+
+let sessionToken: string | null = null;
+
+export function setSessionToken(token: string | null): void {
+  sessionToken = token;
+}
+
+function reportFailure(error: ApiError, token: string | null): ApiError {
+  if (error.code !== 'cancelled') {
+    reachabilityEvents.emit(!isConnectionError(error));
+  }
+  if (error.code === 'unauthenticated' && token) refusedTokenEvents.emit(token);
+  return error;
+}
+
+/** Resolves to the response body, or rejects with an ApiError. */
+export async function sendRequest<Body = void>(
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+  url: string,
+  { isExpectedBody, ...options }: RequestOptions = {}
+): Promise<Body> {
+  const token = sessionToken;
+  const response = await axiosClient
+    .request<Body>({
+      ...options,
+      method,
+      url,
+      baseURL: getAppConfig().apiUrl,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+    })
+    .catch((error: unknown) => {
+      throw reportFailure(createTransportError(error), token);
+    });
+
+  const hasExpectedBody = isExpectedBody
+    ? isExpectedBody(response.data, String(response.headers['content-type']))
+    : response.status === 204 || isJsonObject(response.data);
+  if (response.status >= 300 || !hasExpectedBody) {
+    throw reportFailure(createResponseError(response), token);
+  }
+  reachabilityEvents.emit(true);
+  return response.data;
+}

@@ -1,0 +1,20 @@
+import { sendRequest } from '@/services/httpClient';
+import { isJsonObject } from '@/services/httpErrors';
+import { fetchAllPages, type ListQuery } from '@/services/pagination';
+import type { Notification } from '@/types/api';
+
+export function listOpenNotifications(
+  query?: ListQuery
+): Promise<Notification[]> {
+  return fetchAllPages('/notifications', { ...query, status: 'open' });
+}
+
+export function confirmNotification(
+  id: string,
+  clientId: string
+): Promise<Notification> {
+  return sendRequest('POST', `/notifications/${id}/confirm`, {
+    data: { clientId },
+    isExpectedBody: body => isJsonObject(body) && body.id === id,
+  });
+}
