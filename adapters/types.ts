@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps } from './datePicker';
+import type { SecureStorage } from './secureStorage';
+
+/** The phone's capabilities. The entry point hands them to `AppRoot`. */
+export interface Adapters {
+  DatePicker: ComponentType<DatePickerProps>;
+  secureStorage: SecureStorage;
+}

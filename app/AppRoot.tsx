@@ -1,0 +1,56 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import type { Adapters } from '@/adapters/types';
+import { AdaptersContext } from '@/contexts/AdaptersContext';
+import { DialogProvider } from '@/contexts/DialogContext';
+import { ColorSchemeContext } from '@/contexts/ThemeContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { useAppearance } from '@/hooks/useAppearance';
+import { fontAssets } from '@/theme';
+
+import { RootNavigator } from './navigation/RootNavigator';
+
+interface AppRootProps {
+  adapters: Adapters;
+}
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot({ adapters }: AppRootProps) {
+  const { colorScheme } = useAppearance();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AdaptersContext value={adapters}>
+      <ColorSchemeContext value={colorScheme}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+              <ToastProvider>
+                <DialogProvider>
+                  <RootNavigator />
+                </DialogProvider>
+              </ToastProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ColorSchemeContext>
+    </AdaptersContext>
+  );
+}

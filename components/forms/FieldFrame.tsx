@@ -1,0 +1,70 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, useAnnouncement } from '@/components/ui';
+import { spacing } from '@/theme';
+
+export interface FieldFrameProps {
+  label: string;
+  /** For a field whose section header already names it. */
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** The label above a control, and its error or hint under it. */
+export function FieldFrame({
+  label,
+  isLabelHidden,
+  isOptional,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldFrameProps>) {
+  useAnnouncement(error && `${label}: ${error}`);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <View aria-hidden style={styles.labelLine}>
+          <AppText variant="bodyStrong" style={styles.text}>
+            {label}
+          </AppText>
+          {isOptional && (
+            <AppText variant="detail" color="textTertiary">
+              Optional
+            </AppText>
+          )}
+        </View>
+      )}
+      {children}
+      {error ? (
+        <View style={styles.errorLine}>
+          <Icon
+            name="alert-circle"
+            size={16}
+            color="danger"
+            style={styles.errorIcon}
+          />
+          <AppText variant="detail" color="danger" style={styles.text}>
+            {error}
+          </AppText>
+        </View>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="detail" color="textTertiary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  errorLine: { flexDirection: 'row', gap: spacing.xs },
+  errorIcon: { marginTop: 1 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+export { FieldFrame } from './FieldFrame';
+export { FormSection } from './FormSection';
+export { InputButton } from './InputButton';
+export { SearchField } from './SearchField';
+export { SelectField } from './SelectField';
+export { FormTextField, TextField, type FormTextFieldProps } from './TextField';

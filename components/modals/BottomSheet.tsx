@@ -1,0 +1,121 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, IconButton } from '@/components/ui';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { radii, spacing } from '@/theme';
+
+interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Buttons that stay visible under the content. */
+  footer?: ReactNode;
+  /** The sheet takes the full height, and its children do their own scrolling. */
+  hasList?: boolean;
+}
+
+/**
+ * Open while it is mounted. It covers toasts and dialogs, so it shows its own
+ * errors, and iOS cannot open another sheet in the render that closes it.
+ */
+export function BottomSheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  hasList = false,
+  children,
+}: BottomSheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(220)}
+          style={[
+            styles.sheet,
+            hasList && styles.expanded,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.header}>
+            <View style={styles.expanded}>
+              <AppText role="heading" variant="panelTitle" numberOfLines={2}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText
+                  variant="detail"
+                  color="textTertiary"
+                  numberOfLines={2}
+                >
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton
+              icon="close"
+              accessibilityLabel="Close"
+              onPress={onClose}
+            />
+          </View>
+          {hasList ? (
+            <View style={[styles.content, styles.expanded]}>{children}</View>
+          ) : (
+            <ScrollView
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: palette.backdrop },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
+    backgroundColor: palette.page,
+  },
+  expanded: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+}));

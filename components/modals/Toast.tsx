@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import { usePalette } from '@/contexts/ThemeContext';
+import { radii, spacing, type Tone } from '@/theme';
+
+export interface ToastOptions {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Runs when the toast is tapped. A tap always dismisses it. */
+  onPress?: () => void;
+}
+
+interface ToastProps extends ToastOptions {
+  onDismiss: () => void;
+}
+
+export function Toast({
+  message,
+  tone = 'success',
+  icon,
+  onPress,
+  onDismiss,
+}: ToastProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const defaultIcon = tone === 'success' ? 'checkmark-circle' : 'alert-circle';
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.frame, { top: insets.top + spacing.sm }]}
+    >
+      <Touchable
+        accessibilityLabel={message}
+        onPress={() => {
+          onDismiss();
+          onPress?.();
+        }}
+        style={[
+          styles.toast,
+          {
+            backgroundColor: palette.tones[tone].text,
+            boxShadow: palette.floatingShadow,
+          },
+        ]}
+      >
+        <Icon name={icon ?? defaultIcon} size={22} color="onPrimary" />
+        <AppText variant="bodyStrong" color="onPrimary" style={styles.message}>
+          {message}
+        </AppText>
+        <Icon
+          name={onPress ? 'chevron-forward' : 'close'}
+          size={18}
+          color="onPrimary"
+        />
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    borderRadius: radii.card,
+  },
+  message: { flex: 1 },
+});

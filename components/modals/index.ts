@@ -1,0 +1,3 @@
+export { ActionSheet, type SheetAction } from './ActionSheet';
+export { BottomSheet } from './BottomSheet';
+export { OptionSheet, type SheetOption } from './OptionSheet';

@@ -1,0 +1,109 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/theme';
+import { joinParts } from '@/utils/formatText';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string | null;
+  subtitleLineCount?: number;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the position of the icon tile, for an avatar or a checkbox. */
+  leading?: ReactNode;
+  /** Short text at the end of the row, such as a time or a current setting. */
+  value?: string;
+  /** Takes the position of the chevron that a pressable row shows. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Needed when badges among the children or in `trailing` carry meaning. */
+  accessibilityLabel?: string;
+  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  isChecked?: boolean;
+  disabled?: boolean;
+}
+
+/** A row for a `ListGroup`, a `GroupedItem` or a `Card`. Children go under the subtitle. */
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount = 2,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  accessibilityLabel,
+  role,
+  isChecked,
+  disabled,
+  children,
+}: ListRowProps) {
+  const hasChevron =
+    onPress && trailing === undefined && isChecked === undefined;
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={styles.body}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="detail"
+            color="textTertiary"
+            numberOfLines={subtitleLineCount}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children ? <View style={styles.children}>{children}</View> : null}
+      </View>
+      {value ? (
+        <AppText variant="detail" color="textTertiary" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+      {hasChevron && (
+        <Icon name="chevron-forward" size={18} color="textTertiary" />
+      )}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={role}
+      accessibilityLabel={
+        accessibilityLabel ?? joinParts([title, subtitle, value], ', ')
+      }
+      aria-checked={isChecked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  body: { flex: 1, gap: 1 },
+  children: { marginTop: 6 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+});

@@ -1,0 +1,3 @@
+export * from './dimensions';
+export * from './palette';
+export * from './typography';

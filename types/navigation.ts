@@ -1,0 +1,85 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { Position } from './api';
+
+export type TabParamList = {
+  Alerts: { segment?: 'open' | 'serviceDue' } | undefined;
+  Map: { customerId?: string; trapId?: string } | undefined;
+  Customers: undefined;
+  Log: { customerId?: string; trapId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Outbox: undefined;
+
+  CustomerDetail: { customerId: string };
+  CustomerForm: { customerId: string } | undefined;
+  SiteForm: { customerId: string; siteId?: string };
+  CustomerReport: { customerId: string };
+
+  TrapDetail: { trapId: string };
+  TrapForm: {
+    /** The trap to edit. The other parameters prefill a new one. */
+    trapId?: string;
+    customerId?: string;
+    siteId?: string;
+    hardwareId?: string;
+    /** Merged in by PickPosition when it returns. */
+    pickedPosition?: Position;
+  };
+  TrapBatchForm: { customerId: string };
+  TrapEvents: { trapId: string };
+
+  AdjustPosition: { trapId: string };
+  PickPosition: {
+    customerId?: string;
+    trapId?: string;
+    label: string;
+    position: Position | null;
+  };
+
+  VisitForm: {
+    customerId: string;
+    trapIds?: string[];
+    /** Preselects the traps and actions that are due. */
+    selectDue?: boolean;
+    /** The `clientId` of a rejected visit to correct. */
+    rejectedClientId?: string;
+  };
+  VisitDetail: { visitId: string };
+  CustomerVisits: { customerId: string };
+
+  TrapTypes: undefined;
+  TrapTypeForm: { typeId: string } | undefined;
+  UplinkMapping: { typeId: string };
+  Gateway: undefined;
+  UnknownDevices: undefined;
+
+  NotificationSettings: undefined;
+  Team: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  StackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    RootScreenProps<'Tabs'>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

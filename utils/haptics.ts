@@ -1,0 +1,6 @@
+import * as Haptics from 'expo-haptics';
+
+/** For a confirmation or a save. */
+export function playSuccessHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
