@@ -1,0 +1,16 @@
+//! Live updates. A change goes from [`LiveHub::publish`] through PostgreSQL's `NOTIFY` to the WebSockets of
+//! every server instance. It is only a hint: clients fetch the data itself over HTTP.
+
+mod hub;
+mod model;
+mod routes;
+
+pub use hub::LiveHub;
+pub use model::{LiveMessage, LiveResource};
+pub use routes::routes;
+
+use crate::state::AppState;
+
+pub async fn start(_state: &AppState) -> sqlx::Result<()> {
+    Ok(())
+}

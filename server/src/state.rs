@@ -1,0 +1,52 @@
+use std::ops::Deref;
+use std::sync::Arc;
+
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
+
+use crate::auth::AuthState;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::delivery::Delivery;
+use crate::live::LiveHub;
+
+/// A cheaply cloned handle to what handlers and background tasks share.
+#[derive(Clone)]
+pub struct AppState(Arc<Services>);
+
+pub struct Services {
+    pub config: Config,
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub auth: AuthState,
+    pub delivery: Delivery,
+    pub live: LiveHub,
+    /// Shutdown waits for the tasks spawned here.
+    pub tasks: TaskTracker,
+    /// Cancelled when background tasks must end.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    pub fn new(config: Config, pool: PgPool, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        Ok(Self(Arc::new(Services {
+            auth: AuthState::new(&config)?,
+            delivery: Delivery::new(&config)?,
+            live: LiveHub::default(),
+            tasks: TaskTracker::new(),
+            shutdown: CancellationToken::new(),
+            config,
+            pool,
+            clock,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = Services;
+
+    fn deref(&self) -> &Services {
+        &self.0
+    }
+}

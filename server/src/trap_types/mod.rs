@@ -1,0 +1,9 @@
+//! Trap types and the rules of their consumables.
+
+pub mod model;
+mod routes;
+pub mod service_status;
+mod starter_types;
+
+pub use routes::routes;
+pub use starter_types::create_starter_types;

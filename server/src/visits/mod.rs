@@ -1,0 +1,6 @@
+//! Service visits.
+
+pub mod model;
+mod routes;
+
+pub use routes::routes;

@@ -1,0 +1,25 @@
+mod account;
+mod app;
+mod client;
+mod clock;
+
+use std::time::Duration;
+
+pub use account::{Account, get_id};
+pub use app::{TestApp, TestAppBuilder};
+pub use client::{Client, TestResponse};
+pub use clock::FakeClock;
+
+/// Bounds a wait for something that must happen. It is generous, because only a failing test reaches it.
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
+
+/// Polls until `condition` holds, for effects of background tasks.
+pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {
+    let poll = async {
+        while !condition().await {
+            tokio::time::sleep(Duration::from_millis(20)).await;
+        }
+    };
+    let result = tokio::time::timeout(WAIT_TIMEOUT, poll).await;
+    assert!(result.is_ok(), "timed out waiting until {description}");
+}
