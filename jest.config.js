@@ -14,6 +14,19 @@ const TRANSFORMED_PACKAGES = [
   'supercluster',
 ];
 
+/**
+ * Mapped instead of passed to `jest.mock`, whose result is cached per file:
+ * `createDevice` gives each simulated phone its own instance of these.
+ */
+const DEVICE_MOCKS = {
+  '^@react-native-async-storage/async-storage$':
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  '^@react-native-community/netinfo$':
+    '<rootDir>/__tests__/support/mocks/netInfo.ts',
+  '^expo-constants$': '<rootDir>/__tests__/support/mocks/constants.ts',
+  '^expo-secure-store$': '<rootDir>/__tests__/support/mocks/secureStore.ts',
+};
+
 const createProject = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -21,7 +34,7 @@ const createProject = platform => ({
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...DEVICE_MOCKS },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/e2e/'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

@@ -7,16 +7,8 @@ Object.assign(globalThis, nodeGlobals);
 // The default of 1 second is too short with a cold cache or a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual(
-    '@react-native-async-storage/async-storage/jest/async-storage-mock'
-  )
-);
 jest.mock('@react-native-community/datetimepicker', () =>
   jest.requireActual('./mocks/dateTimePicker')
-);
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('./mocks/netInfo').createNetInfoMock()
 );
 jest.mock('@sentry/react-native', () => jest.requireActual('./mocks/sentry'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -25,11 +17,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ),
   ...jest.requireActual('./mocks/flashListLayout'),
 }));
-jest.mock('expo-constants', () =>
-  jest
-    .requireActual('./mocks/constants')
-    .createConstantsMock('https://api.trapward.test')
-);
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
@@ -39,9 +26,6 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-notifications', () =>
   jest.requireActual('./mocks/notifications')
-);
-jest.mock('expo-secure-store', () =>
-  jest.requireActual('./mocks/secureStore').createSecureStoreMock()
 );
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')

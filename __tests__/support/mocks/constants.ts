@@ -8,3 +8,5 @@ export function createConstantsMock(apiUrl: string) {
     },
   };
 }
+
+export default createConstantsMock('https://api.trapward.test').default;

@@ -37,3 +37,8 @@ export function createNetInfoMock() {
     },
   };
 }
+
+const sharedMock = createNetInfoMock();
+
+export const { setConnected } = sharedMock;
+export default sharedMock.default;

@@ -10,3 +10,6 @@ export function createSecureStoreMock() {
     },
   };
 }
+
+export const { getItemAsync, setItemAsync, deleteItemAsync } =
+  createSecureStoreMock();
