@@ -1,0 +1,76 @@
+import type { Finding, ServiceActionKind, VisitTrapRequest } from '@/types/api';
+import { formatCount, formatNumber, joinParts } from '@/utils/formatText';
+import { countActions, SERVICE_ACTIONS } from '@/utils/serviceActions';
+
+export const actionLabels: Record<ServiceActionKind, string> = {
+  inspection: 'Inspection',
+  bait_changed: 'Bait changed',
+  battery_changed: 'Battery changed',
+  gas_changed: 'Gas canister changed',
+  emptied: 'Trap emptied',
+};
+
+export const findingLabels: Record<Finding, string> = {
+  no_activity: 'No activity',
+  activity: 'Activity',
+  bait_consumed: 'Bait consumed',
+  damaged: 'Damaged',
+  missing: 'Missing',
+  inaccessible: 'Inaccessible',
+};
+
+const actionCountNames: Record<ServiceActionKind, [string, string]> = {
+  inspection: ['inspected', 'inspected'],
+  bait_changed: ['bait', 'baits'],
+  battery_changed: ['battery', 'batteries'],
+  gas_changed: ['gas canister', 'gas canisters'],
+  emptied: ['emptied', 'emptied'],
+};
+
+/** "12 inspected, 3 baits, 1 emptied". */
+export function describeWork(traps: readonly VisitTrapRequest[]): string {
+  const counts = countActions(traps.map(trap => trap.actions));
+  return joinParts(
+    SERVICE_ACTIONS.map(
+      action =>
+        counts[action] > 0 &&
+        formatCount(counts[action], ...actionCountNames[action])
+    ),
+    ', '
+  );
+}
+
+function describeCatch({ catchCount, species }: VisitTrapRequest): string {
+  if (catchCount === 0) return 'False trigger';
+  return joinParts(
+    [
+      catchCount != null && formatCount(catchCount, 'catch', 'catches'),
+      species,
+    ],
+    ', '
+  );
+}
+
+/** What was recorded with one action, as in "2 catches, Brown rat". May be empty. */
+export function describeActionDetails(
+  action: ServiceActionKind,
+  trap: VisitTrapRequest
+): string {
+  switch (action) {
+    case 'inspection':
+      return trap.finding ? findingLabels[trap.finding] : '';
+    case 'bait_changed':
+      return joinParts(
+        [
+          trap.baitProduct,
+          trap.baitAmountGrams != null &&
+            `${formatNumber(trap.baitAmountGrams)} g`,
+        ],
+        ', '
+      );
+    case 'emptied':
+      return describeCatch(trap);
+    default:
+      return '';
+  }
+}
