@@ -94,8 +94,9 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright names a fixture's callback `use`, which is not a React hook.
+    // A Playwright fixture must destructure its first parameter, and its `use`
+    // callback is not a React hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -6,7 +6,7 @@ import type { LoginRequest, SignupRequest } from '@/types/api';
 
 import { startPushRelayFake } from '../pushRelay/pushRelayFake';
 import { signIn, signUp } from './apiAccount';
-import { startApiServer } from './apiServer';
+import { buildRequiredEnv, startApiServer } from './apiServer';
 import { createDatabase, dropDatabase, queryDatabase } from './database';
 import type { MailSink } from './mailSink';
 import { findFreePort } from './network';
@@ -36,12 +36,10 @@ export async function startTestBackend({
     await dropDatabase(databaseName);
   }
 
-  const server = await startApiServer({
-    databaseName,
-    port: port ?? (await findFreePort()),
-    jwtSecret: randomBytes(32).toString('hex'),
-    smtpUrl: mail.smtpUrl,
-    env: { PUSH_RELAY_URL: pushRelay.url, ...env },
+  const server = await startApiServer(port ?? (await findFreePort()), {
+    ...buildRequiredEnv(databaseName, mail.smtpUrl),
+    PUSH_RELAY_URL: pushRelay.url,
+    ...env,
   }).catch(async error => {
     await releaseResources();
     throw error;

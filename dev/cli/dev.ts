@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
-import { startApiServer } from '../backend/apiServer';
+import { buildRequiredEnv, startApiServer } from '../backend/apiServer';
 import { runCargo } from '../backend/cargo';
 import {
   createDatabase,
@@ -27,12 +27,6 @@ function getLanHost(): string {
     .flat()
     .find(address => address?.family === 'IPv4' && !address.internal);
   return process.env.LAN_HOST || lanAddress?.address || LOOPBACK_HOST;
-}
-
-async function prepareDatabase(databaseName: string) {
-  if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);
-  await runCargo(['build', '--bins', '--examples']);
-  await loadDemoCompany(databaseName);
 }
 
 function printSummary(rows: Record<string, string>) {
@@ -73,18 +67,15 @@ async function runEnvironment(databaseName: string, services: Service[]) {
     inbox: getPort('INBOX_PORT'),
   });
   services.push(mail);
+  await loadDemoCompany(databaseName, mail);
   const pushRelay = await startPushRelayFake(getPort('PUSH_RELAY_PORT'));
   services.push(pushRelay);
-  const server = await startApiServer({
-    databaseName,
-    port: apiPort,
-    jwtSecret: ensureJwtSecret(),
-    smtpUrl: mail.smtpUrl,
-    env: {
-      CORS_ALLOWED_ORIGINS: previewOrigins.join(),
-      LISTEN_ADDRESS: `0.0.0.0:${apiPort}`,
-      PUSH_RELAY_URL: pushRelay.url,
-    },
+  const server = await startApiServer(apiPort, {
+    ...buildRequiredEnv(databaseName, mail.smtpUrl),
+    CORS_ALLOWED_ORIGINS: previewOrigins.join(),
+    JWT_SECRET: ensureJwtSecret(),
+    LISTEN_ADDRESS: `0.0.0.0:${apiPort}`,
+    PUSH_RELAY_URL: pushRelay.url,
   });
   services.push(server);
 
@@ -112,7 +103,8 @@ async function runEnvironment(databaseName: string, services: Service[]) {
 runMain(async () => {
   const databaseName = getConfiguredDatabaseName();
   await assertPortsAreFree();
-  await prepareDatabase(databaseName);
+  if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);
+  await runCargo(['build', '--bins', '--examples']);
 
   const services: Service[] = [];
   try {

@@ -2,7 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { getDatabaseUrl } from '../backend/database';
+import { buildRequiredEnv } from '../backend/apiServer';
+import type { MailSink } from '../backend/mailSink';
 import { getCargoBinaryPath } from '../backend/paths';
 import { runCommand } from '../backend/processes';
 import {
@@ -26,13 +27,19 @@ function buildScenario(now: Date): Step[] {
 }
 
 /** Migrates the database and, unless it has a company, replays the demo. */
-export async function loadDemoCompany(databaseName: string) {
+export async function loadDemoCompany(databaseName: string, mail: MailSink) {
   const directory = await mkdtemp(path.join(tmpdir(), 'trapward-demo-'));
   const scenarioPath = path.join(directory, 'scenario.json');
   try {
     await writeFile(scenarioPath, JSON.stringify(buildScenario(new Date())));
     await runCommand(getReplayBinaryPath(), [scenarioPath], {
-      env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName) },
+      env: {
+        ...process.env,
+        ...buildRequiredEnv(databaseName, mail.smtpUrl),
+        MAIL_INBOX_URL: mail.inboxUrl,
+        // Waiting for the disk at each of a thousand commits would dominate the load.
+        PGOPTIONS: '-c synchronous_commit=off',
+      },
     });
   } finally {
     await rm(directory, { recursive: true });

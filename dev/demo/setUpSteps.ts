@@ -20,7 +20,7 @@ function buildAccountSteps(at: Date): Step[] {
       saveAs: 'invite',
     }),
     buildRequest(at, 'POST /auth/code/request', { body: { email } }),
-    { at, kind: 'readCode', saveAs: 'code' },
+    { at, kind: 'readCode', recipient: email, saveAs: 'code' },
     buildRequest(at, 'POST /auth/code/verify', {
       body: { email, code: '{{code}}' },
       saveAs: 'grant',
@@ -49,7 +49,7 @@ export function buildTrapCreation(
     actor: 'owner',
     body: {
       ...fields,
-      typeId: `{{trapTypes/${type.name}/id}}`,
+      typeId: `{{trapTypes/items/${type.name}/id}}`,
       customerId: getIdReference(customerName),
       siteId: siteName && getIdReference(siteName),
     },

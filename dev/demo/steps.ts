@@ -7,8 +7,9 @@ import type { DemoTrap } from './company';
 export type Actor = 'owner' | 'technician' | 'gateway';
 
 /**
- * One step of a scenario, as server/examples/replay_scenario.rs reads it. A
- * result is stored under `saveAs`, and later steps refer to it with `{{name/json/pointer}}`.
+ * One step of a scenario, as server/examples/replay_scenario reads it. A
+ * result is stored under `saveAs`, and later steps refer to it with
+ * `{{name/key/key}}`. In an array, a key is an index or an element's `name`.
  */
 export type Step = { at: Date } & (
   | {
@@ -19,7 +20,7 @@ export type Step = { at: Date } & (
       body?: unknown;
       saveAs?: string;
     }
-  | { kind: 'readCode'; saveAs: string }
+  | { kind: 'readCode'; recipient: string; saveAs: string }
   | { kind: 'signalCheck' }
 );
 

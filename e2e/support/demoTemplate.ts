@@ -5,6 +5,7 @@ import {
   dropDatabase,
   hasDatabase,
 } from '@/dev/backend/database';
+import { startMailSink } from '@/dev/backend/mailSink';
 import { ROOT_DIRECTORY } from '@/dev/backend/paths';
 import {
   getReplayBinaryPath,
@@ -24,7 +25,8 @@ export const DEMO_TEMPLATE_NAME = `trapward_demo_${checkoutId}`;
 async function loadTemplate() {
   await dropDatabase(DEMO_TEMPLATE_NAME);
   await createDatabase(DEMO_TEMPLATE_NAME);
-  await loadDemoCompany(DEMO_TEMPLATE_NAME);
+  const mail = await startMailSink();
+  await loadDemoCompany(DEMO_TEMPLATE_NAME, mail).finally(mail.stop);
 }
 
 /** Reloads the demo at least hourly, because its times are relative to now. */
