@@ -81,8 +81,13 @@ export function startSynchronizer(token: string): () => void {
       retryTimer.reset();
   }
 
+  function restartCatchUp() {
+    retryTimer.reset();
+    return catchUp();
+  }
+
   const liveConnection = openLiveConnection(token, {
-    onReady: catchUp,
+    onReady: restartCatchUp,
     // The probe tells an outage from a refused token, and polls while sockets are blocked.
     onDisconnect: scheduleRetry,
     onChange: (resource, ids) => {
@@ -93,7 +98,7 @@ export function startSynchronizer(token: string): () => void {
 
   function resume() {
     liveConnection.verify();
-    return catchUp();
+    return restartCatchUp();
   }
 
   const refreshTimer = setInterval(catchUp, REFRESH_INTERVAL_MS);
