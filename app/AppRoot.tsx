@@ -15,6 +15,8 @@ import { DialogProvider } from '@/contexts/DialogContext';
 import { ColorSchemeContext } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useAppearance } from '@/hooks/useAppearance';
+import { useSessionStatus } from '@/hooks/useSession';
+import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { fontAssets } from '@/theme';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -28,7 +30,9 @@ void SplashScreen.preventAutoHideAsync();
 export function AppRoot({ adapters }: AppRootProps) {
   const { colorScheme } = useAppearance();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = areFontsLoaded || fontError !== null;
+  useSessionLifecycle(adapters.secureStorage);
+  const isSessionRestored = useSessionStatus() !== 'restoring';
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

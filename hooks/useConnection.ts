@@ -1,8 +1,10 @@
 import { useStore } from 'zustand';
 
 import { connectionStore } from '@/stores/connectionStore';
+import { synchronizeNow } from '@/stores/synchronizer';
 
 /** An unreachable server counts as offline. */
-export function useConnection(): { isOnline: boolean } {
-  return useStore(connectionStore);
+export function useConnection() {
+  const isOnline = useStore(connectionStore, state => state.isOnline);
+  return { isOnline, synchronizeNow };
 }

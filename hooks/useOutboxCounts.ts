@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { senderStore } from '@/stores/outboxSender';
 import { isPending, outboxStore } from '@/stores/outboxStore';
 import { visitDraftsStore } from '@/stores/visitDraftsStore';
 
@@ -9,10 +10,12 @@ export function useOutboxCounts() {
     visitDraftsStore,
     state => state.unreadableRecords.length
   );
+  const isDelayed = useStore(senderStore, state => state.failure !== null);
   const pendingCount = values.filter(isPending).length;
   const unreadableCount = unreadableRecords.length + unreadableDraftCount;
   return {
     pendingCount,
     notSentCount: values.length - pendingCount + unreadableCount,
+    isDelayed,
   };
 }

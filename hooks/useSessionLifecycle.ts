@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { SecureStorage } from '@/services/storage/sessionStorage';
+import type { SecureStorage } from '@/adapters/secureStorage';
 import {
   restoreSession,
   sessionStore,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { SecureStorage } from '@/services/storage/sessionStorage';
+import type { SecureStorage } from '@/adapters/secureStorage';
 import { revokeSession } from '@/services/auth.service';
 import { fetchCompany } from '@/services/company.service';
 import { refusedTokenEvents, setSessionToken } from '@/services/httpClient';

@@ -4,13 +4,17 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
+import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
+import { useSessionStatus } from '@/hooks/useSession';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { createNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
+const banner = <ConnectionBanner />;
 
 export function RootNavigator() {
   const colorScheme = useThemeScheme();
@@ -19,18 +23,27 @@ export function RootNavigator() {
     [colorScheme]
   );
   const isMotionReduced = useReducedMotion();
+  const isSignedIn = useSessionStatus() === 'signedIn';
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          cardStyle: styles.card,
-          animation: isMotionReduced ? 'none' : undefined,
-        }}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-      </Stack.Navigator>
+      <ScreenBannerContext value={isSignedIn ? banner : null}>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            cardStyle: styles.card,
+            animation: isMotionReduced ? 'none' : undefined,
+          }}
+        >
+          {isSignedIn ? (
+            <Stack.Group>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+            </Stack.Group>
+          ) : (
+            <Stack.Group>{null}</Stack.Group>
+          )}
+        </Stack.Navigator>
+      </ScreenBannerContext>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AlertsScreen } from '@/app/alerts/AlertsScreen';
 import { TabBar, type TabIcons } from '@/components/layout';
+import { useAlertToasts } from '@/hooks/useAlertToasts';
+import { useNotifications } from '@/hooks/useNotifications';
+import { useOutboxToasts } from '@/hooks/useOutboxToasts';
 import type { TabParamList } from '@/types/navigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -14,12 +18,20 @@ const iconsByRoute: Record<keyof TabParamList, TabIcons> = {
 };
 
 export function TabNavigator() {
+  const { notifications } = useNotifications();
+  useAlertToasts();
+  useOutboxToasts();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} iconsByRoute={iconsByRoute} />}
     >
-      {null}
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={{ tabBarBadge: notifications.length }}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { SecureStorage } from '@/adapters/secureStorage';
 import { hasRecordId } from '@/services/httpErrors';
 import type { Company, Session, User } from '@/types/api';
 import { StorageError } from '@/types/errors';
@@ -40,10 +41,4 @@ export async function writeSession(
 
 export function removeSession(storage: SecureStorage): Promise<void> {
   return storage.removeItem(SESSION_KEY);
-}
-
-export interface SecureStorage {
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
 }

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { alertAppearance } from '@/components/alerts/alertAppearance';
+import { describeNewAlert } from '@/components/alerts/alertTexts';
+import { useToast } from '@/contexts/ToastContext';
+import { useNewNotifications } from '@/hooks/useNotifications';
+import { formatCount } from '@/utils/formatText';
+
+export function useAlertToasts(): void {
+  const navigation = useNavigation();
+  const showToast = useToast();
+
+  useNewNotifications(notifications => {
+    const [notification] = notifications;
+    if (notification && notifications.length === 1) {
+      const { tone, icon } = alertAppearance[notification.kind];
+      showToast({
+        message: describeNewAlert(notification),
+        tone,
+        icon,
+        onPress: () =>
+          navigation.navigate('TrapDetail', { trapId: notification.trapId }),
+      });
+      return;
+    }
+    showToast({
+      message: formatCount(notifications.length, 'new alert'),
+      tone: 'danger',
+      icon: 'notifications',
+      onPress: () =>
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Alerts', params: { segment: 'open' } },
+          { pop: true }
+        ),
+    });
+  });
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { SetupStep } from '@/components/alerts/SetupChecklist';
+import { useCustomers } from '@/hooks/useCustomers';
+import { useGatewayStatus } from '@/hooks/useGatewayStatus';
+import { useRequireConnection } from '@/hooks/useRequireConnection';
+import { useSession } from '@/hooks/useSession';
+import { useTraps } from '@/hooks/useTraps';
+
+/** The steps from a new account to its first alert. Empty until their data has loaded. */
+export function useSetupSteps(): SetupStep[] {
+  const navigation = useNavigation();
+  const requireConnection = useRequireConnection();
+  const { isOwner, user } = useSession();
+  const { customers, status: customersStatus } = useCustomers();
+  const { traps, status: trapsStatus } = useTraps();
+  const { gateway } = useGatewayStatus();
+  const isCovered = user.emailAlerts;
+  if (customersStatus !== 'ready' || trapsStatus !== 'ready' || !gateway)
+    return [];
+
+  function addCustomer() {
+    if (requireConnection('Adding a customer'))
+      navigation.navigate('CustomerForm');
+  }
+
+  function addTrap() {
+    if (requireConnection('Adding a trap')) {
+      navigation.navigate('TrapForm', { customerId: customers[0]?.id });
+    }
+  }
+
+  const gatewayStep: SetupStep = {
+    title: 'Connect your traps',
+    description: 'Create the key for your trap gateway',
+    icon: 'key-outline',
+    isDone: gateway.keyCreatedAt !== null,
+    onPress: () => navigation.navigate('Gateway'),
+  };
+
+  return [
+    {
+      title: 'Add your first customer',
+      description: 'Every trap belongs to a customer',
+      icon: 'business-outline',
+      isDone: customers.length > 0,
+      onPress: addCustomer,
+    },
+    {
+      title: 'Add your first trap',
+      description:
+        customers.length > 0
+          ? 'Give it a label and its hardware ID'
+          : 'Add a customer first',
+      icon: 'cube-outline',
+      isDone: traps.length > 0,
+      onPress: customers.length > 0 ? addTrap : undefined,
+    },
+    ...(isOwner ? [gatewayStep] : []),
+    {
+      title: 'Choose how alerts reach you',
+      description: 'A closed app gets no alerts yet',
+      icon: 'notifications-outline',
+      isDone: isCovered,
+      onPress: () => navigation.navigate('NotificationSettings'),
+    },
+  ];
+}
