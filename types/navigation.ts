@@ -5,7 +5,22 @@ import type {
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { Position } from './api';
+import type { Position, SignupGrant } from './api';
+
+export type CodeRequestPurpose = 'signIn' | 'signUp' | 'passwordReset' | 'join';
+
+interface CodeFlowParams<Purpose> {
+  purpose: Purpose;
+  email: string;
+  /** What the user had already typed into the sign-up form. */
+  draft?: { name: string; companyName: string };
+}
+
+/** `invitedSignUp` is a sign-up by password with an address that has an invite. */
+type CodeEntryParams = CodeFlowParams<CodeRequestPurpose | 'invitedSignUp'>;
+
+/** Why a password is offered right after a sign-in by code. */
+export type PasswordOffer = 'forgotten' | 'cleared' | 'newAccount';
 
 export type TabParamList = {
   Alerts: { segment?: 'open' | 'serviceDue' } | undefined;
@@ -16,8 +31,11 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   SignUp: undefined;
+  CodeRequest: CodeFlowParams<CodeRequestPurpose>;
+  CodeEntry: CodeEntryParams;
+  AccountSetup: CodeEntryParams & { grant: SignupGrant };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Outbox: undefined;
@@ -65,8 +83,11 @@ export type RootStackParamList = {
   Gateway: undefined;
   UnknownDevices: undefined;
 
+  Profile: undefined;
+  Password: { offer: PasswordOffer } | undefined;
   NotificationSettings: undefined;
   Team: undefined;
+  Member: { memberId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -1,0 +1,102 @@
+import { AuthLayout } from '@/components/auth/AuthLayout';
+import { AuthLink } from '@/components/auth/AuthLink';
+import { FormTextField } from '@/components/forms';
+import {
+  companyNameInputProps,
+  emailInputProps,
+  PasswordField,
+  personNameInputProps,
+} from '@/components/forms/accountFields';
+import { Button, Notice } from '@/components/ui';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSignUpForm } from '@/hooks/useSignUpForm';
+import type { CodeRequestPurpose, RootScreenProps } from '@/types/navigation';
+
+export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
+  const { form, submit, isSubmitting, submitError } = useSignUpForm();
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  function openCodeRequest(purpose: CodeRequestPurpose) {
+    const { email, name, companyName } = form.getValues();
+    navigation.navigate('CodeRequest', {
+      purpose,
+      email,
+      draft: { name, companyName },
+    });
+  }
+
+  function openSignIn() {
+    allowLeaving();
+    navigation.popTo('SignIn', { email: form.getValues('email') });
+  }
+
+  return (
+    <AuthLayout
+      title="Create an account"
+      description="You become the owner of your company’s account, and can invite your technicians."
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <AuthLink
+            prompt="Got an invite?"
+            label="Join your team"
+            onPress={() => openCodeRequest('join')}
+          />
+          <AuthLink
+            prompt="Already have an account?"
+            label="Sign in"
+            onPress={openSignIn}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Your name"
+        {...personNameInputProps}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('companyName')}
+      />
+      <FormTextField
+        control={form.control}
+        name="companyName"
+        label="Company name"
+        {...companyNameInputProps}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        {...emailInputProps}
+        textContentType="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="password"
+        label="Password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {submitError && <Notice tone="danger" message={submitError} />}
+      <Button
+        label="Create account"
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+      <Button
+        label="E-mail me a code instead"
+        variant="secondary"
+        onPress={() => openCodeRequest('signUp')}
+      />
+    </AuthLayout>
+  );
+}

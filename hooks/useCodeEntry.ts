@@ -1,0 +1,96 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useDialog } from '@/contexts/DialogContext';
+import { useAction } from '@/hooks/useAction';
+import { useCountdown } from '@/hooks/useCountdown';
+import { requestCode, verifyCode } from '@/services/auth.service';
+import { passwordOfferStore } from '@/stores/passwordOfferStore';
+import { startSession } from '@/stores/sessionStore';
+import type { CodeSession } from '@/types/api';
+import { hasErrorCode } from '@/types/errors';
+import type { RootStackParamList } from '@/types/navigation';
+import { describeError } from '@/utils/describeError';
+import { CODE_LENGTH } from '@/utils/oneTimeCode';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export function useCodeEntry(params: RootStackParamList['CodeEntry']) {
+  const { email, purpose } = params;
+  const navigation = useNavigation();
+  const showDialog = useDialog();
+  const { runAction, isRunning: isResending } = useAction();
+  const { remainingSeconds, restartCountdown } =
+    useCountdown(RESEND_DELAY_SECONDS);
+  const [code, setCode] = useState('');
+  const [error, setError] = useState<string>();
+  const [isVerifying, setIsVerifying] = useState(false);
+
+  async function signIn({ passwordReset, ...session }: CodeSession) {
+    await startSession(session);
+    if (purpose === 'passwordReset') {
+      passwordOfferStore.setState({ offer: 'forgotten' });
+    } else if (passwordReset) {
+      passwordOfferStore.setState({ offer: 'cleared' });
+    }
+    if (purpose === 'join') {
+      void showDialog({
+        title: 'You already have a company',
+        message: `${email} belongs to ${session.company.name}, so you are signed in there. To join another company, delete this account in Settings or ask for an invite to another address.`,
+        icon: 'business-outline',
+        confirmLabel: 'OK',
+        cancelLabel: null,
+      });
+    }
+  }
+
+  async function submitCode(submittedCode: string) {
+    if (submittedCode.length < CODE_LENGTH) {
+      setError(`Enter all ${CODE_LENGTH} digits.`);
+      return;
+    }
+    setIsVerifying(true);
+    try {
+      const result = await verifyCode(email, submittedCode);
+      if ('token' in result) await signIn(result);
+      else {
+        navigation.dispatch(
+          StackActions.replace('AccountSetup', { ...params, grant: result })
+        );
+      }
+    } catch (failure) {
+      // After any other failure the code may be right, so it stays for a retry.
+      if (hasErrorCode(failure, 'invalid_code')) setCode('');
+      setError(describeError(failure));
+    } finally {
+      setIsVerifying(false);
+    }
+  }
+
+  function changeCode(nextCode: string) {
+    if (isVerifying || nextCode === code) return;
+    setCode(nextCode);
+    setError(undefined);
+    if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
+  }
+
+  function resendCode() {
+    return runAction(async () => {
+      await requestCode(email);
+      restartCountdown();
+      changeCode('');
+      setError(undefined);
+    }, 'New code sent');
+  }
+
+  return {
+    code,
+    error,
+    changeCode,
+    submit: () => submitCode(code),
+    isVerifying,
+    resendCode,
+    isResending,
+    secondsUntilResend: remainingSeconds,
+  };
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/config/limits';
+
+import { countCharacters, createRequiredTextSchema } from './fieldSchemas';
+
+export const personNameSchema = createRequiredTextSchema('Enter your name.');
+
+export const companyNameSchema = createRequiredTextSchema(
+  'Enter your company’s name.'
+);
+
+/** Not trimmed: spaces are part of a password. */
+export const newPasswordSchema = z
+  .string()
+  .refine(
+    password => countCharacters(password) >= MIN_PASSWORD_LENGTH,
+    `Use at least ${MIN_PASSWORD_LENGTH} characters.`
+  )
+  .refine(
+    password => countCharacters(password) <= MAX_PASSWORD_LENGTH,
+    `Use at most ${MAX_PASSWORD_LENGTH} characters.`
+  );
