@@ -4,6 +4,11 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AccountSetupScreen } from '@/app/auth/AccountSetupScreen';
+import { CodeEntryScreen } from '@/app/auth/CodeEntryScreen';
+import { CodeRequestScreen } from '@/app/auth/CodeRequestScreen';
+import { SignInScreen } from '@/app/auth/SignInScreen';
+import { SignUpScreen } from '@/app/auth/SignUpScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
@@ -40,7 +45,16 @@ export function RootNavigator() {
               <Stack.Screen name="Tabs" component={TabNavigator} />
             </Stack.Group>
           ) : (
-            <Stack.Group>{null}</Stack.Group>
+            <Stack.Group>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="SignUp" component={SignUpScreen} />
+              <Stack.Screen name="CodeRequest" component={CodeRequestScreen} />
+              <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+              <Stack.Screen
+                name="AccountSetup"
+                component={AccountSetupScreen}
+              />
+            </Stack.Group>
           )}
         </Stack.Navigator>
       </ScreenBannerContext>
