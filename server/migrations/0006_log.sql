@@ -33,11 +33,28 @@ CREATE INDEX log_entries_customer_idx ON log_entries (customer_id, at, id);
 CREATE INDEX log_entries_site_idx ON log_entries (site_id, at, id) WHERE site_id IS NOT NULL;
 CREATE INDEX log_entries_trap_idx ON log_entries (trap_id, at, id) WHERE trap_id IS NOT NULL;
 CREATE INDEX log_entries_kind_idx ON log_entries (company_id, kind, at, id);
+-- For a rare kind at a busy customer. It leaves out the kind that ingestion writes, which is never rare there.
+CREATE INDEX log_entries_customer_kind_idx ON log_entries (customer_id, kind, at, id) WHERE kind <> 'notification';
+
+-- A visit's own entries have no trap_id, and no site_id when it spans sites. These rows add them to the history
+-- of each trap and site that the visit covered. at, id and kind are the entry's.
+CREATE TABLE log_entry_subjects (
+    -- A trap or a site.
+    subject_id uuid NOT NULL,
+    at timestamptz NOT NULL,
+    id uuid NOT NULL,
+    -- The trap's site at the visit, or the site itself.
+    site_id uuid,
+    kind log_kind NOT NULL,
+    PRIMARY KEY (subject_id, at, id)
+);
 
 CREATE FUNCTION reject_log_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    RAISE EXCEPTION 'log_entries is append-only: % is not allowed', TG_OP;
+    RAISE EXCEPTION '% is append-only: % is not allowed', TG_TABLE_NAME, TG_OP;
 END $$;
 
 CREATE TRIGGER log_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON log_entries
+FOR EACH STATEMENT EXECUTE FUNCTION reject_log_change();
+CREATE TRIGGER log_entry_subjects_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON log_entry_subjects
 FOR EACH STATEMENT EXECUTE FUNCTION reject_log_change();

@@ -1,6 +1,7 @@
 //! Trapward's HTTP API. Each feature module has `routes` (HTTP), `model` (types) and `queries` (SQL).
 
 pub mod auth;
+pub mod calendar;
 pub mod clock;
 pub mod companies;
 pub mod config;

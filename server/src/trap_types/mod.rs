@@ -1,9 +1,11 @@
 //! Trap types and the rules of their consumables.
 
 pub mod model;
+mod queries;
 mod routes;
 pub mod service_status;
 mod starter_types;
+mod validation;
 
 pub use routes::routes;
 pub use starter_types::create_starter_types;

@@ -1,6 +1,8 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use crate::trap_types::model::ConsumableKind;
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "service_action_kind", rename_all = "snake_case")]
@@ -10,4 +12,15 @@ pub enum ServiceActionKind {
     BatteryChanged,
     GasChanged,
     Emptied,
+}
+
+/// The action that changes a consumable.
+impl From<ConsumableKind> for ServiceActionKind {
+    fn from(kind: ConsumableKind) -> Self {
+        match kind {
+            ConsumableKind::Bait => Self::BaitChanged,
+            ConsumableKind::Battery => Self::BatteryChanged,
+            ConsumableKind::Gas => Self::GasChanged,
+        }
+    }
 }
