@@ -1,38 +1,83 @@
+import { ServiceDueList } from '@/app/service/ServiceDueList';
 import {
   describeAlertCounts,
   describeReportingTraps,
+  describeServiceDue,
 } from '@/components/alerts/alertTexts';
 import { PageHeader, PendingContent, Screen } from '@/components/layout';
+import { SegmentedControl } from '@/components/ui';
+import { useConnection } from '@/hooks/useConnection';
 import { useNotifications } from '@/hooks/useNotifications';
+import { useServiceDue } from '@/hooks/useServiceDue';
 import { useTraps } from '@/hooks/useTraps';
+import type { TabScreenProps } from '@/types/navigation';
+import { formatNumber, joinParts } from '@/utils/formatText';
 
 import { ConfirmAllButton } from './ConfirmAllButton';
 import { OpenAlertList } from './OpenAlertList';
 
-export function AlertsScreen() {
-  const { notifications, status, error, refresh } = useNotifications();
-  const { traps } = useTraps();
+function formatSegmentLabel(label: string, count: number): string {
+  return joinParts([label, count > 0 && formatNumber(count)]);
+}
+
+export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
+  const segment = route.params?.segment ?? 'open';
+  const { notifications, status, error } = useNotifications();
+  const { traps, status: trapsStatus } = useTraps();
+  const { trapCount, customerCount } = useServiceDue();
+  const { isOnline, synchronizeNow } = useConnection();
+
+  function getSubtitle() {
+    if (segment === 'open' && notifications.length > 0)
+      return describeAlertCounts(notifications);
+    if (trapsStatus !== 'ready')
+      return trapsStatus === 'loading' ? 'Loading…' : 'Not loaded';
+    if (segment === 'serviceDue')
+      return describeServiceDue(trapCount, customerCount);
+    return isOnline
+      ? describeReportingTraps(traps)
+      : 'Waiting for a connection';
+  }
+
+  function renderContent() {
+    if (segment === 'serviceDue') return <ServiceDueList />;
+    if (status === 'ready')
+      return <OpenAlertList notifications={notifications} />;
+    return (
+      <PendingContent subject="alerts" error={error} onRetry={synchronizeNow} />
+    );
+  }
+
+  const canConfirmAll = segment === 'open' && notifications.length > 1;
   return (
     <Screen
       header={
         <PageHeader
           title="Alerts"
-          subtitle={
-            describeAlertCounts(notifications) || describeReportingTraps(traps)
-          }
+          subtitle={getSubtitle()}
           action={
-            notifications.length > 1 && (
-              <ConfirmAllButton notifications={notifications} />
-            )
+            canConfirmAll && <ConfirmAllButton notifications={notifications} />
           }
         />
       }
+      toolbar={
+        <SegmentedControl
+          segments={[
+            {
+              value: 'open',
+              label: formatSegmentLabel('Open', notifications.length),
+            },
+            {
+              value: 'serviceDue',
+              label: formatSegmentLabel('Service due', trapCount),
+            },
+          ]}
+          selectedValue={segment}
+          onChange={value => navigation.setParams({ segment: value })}
+        />
+      }
     >
-      {status === 'ready' ? (
-        <OpenAlertList notifications={notifications} />
-      ) : (
-        <PendingContent subject="alerts" error={error} onRetry={refresh} />
-      )}
+      {renderContent()}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { CodeRequestScreen } from '@/app/auth/CodeRequestScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { SignUpScreen } from '@/app/auth/SignUpScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
+import { OutboxScreen } from '@/app/outbox/OutboxScreen';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
 import { useSessionStatus } from '@/hooks/useSession';
@@ -43,6 +44,7 @@ export function RootNavigator() {
           {isSignedIn ? (
             <Stack.Group>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Outbox" component={OutboxScreen} />
             </Stack.Group>
           ) : (
             <Stack.Group>

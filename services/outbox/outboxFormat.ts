@@ -2,29 +2,13 @@ import { z } from 'zod';
 
 import type { StoredFormat } from '@/services/storage/durableStorage';
 import type { CreateVisitRequest } from '@/types/api';
+import { FINDINGS, SERVICE_ACTIONS } from '@/utils/serviceActions';
 
 const visitTrapSchema = z.object({
   trapId: z.string(),
-  actions: z.array(
-    z.enum([
-      'inspection',
-      'bait_changed',
-      'battery_changed',
-      'gas_changed',
-      'emptied',
-    ])
-  ),
+  actions: z.array(z.enum(SERVICE_ACTIONS)),
   note: z.string().nullish(),
-  finding: z
-    .enum([
-      'no_activity',
-      'activity',
-      'bait_consumed',
-      'damaged',
-      'missing',
-      'inaccessible',
-    ])
-    .nullish(),
+  finding: z.enum(FINDINGS).nullish(),
   catchCount: z.number().nullish(),
   species: z.string().nullish(),
   baitProduct: z.string().nullish(),

@@ -1,0 +1,14 @@
+import { Button } from '@/components/ui';
+import { useSendNow } from '@/hooks/useOutbox';
+
+export function SendNowButton() {
+  const { sendNow, isSending } = useSendNow();
+  return (
+    <Button
+      label="Send now"
+      icon="cloud-upload-outline"
+      isLoading={isSending}
+      onPress={sendNow}
+    />
+  );
+}
