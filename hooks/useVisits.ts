@@ -13,6 +13,25 @@ import {
 import { visitsStore } from '@/stores/resourceStores';
 import type { Visit } from '@/types/api';
 
+// A visit leaves the outbox for the store before the pages are fetched again.
+function addMissingVisits(
+  loadedVisits: readonly Visit[],
+  recentVisits: readonly Visit[],
+  hasMore: boolean
+): readonly Visit[] {
+  const loadedIds = new Set(loadedVisits.map(visit => visit.id));
+  const oldestVisit = hasMore ? loadedVisits.at(-1) : undefined;
+  const missingVisits = recentVisits.filter(
+    visit =>
+      !loadedIds.has(visit.id) &&
+      (!oldestVisit || Date.parse(visit.at) > Date.parse(oldestVisit.at))
+  );
+  if (missingVisits.length === 0) return loadedVisits;
+  return [...missingVisits, ...loadedVisits].sort(
+    (left, right) => Date.parse(right.at) - Date.parse(left.at)
+  );
+}
+
 /** The visits that the server has stored, newest first. */
 export function useVisits({
   customerId,
@@ -32,7 +51,12 @@ export function useVisits({
     (query: PageQuery) => fetchVisitPage({ ...query, customerId, trapId }),
     [customerId, trapId]
   );
-  return usePagedList(fetchPage, { resources: ['visits'], cachedItems });
+  const list = usePagedList(fetchPage, { resources: ['visits'], cachedItems });
+  const items = useMemo(
+    () => addMissingVisits(list.items, cachedItems, list.hasMore),
+    [list.items, cachedItems, list.hasMore]
+  );
+  return { ...list, items };
 }
 
 export function useVisit(id: string) {

@@ -25,6 +25,6 @@ export function verifyCode(
   return sendRequest('POST', '/auth/code/verify', { data: { email, code } });
 }
 
-export function revokeSession(): Promise<void> {
-  return sendRequest('POST', '/auth/logout');
+export function revokeSession(token: string): Promise<void> {
+  return sendRequest('POST', '/auth/logout', { token });
 }

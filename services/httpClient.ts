@@ -12,6 +12,8 @@ import { createEventChannel } from '@/utils/eventChannel';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface RequestOptions extends AxiosRequestConfig {
+  /** Replaces the current session's token. */
+  token?: string | null;
   /** Decides whether a 2xx body came from the API. The default accepts a 204 or a JSON object. */
   isExpectedBody?: (body: unknown, contentType: string) => boolean;
 }
@@ -45,9 +47,8 @@ function reportFailure(error: ApiError, token: string | null): ApiError {
 export async function sendRequest<Body = void>(
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
   url: string,
-  { isExpectedBody, ...options }: RequestOptions = {}
+  { isExpectedBody, token = sessionToken, ...options }: RequestOptions = {}
 ): Promise<Body> {
-  const token = sessionToken;
   const response = await axiosClient
     .request<Body>({
       ...options,

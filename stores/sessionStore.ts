@@ -1,9 +1,12 @@
 import { createStore } from 'zustand';
 
 import type { SecureStorage } from '@/adapters/secureStorage';
-import { revokeSession } from '@/services/auth.service';
 import { fetchCompany } from '@/services/company.service';
 import { refusedTokenEvents, setSessionToken } from '@/services/httpClient';
+import {
+  enqueueRevocation,
+  sendPendingRevocation,
+} from '@/services/sessionRevocation';
 import { clearCache } from '@/services/storage/recordCache';
 import {
   readSession,
@@ -79,6 +82,7 @@ async function endSession(expiry: SessionState['expiry']): Promise<void> {
 export function restoreSession(storage: SecureStorage): Promise<void> {
   return enqueueTask(async () => {
     secureStorage = storage;
+    void sendPendingRevocation(storage);
     const session = await readSession(storage);
     if (!session) return closeSession({ status: 'signedOut' });
     return openSession(session).catch(() =>
@@ -94,6 +98,7 @@ export function unloadSession(): Promise<void> {
 
 export function startSession(session: Session): Promise<void> {
   return enqueueTask(async () => {
+    void sendPendingRevocation(secureStorage);
     await writeSession(secureStorage, session);
     await openSession(session);
   });
@@ -101,9 +106,10 @@ export function startSession(session: Session): Promise<void> {
 
 /** Signs out at once, offline too: the server's answer is not awaited. */
 export function signOut(): Promise<void> {
-  return enqueueTask(() => {
-    revokeSession().catch(() => undefined);
-    return endSession(null);
+  return enqueueTask(async () => {
+    const { token } = sessionStore.getState();
+    await endSession(null);
+    if (token) void enqueueRevocation(secureStorage, token);
   });
 }
 

@@ -17,7 +17,9 @@ export function describeAlertCounts(
 }
 
 /** A confirmed signal alert leaves its trap silent, so an empty list does not mean that all report. */
-export function describeReportingTraps(traps: readonly Trap[]): string {
+export function describeReportingTraps(
+  traps: readonly Pick<Trap, 'monitoring' | 'signalLostAt'>[]
+): string {
   if (traps.length === 0) return 'No traps yet';
   const connectedTraps = traps.filter(trap => trap.monitoring !== 'manual');
   if (connectedTraps.length === 0)
