@@ -9,6 +9,8 @@ import { CodeEntryScreen } from '@/app/auth/CodeEntryScreen';
 import { CodeRequestScreen } from '@/app/auth/CodeRequestScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { SignUpScreen } from '@/app/auth/SignUpScreen';
+import { AdjustPositionScreen } from '@/app/map/AdjustPositionScreen';
+import { PickPositionScreen } from '@/app/map/PickPositionScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
 import { OutboxScreen } from '@/app/outbox/OutboxScreen';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
@@ -20,6 +22,8 @@ import { createNavigationTheme } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
+// A swipe from the edge pans the map and must not leave the screen.
+const mapScreenOptions = { gestureEnabled: false };
 const banner = <ConnectionBanner />;
 
 export function RootNavigator() {
@@ -45,6 +49,16 @@ export function RootNavigator() {
             <Stack.Group>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen
+                name="AdjustPosition"
+                component={AdjustPositionScreen}
+                options={mapScreenOptions}
+              />
+              <Stack.Screen
+                name="PickPosition"
+                component={PickPositionScreen}
+                options={mapScreenOptions}
+              />
             </Stack.Group>
           ) : (
             <Stack.Group>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
+import { MapScreen } from '@/app/map/MapScreen';
 import { TabBar, type TabIcons } from '@/components/layout';
 import { useAlertToasts } from '@/hooks/useAlertToasts';
 import { useNotifications } from '@/hooks/useNotifications';
@@ -32,6 +33,7 @@ export function TabNavigator() {
         component={AlertsScreen}
         options={{ tabBarBadge: notifications.length }}
       />
+      <Tab.Screen name="Map" component={MapScreen} />
     </Tab.Navigator>
   );
 }

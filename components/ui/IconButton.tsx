@@ -1,8 +1,13 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { createThemedStyles, usePalette } from '@/contexts/ThemeContext';
 import { radii } from '@/theme';
 
+import { getForegroundColor } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -11,6 +16,7 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   variant?: 'plain' | 'primary' | 'secondary' | 'floating';
+  isLoading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -20,22 +26,27 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   variant = 'plain',
+  isLoading = false,
   disabled,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
+  const palette = usePalette();
+  const color = variant === 'primary' ? 'onPrimary' : 'brand';
+
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
-      disabled={disabled}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Icon
-        name={icon}
-        size={24}
-        color={variant === 'primary' ? 'onPrimary' : 'brand'}
-      />
+      {isLoading ? (
+        <ActivityIndicator color={getForegroundColor(palette, color)} />
+      ) : (
+        <Icon name={icon} size={24} color={color} />
+      )}
     </Touchable>
   );
 }

@@ -1,18 +1,16 @@
 import { Component } from 'react';
 import { View, type ViewProps } from 'react-native';
-
-export const PROVIDER_DEFAULT = undefined;
-export const PROVIDER_GOOGLE = 'google';
+import type { MapViewProps, Region } from 'react-native-maps';
 
 /** Keeps its props, so that a test can read `coordinate` or fire `dragEnd`. */
-export function Marker(props: ViewProps) {
-  return <View testID="map-marker" {...props} />;
-}
+export const Marker = jest.fn((props: ViewProps) => (
+  <View testID="map-marker" {...props} />
+));
 
-export default class MapView extends Component<ViewProps> {
-  animateCamera = jest.fn();
-  animateToRegion = jest.fn();
-  fitToCoordinates = jest.fn();
+export default class MapView extends Component<MapViewProps> {
+  animateToRegion(region: Region) {
+    this.props.onRegionChangeComplete?.(region, {});
+  }
 
   override render() {
     return <View testID="map-view" {...this.props} />;

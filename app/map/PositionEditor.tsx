@@ -1,0 +1,138 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Footer,
+  Screen,
+  ScrollContent,
+  StackHeader,
+} from '@/components/layout';
+import { LocationHint } from '@/components/map/LocationHint';
+import { MapOverlay } from '@/components/map/MapOverlay';
+import { MapUnavailable } from '@/components/map/MapUnavailable';
+import { PositionSummary } from '@/components/map/PositionSummary';
+import { SelectedMarker, TrapMarkers } from '@/components/map/TrapMarkers';
+import { Button, Notice } from '@/components/ui';
+import { useAdapters } from '@/contexts/AdaptersContext';
+import { useCustomer } from '@/hooks/useCustomers';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import {
+  usePositionEditor,
+  type PositionSubject,
+} from '@/hooks/usePositionEditor';
+import { spacing } from '@/theme';
+import type { Position } from '@/types/api';
+import { joinParts } from '@/utils/formatText';
+
+interface PositionEditorProps {
+  subject: PositionSubject;
+  isSaving?: boolean;
+  /** Resolves to whether the position was accepted. */
+  savePosition?: (position: Position) => Promise<boolean>;
+  onDone: (position: Position) => void;
+}
+
+const OTHER_TRAP_OPACITY = 0.7;
+
+export function PositionEditor({
+  subject,
+  isSaving,
+  savePosition,
+  onDone,
+}: PositionEditorProps) {
+  const { map } = useAdapters();
+  const customer = useCustomer(subject.customerId);
+  const { mapRef, choice, location, ...editor } = usePositionEditor(subject);
+  const allowLeaving = useDiscardGuard(choice !== null);
+
+  async function confirmPosition(position: Position) {
+    if (savePosition && !(await savePosition(position))) return;
+    allowLeaving();
+    onDone(position);
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={subject.position ? 'Adjust position' : 'Place trap'}
+          subtitle={joinParts([subject.label, customer?.name])}
+        />
+      }
+      footer={
+        <Footer>
+          <PositionSummary
+            position={choice?.position ?? subject.position}
+            accuracyMeters={choice?.accuracyMeters ?? null}
+          />
+          <Button
+            label="Confirm position"
+            icon="checkmark"
+            disabled={choice === null}
+            isLoading={isSaving}
+            onPress={() => choice && void confirmPosition(choice.position)}
+          />
+        </Footer>
+      }
+    >
+      {map.isAvailable() ? (
+        <>
+          <map.View
+            ref={mapRef}
+            initialRegion={editor.initialRegion}
+            showsUserLocation={location.hasPermission}
+            onRegionChange={editor.onRegionChange}
+            onPress={editor.movePin}
+          >
+            <TrapMarkers
+              clusters={editor.clusters}
+              trapsById={editor.trapsById}
+              opacity={OTHER_TRAP_OPACITY}
+            />
+            <SelectedMarker
+              label={subject.label}
+              state="unplaced"
+              position={editor.pinPosition}
+              onDragEnd={editor.movePin}
+            />
+          </map.View>
+          {choice === null && (
+            <View pointerEvents="none" style={styles.hint}>
+              <Notice
+                tone="info"
+                icon="hand-left-outline"
+                message="Tap the map where the trap stands, or hold the pin and drag it."
+              />
+            </View>
+          )}
+        </>
+      ) : (
+        <ScrollContent>
+          <MapUnavailable />
+        </ScrollContent>
+      )}
+      <MapOverlay>
+        {location.failure ? (
+          <LocationHint
+            failure={location.failure}
+            onRetry={location.requestLocation}
+            onDismiss={location.dismissFailure}
+          />
+        ) : (
+          <Button
+            label="Use my location"
+            icon="locate"
+            variant="outline"
+            isLoading={location.isLocating}
+            onPress={location.requestLocation}
+            style={styles.locateButton}
+          />
+        )}
+      </MapOverlay>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { padding: spacing.lg },
+  locateButton: { alignSelf: 'flex-end' },
+});

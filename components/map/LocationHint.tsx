@@ -1,0 +1,63 @@
+import { Linking, StyleSheet, View } from 'react-native';
+
+import type { LocationFailure } from '@/adapters/location';
+import { Button, useAnnouncement } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import { MapMessage } from './MapMessage';
+
+interface LocationHintProps {
+  failure: LocationFailure;
+  onRetry: () => void;
+  onDismiss: () => void;
+}
+
+const hints: Record<LocationFailure, { title: string; message: string }> = {
+  denied: {
+    title: 'Location is not allowed',
+    message:
+      'Allow Trapward to use your location in the phone’s settings. The map works without it.',
+  },
+  disabled: {
+    title: 'Location is turned off',
+    message: 'Turn on location services on your phone, then try again.',
+  },
+  timeout: {
+    title: 'Could not find your location',
+    message: 'Move outdoors or near a window, then try again.',
+  },
+};
+
+export function LocationHint({
+  failure,
+  onRetry,
+  onDismiss,
+}: LocationHintProps) {
+  useAnnouncement(hints[failure].title);
+  return (
+    <MapMessage icon="locate-outline" tone="warning" {...hints[failure]}>
+      <View style={styles.buttons}>
+        <Button
+          label="Not now"
+          variant="secondary"
+          onPress={onDismiss}
+          style={styles.button}
+        />
+        {failure === 'denied' ? (
+          <Button
+            label="Open settings"
+            onPress={() => void Linking.openSettings()}
+            style={styles.button}
+          />
+        ) : (
+          <Button label="Try again" onPress={onRetry} style={styles.button} />
+        )}
+      </View>
+    </MapMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+
+import type { LocationFix } from '@/adapters/location';
+import type { Position, Trap } from '@/types/api';
+import { getPositions } from '@/utils/map/region';
+
+import { useClusteredMap } from './useClusteredMap';
+import { useCurrentLocation } from './useCurrentLocation';
+import { useCustomerTraps, useTraps } from './useTraps';
+
+export interface PositionSubject {
+  trapId?: string;
+  customerId?: string;
+  siteId?: string | null;
+  label: string;
+  position: Position | null;
+}
+
+/** Where to open the map: at the trap, or else as near to it as other traps suggest. */
+function getStartPositions(
+  subject: PositionSubject,
+  customerTraps: readonly Trap[],
+  allTraps: readonly Trap[]
+): Position[] {
+  if (subject.position) return [subject.position];
+  const siteTraps = customerTraps.filter(
+    trap => trap.siteId === subject.siteId
+  );
+  return (
+    [siteTraps, customerTraps, allTraps]
+      .map(getPositions)
+      .find(positions => positions.length > 0) ?? []
+  );
+}
+
+export function usePositionEditor(subject: PositionSubject) {
+  const { traps: allTraps, trapsById } = useTraps();
+  const customerTraps = useCustomerTraps(subject.customerId);
+  const otherTraps = useMemo(
+    () => customerTraps.filter(trap => trap.id !== subject.trapId),
+    [customerTraps, subject.trapId]
+  );
+  const camera = useClusteredMap(otherTraps, () =>
+    getStartPositions(subject, otherTraps, allTraps)
+  );
+  const [choice, setChoice] = useState<LocationFix | null>(null);
+
+  const location = useCurrentLocation(fix => {
+    setChoice(fix);
+    camera.showPositions([fix.position]);
+  });
+
+  const { latitude, longitude } = camera.initialRegion;
+  return {
+    ...camera,
+    trapsById,
+    location,
+    /** Null until the user moves the pin. */
+    choice,
+    pinPosition: choice?.position ??
+      subject.position ?? { lat: latitude, lng: longitude },
+    movePin: (position: Position) =>
+      setChoice({ position, accuracyMeters: null }),
+  };
+}
