@@ -42,3 +42,12 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock')
 );
+jest.mock('@/assets/markers/images.generated', () =>
+  jest.requireActual('./mocks/markerImages')
+);
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
