@@ -27,6 +27,8 @@ CREATE TABLE users (
     email_alerts boolean NOT NULL DEFAULT false,
     alert_email text NOT NULL,
     push_enabled boolean NOT NULL DEFAULT true,
+    -- IANA name, for the times in alert e-mails.
+    time_zone text NOT NULL DEFAULT 'UTC',
     created_at timestamptz NOT NULL
 );
 CREATE INDEX users_company_idx ON users (company_id);
@@ -60,26 +62,30 @@ CREATE TABLE one_time_codes (
     expires_at timestamptz NOT NULL
 );
 
--- Fixed-window counters, shared by all server instances.
+-- Sliding-window counters, shared by all server instances.
 CREATE TABLE throttles (
     scope text NOT NULL,
     subject text NOT NULL,
-    attempt_count integer NOT NULL,
-    window_ends_at timestamptz NOT NULL,
+    -- When each counted attempt leaves the window.
+    attempts_expire_at timestamptz[] NOT NULL,
     PRIMARY KEY (scope, subject)
 );
 
--- The API's status `expired` is derived from expires_at.
-CREATE TYPE invite_status AS ENUM ('pending', 'accepted', 'revoked');
+CREATE TYPE invite_status AS ENUM ('pending', 'accepted', 'revoked', 'expired');
 
 CREATE TABLE invites (
     id uuid PRIMARY KEY,
     company_id uuid NOT NULL REFERENCES companies,
     email text NOT NULL,
-    status invite_status NOT NULL DEFAULT 'pending',
+    status invite_status NOT NULL DEFAULT 'pending' CHECK (status <> 'expired'),
     invited_by_name text NOT NULL,
     expires_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX invites_email_idx ON invites (email);
 CREATE UNIQUE INDEX invites_pending_key ON invites (company_id, email) WHERE status = 'pending';
+
+-- `expired` is derived and never stored, so it needs no job.
+CREATE FUNCTION get_invite_status(invite invites, at timestamptz) RETURNS invite_status LANGUAGE sql STABLE AS $$
+    SELECT CASE WHEN invite.status = 'pending' AND invite.expires_at <= at THEN 'expired' ELSE invite.status END
+$$;

@@ -31,6 +31,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::traps::routes())
         .merge(crate::gateway::routes())
         .merge(crate::notifications::routes())
+        .merge(crate::delivery::routes())
         .merge(crate::visits::routes())
         .merge(crate::log::routes())
         .merge(crate::reports::routes())

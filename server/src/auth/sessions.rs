@@ -8,7 +8,8 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::CurrentUser;
-use super::model::{Role, SignInMethod};
+use super::model::{Role, Session, SignInMethod};
+use crate::companies::{get_company, get_user};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
@@ -72,4 +73,29 @@ pub async fn authenticate(state: &AppState, token: &str) -> ApiResult<CurrentUse
             .await?;
     }
     Ok(CurrentUser { id: row.id, company_id: row.company_id, session_id, role: row.role, name: row.name })
+}
+
+/// Starts a session and returns it with its user and company.
+pub async fn start_session(
+    state: &AppState,
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    method: SignInMethod,
+) -> ApiResult<Session> {
+    let token = create_session(state, connection, user_id, method).await?;
+    let user = get_user(&mut *connection, user_id, state.clock.now()).await?;
+    let company = get_company(state, connection, user.company_id).await?;
+    Ok(Session { token, user, company })
+}
+
+/// Ends the user's sessions, and with them their push tokens. The caller revalidates the company's WebSockets.
+pub async fn end_sessions(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    kept_session_id: Option<Uuid>,
+) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2", user_id, kept_session_id)
+        .execute(connection)
+        .await?;
+    Ok(())
 }

@@ -1,21 +1,79 @@
-use chrono::{DateTime, Utc};
-use sqlx::PgConnection;
+//! Leases. A delivery whose worker dies is attempted again when its lease ends, so each is sent at least once.
+
+use chrono::{DateTime, TimeDelta, Utc};
+use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::notifications::model::EmailStatus;
+/// Longer than the timeout of any send.
+const LEASE_DURATION: TimeDelta = TimeDelta::minutes(1);
+/// The delay before each retry.
+const RETRY_DELAYS: [TimeDelta; 3] = [TimeDelta::seconds(15), TimeDelta::minutes(1), TimeDelta::minutes(5)];
 
-/// A company's notifications from one gateway request or one signal check.
-pub struct AlertGroup {
-    pub company_id: Uuid,
-    pub notification_ids: Vec<Uuid>,
+#[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
+#[sqlx(type_name = "delivery_channel", rename_all = "snake_case")]
+pub enum Channel {
+    Email,
+    Push,
 }
 
-/// Queues the groups' deliveries in the caller's transaction, before their notifications are inserted.
-/// Returns the initial e-mail status of each group.
-pub async fn enqueue_alerts(
-    _connection: &mut PgConnection,
-    groups: &[AlertGroup],
-    _now: DateTime<Utc>,
-) -> sqlx::Result<Vec<EmailStatus>> {
-    Ok(vec![EmailStatus::Off; groups.len()])
+pub struct LeasedDelivery {
+    pub id: i64,
+    pub company_id: Uuid,
+    pub channel: Channel,
+    pub user_id: Option<Uuid>,
+    pub invite_id: Option<Uuid>,
+    pub notification_ids: Vec<Uuid>,
+    /// Includes the attempt that holds the lease.
+    pub attempt_count: i32,
+    pub reached_tokens: Vec<String>,
+}
+
+impl LeasedDelivery {
+    /// Returns `None` when no retry remains.
+    pub fn get_retry_delay(&self) -> Option<TimeDelta> {
+        RETRY_DELAYS.get(self.attempt_count as usize - 1).copied()
+    }
+}
+
+/// Leases the channel's oldest due delivery.
+pub async fn lease_next_delivery(
+    pool: &PgPool,
+    channel: Channel,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Option<LeasedDelivery>> {
+    sqlx::query_as!(
+        LeasedDelivery,
+        r#"UPDATE deliveries SET attempt_count = attempt_count + 1, next_attempt_at = $3
+           WHERE id = (SELECT id FROM deliveries
+                       WHERE channel = $1 AND status = 'pending' AND next_attempt_at <= $2
+                       ORDER BY next_attempt_at, id
+                       LIMIT 1
+                       FOR UPDATE SKIP LOCKED)
+           RETURNING id, company_id, channel AS "channel: Channel", user_id, invite_id, notification_ids,
+                     attempt_count, reached_tokens"#,
+        channel as Channel,
+        now,
+        now + LEASE_DURATION,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+/// Does nothing if another worker has taken over the lease.
+pub async fn schedule_retry(pool: &PgPool, delivery: &LeasedDelivery, retry_at: DateTime<Utc>) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE deliveries SET next_attempt_at = $3, reached_tokens = $4 WHERE id = $1 AND attempt_count = $2",
+        delivery.id,
+        delivery.attempt_count,
+        retry_at,
+        &delivery.reached_tokens,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_delivery(pool: &PgPool, id: i64) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM deliveries WHERE id = $1", id).execute(pool).await?;
+    Ok(())
 }

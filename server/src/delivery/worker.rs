@@ -1,0 +1,52 @@
+//! One worker per channel, so that a hanging SMTP server never delays push.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use tokio::sync::Semaphore;
+use tokio::time::{sleep, timeout};
+
+use super::{Channel, attempt_delivery, lease_next_delivery};
+use crate::state::AppState;
+
+/// SMTP providers limit concurrent connections.
+const MAX_CONCURRENT_MAILS: usize = 4;
+const MAX_CONCURRENT_PUSHES: usize = 16;
+/// Polling finds retries, ended leases and the deliveries of an instance that stopped.
+const POLL_INTERVAL: Duration = Duration::from_secs(1);
+/// Bounds the queries on an empty queue, because every ingested activation wakes the workers.
+const MIN_IDLE_TIME: Duration = Duration::from_millis(50);
+
+/// Spawns the delivery workers. Shutdown ends them, and waits for their running attempts.
+pub fn start(state: &AppState) {
+    for (channel, max_concurrency) in [(Channel::Email, MAX_CONCURRENT_MAILS), (Channel::Push, MAX_CONCURRENT_PUSHES)] {
+        let worker = run_worker(state.clone(), channel, max_concurrency);
+        state.tasks.spawn(state.shutdown.clone().run_until_cancelled_owned(worker));
+    }
+}
+
+async fn run_worker(state: AppState, channel: Channel, max_concurrency: usize) {
+    let permits = Arc::new(Semaphore::new(max_concurrency));
+    let mut queue_changed = state.delivery.queue_changed.subscribe();
+    while let Ok(permit) = permits.clone().acquire_owned().await {
+        match lease_next_delivery(&state.pool, channel, state.clock.now()).await {
+            Ok(Some(delivery)) => {
+                let task_state = state.clone();
+                state.tasks.spawn(async move {
+                    if let Err(error) = attempt_delivery(&task_state, delivery).await {
+                        tracing::warn!(%error, ?channel, "cannot record a delivery attempt");
+                    }
+                    drop(permit);
+                });
+            }
+            Ok(None) => {
+                sleep(MIN_IDLE_TIME).await;
+                timeout(POLL_INTERVAL, queue_changed.changed()).await.ok();
+            }
+            Err(error) => {
+                tracing::warn!(%error, ?channel, "cannot read the delivery queue");
+                sleep(POLL_INTERVAL).await;
+            }
+        }
+    }
+}
