@@ -10,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import type { Adapters } from '@/adapters/types';
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { AdaptersContext } from '@/contexts/AdaptersContext';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { ColorSchemeContext } from '@/contexts/ThemeContext';
@@ -46,11 +47,13 @@ export function AppRoot({ adapters }: AppRootProps) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-              <ToastProvider>
-                <DialogProvider>
-                  <RootNavigator />
-                </DialogProvider>
-              </ToastProvider>
+              <ErrorBoundary crashReporter={adapters.crashReporter}>
+                <ToastProvider>
+                  <DialogProvider>
+                    <RootNavigator />
+                  </DialogProvider>
+                </ToastProvider>
+              </ErrorBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -13,6 +13,11 @@ import { AdjustPositionScreen } from '@/app/map/AdjustPositionScreen';
 import { PickPositionScreen } from '@/app/map/PickPositionScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
 import { OutboxScreen } from '@/app/outbox/OutboxScreen';
+import { MemberScreen } from '@/app/settings/MemberScreen';
+import { NotificationSettingsScreen } from '@/app/settings/NotificationSettingsScreen';
+import { PasswordScreen } from '@/app/settings/PasswordScreen';
+import { ProfileScreen } from '@/app/settings/ProfileScreen';
+import { TeamScreen } from '@/app/settings/TeamScreen';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
 import { useSessionStatus } from '@/hooks/useSession';
@@ -49,6 +54,14 @@ export function RootNavigator() {
             <Stack.Group>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="Profile" component={ProfileScreen} />
+              <Stack.Screen name="Password" component={PasswordScreen} />
+              <Stack.Screen
+                name="NotificationSettings"
+                component={NotificationSettingsScreen}
+              />
+              <Stack.Screen name="Team" component={TeamScreen} />
+              <Stack.Screen name="Member" component={MemberScreen} />
               <Stack.Screen
                 name="AdjustPosition"
                 component={AdjustPositionScreen}

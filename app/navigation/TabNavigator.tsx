@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
 import { MapScreen } from '@/app/map/MapScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TabBar, type TabIcons } from '@/components/layout';
+import { useAccountTasks } from '@/hooks/useAccountTasks';
 import { useAlertToasts } from '@/hooks/useAlertToasts';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useOutboxToasts } from '@/hooks/useOutboxToasts';
@@ -20,6 +22,7 @@ const iconsByRoute: Record<keyof TabParamList, TabIcons> = {
 
 export function TabNavigator() {
   const { notifications } = useNotifications();
+  useAccountTasks();
   useAlertToasts();
   useOutboxToasts();
 
@@ -34,6 +37,7 @@ export function TabNavigator() {
         options={{ tabBarBadge: notifications.length }}
       />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,10 @@
 import { nativeAdapters } from '@/adapters/native';
 import type { Adapters } from '@/adapters/types';
 
-export const adapters: Adapters = nativeAdapters;
+import { fakeRegistration } from './fakeRegistration';
+
+export const adapters: Adapters = {
+  ...nativeAdapters,
+  // Expo Go on Android throws when it is asked for a device token.
+  pushSender: { ...nativeAdapters.pushSender, ...fakeRegistration },
+};

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { ActionSheet } from '@/components/modals';
+import { InviteRow } from '@/components/settings/InviteRow';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { useInviteActions } from '@/hooks/useInviteActions';
+import { useInvites } from '@/hooks/useInvites';
+import { useNow } from '@/hooks/useNow';
+import { useSession } from '@/hooks/useSession';
+import type { Invite } from '@/types/api';
+
+export function InviteList() {
+  const now = useNow();
+  const { isOwner } = useSession();
+  const { invites } = useInvites();
+  const { sendAgain, confirmRevocation } = useInviteActions();
+  const [selectedInvite, setSelectedInvite] = useState<Invite | null>(null);
+  if (invites.length === 0) return null;
+
+  return (
+    <>
+      <SettingsGroup title="Invites">
+        {invites.map(invite => (
+          <InviteRow
+            key={invite.id}
+            invite={invite}
+            now={now}
+            onPress={isOwner ? () => setSelectedInvite(invite) : undefined}
+          />
+        ))}
+      </SettingsGroup>
+      {selectedInvite && (
+        <ActionSheet
+          title={selectedInvite.email}
+          actions={[
+            {
+              label: 'Resend invite',
+              description: 'It then lasts another 7 days',
+              icon: 'paper-plane-outline',
+              onPress: () => sendAgain(selectedInvite),
+            },
+            {
+              label: 'Revoke invite',
+              icon: 'close-circle-outline',
+              tone: 'danger',
+              onPress: () => confirmRevocation(selectedInvite),
+            },
+          ]}
+          onClose={() => setSelectedInvite(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { PasswordField } from '@/components/forms/accountFields';
+import { FormScreen, StackHeader } from '@/components/layout';
+import { AppText, Button, Notice } from '@/components/ui';
+import { usePasswordForm } from '@/hooks/usePasswordForm';
+import { useSession } from '@/hooks/useSession';
+import type { PasswordOffer, RootScreenProps } from '@/types/navigation';
+
+const noticesByOffer: Record<
+  PasswordOffer,
+  { title: string; message: string }
+> = {
+  forgotten: {
+    title: 'You are signed in',
+    message: 'Choose a new password for next time.',
+  },
+  cleared: {
+    title: 'Your address is confirmed',
+    message:
+      'This was your first code, so we cleared the earlier password and alert address, and signed out other phones. Set a password, or keep using codes.',
+  },
+  newAccount: {
+    title: 'Your account is ready',
+    message:
+      'It has no password yet. Set one now, or sign in with a code each time.',
+  },
+};
+
+export function PasswordScreen({ route }: RootScreenProps<'Password'>) {
+  const offer = route.params?.offer;
+  const { user } = useSession();
+  const {
+    form,
+    needsCurrentPassword,
+    close,
+    submit,
+    isSubmitting,
+    submitError,
+  } = usePasswordForm(offer !== undefined);
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader
+          title={needsCurrentPassword ? 'Change password' : 'Set a password'}
+          subtitle={user.email}
+        />
+      }
+      error={submitError}
+      submitButton={
+        <>
+          <Button
+            label="Save password"
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+          {offer && <Button label="Not now" variant="text" onPress={close} />}
+        </>
+      }
+    >
+      {offer && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle-outline"
+          {...noticesByOffer[offer]}
+        />
+      )}
+      {needsCurrentPassword && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          hint="Forgot it? Sign out and choose “Forgot password?”."
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+      )}
+      <PasswordField
+        isNew
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      {!offer && (
+        <AppText variant="detail" color="textTertiary">
+          Saving signs you out on your other phones.
+        </AppText>
+      )}
+    </FormScreen>
+  );
+}

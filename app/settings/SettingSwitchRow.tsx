@@ -1,0 +1,39 @@
+import { useState, type ComponentProps } from 'react';
+
+import { SwitchRow } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useRequireConnection } from '@/hooks/useRequireConnection';
+
+interface SettingSwitchRowProps extends Omit<
+  ComponentProps<typeof SwitchRow>,
+  'onChange'
+> {
+  onSave: (value: boolean) => Promise<void>;
+}
+
+/** Moves at once, and moves back with a toast if `onSave` rejects. */
+export function SettingSwitchRow({
+  value,
+  onSave,
+  ...rowProps
+}: SettingSwitchRowProps) {
+  const requireConnection = useRequireConnection();
+  const { runAction } = useAction();
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+
+  async function changeValue(nextValue: boolean) {
+    if (pendingValue !== null) return;
+    if (!requireConnection('Changing this setting')) return;
+    setPendingValue(nextValue);
+    await runAction(() => onSave(nextValue));
+    setPendingValue(null);
+  }
+
+  return (
+    <SwitchRow
+      {...rowProps}
+      value={pendingValue ?? value}
+      onChange={changeValue}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+
+import { PageHeader, Screen, ScrollContent } from '@/components/layout';
+import { MemberRow } from '@/components/settings/MemberRow';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { AppText, ListGroup, ListRow } from '@/components/ui';
+import { getAppConfig } from '@/config/appConfig';
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useConnection } from '@/hooks/useConnection';
+import { useDeliveryCoverage } from '@/hooks/useDeliveryCoverage';
+import { useOutboxCounts } from '@/hooks/useOutboxCounts';
+import { useSession } from '@/hooks/useSession';
+import type { TabScreenProps } from '@/types/navigation';
+import { joinParts } from '@/utils/formatText';
+
+import { AppearanceRow } from './AppearanceRow';
+import { CompanySettings } from './CompanySettings';
+import { DeliveryCoverageNotice } from './DeliveryCoverageNotice';
+
+function describeChannels(hasPush: boolean, hasEmail: boolean): string {
+  if (hasPush) return hasEmail ? 'Push and e-mail' : 'Push only';
+  return hasEmail ? 'E-mail only' : 'Only while the app is open';
+}
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
+  const { user, company } = useSession();
+  const { synchronizeNow } = useConnection();
+  const { pushProblem } = useDeliveryCoverage();
+  const { pendingCount, notSentCount } = useOutboxCounts();
+  const { confirmSignOut, confirmDeletion, isDeleting } = useAccountActions();
+  const outboxText = joinParts([
+    pendingCount > 0 && `${pendingCount} waiting`,
+    notSentCount > 0 && `${notSentCount} not sent`,
+  ]);
+
+  return (
+    <Screen header={<PageHeader title="Settings" subtitle={company.name} />}>
+      <ScrollContent onRefresh={synchronizeNow}>
+        <ListGroup>
+          <MemberRow
+            member={user}
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <ListRow
+            title="Notifications"
+            subtitle={describeChannels(pushProblem === null, user.emailAlerts)}
+            icon="notifications-outline"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        </ListGroup>
+        <DeliveryCoverageNotice />
+        <CompanySettings />
+        <SettingsGroup title="This phone">
+          <AppearanceRow />
+          <ListRow
+            title="Outbox"
+            subtitle={outboxText || 'Everything is sent'}
+            icon="cloud-upload-outline"
+            tone={outboxText ? 'warning' : 'brand'}
+            onPress={() => navigation.navigate('Outbox')}
+          />
+        </SettingsGroup>
+        <SettingsGroup title="Account">
+          <ListRow
+            title="Sign out"
+            icon="log-out-outline"
+            trailing={null}
+            onPress={confirmSignOut}
+          />
+          <ListRow
+            title="Delete account"
+            icon="trash-outline"
+            tone="danger"
+            trailing={null}
+            disabled={isDeleting}
+            onPress={confirmDeletion}
+          />
+        </SettingsGroup>
+        <AppText variant="detail" color="textTertiary" style={styles.version}>
+          Trapward {getAppConfig().version}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ version: { textAlign: 'center' } });

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+
+import { TextField } from '@/components/forms';
+import type { InputBoxProps } from '@/components/forms/InputBox';
+import { BottomSheet } from '@/components/modals';
+import { Button, Chip, ChipRow } from '@/components/ui';
+import { useToast } from '@/contexts/ToastContext';
+import { ApiError, type ApiErrorCode } from '@/types/errors';
+import { describeError, describeFieldError } from '@/utils/describeError';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+type ErrorTexts = Partial<Record<ApiErrorCode, string>>;
+
+interface FieldSheetProps<Value> {
+  title: string;
+  label: string;
+  hint?: string;
+  initialText: string;
+  schema: z.ZodType<Value, string>;
+  inputProps: InputBoxProps;
+  /** Common values that fill the field with one tap. */
+  presets?: { label: string; text: string }[];
+  submitLabel?: string;
+  successMessage: string;
+  /** Replaces the general wording of these errors. */
+  errorTexts?: ErrorTexts;
+  onSave: (value: Value) => Promise<void>;
+  onClose: () => void;
+}
+
+function describeFailure(error: unknown, errorTexts?: ErrorTexts): string {
+  if (!(error instanceof ApiError)) return describeError(error);
+  const [fieldError] = Object.values(error.fieldErrors);
+  if (error.code === 'invalid' && fieldError) {
+    return describeFieldError(fieldError);
+  }
+  return errorTexts?.[error.code] ?? describeError(error);
+}
+
+/** Edits one value. After a failure it stays open, with the cause under the field. */
+export function FieldSheet<Value>({
+  title,
+  label,
+  hint,
+  initialText,
+  schema,
+  inputProps,
+  presets,
+  submitLabel = 'Save',
+  successMessage,
+  errorTexts,
+  onSave,
+  onClose,
+}: FieldSheetProps<Value>) {
+  const showToast = useToast();
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string>();
+  const [isSaving, setIsSaving] = useState(false);
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    setError(undefined);
+  }
+
+  async function submit() {
+    if (isSaving) return;
+    const result = schema.safeParse(text);
+    setError(result.error?.issues[0]?.message);
+    if (!result.success) return;
+    setIsSaving(true);
+    try {
+      await onSave(result.data);
+      playSuccessHaptic();
+      onClose();
+      showToast({ message: successMessage });
+    } catch (failure) {
+      setError(describeFailure(failure, errorTexts));
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onClose={() => !isSaving && onClose()}
+      footer={
+        <Button label={submitLabel} isLoading={isSaving} onPress={submit} />
+      }
+    >
+      <TextField
+        label={label}
+        hint={hint}
+        error={error}
+        value={text}
+        onChangeText={changeText}
+        autoFocus={!presets}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={submit}
+        {...inputProps}
+      />
+      {presets && (
+        <ChipRow>
+          {presets.map(preset => (
+            <Chip
+              key={preset.text}
+              role="radio"
+              label={preset.label}
+              isSelected={preset.text === text}
+              onPress={() => changeText(preset.text)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </BottomSheet>
+  );
+}

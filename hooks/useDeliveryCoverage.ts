@@ -1,0 +1,11 @@
+import { usePushStatus } from '@/hooks/usePushStatus';
+import { useSession } from '@/hooks/useSession';
+
+/** Whether an alert reaches the user while the app is closed. */
+export function useDeliveryCoverage() {
+  const { user } = useSession();
+  const { status } = usePushStatus();
+  const pushProblem =
+    status === 'active' || status === 'checking' ? null : status;
+  return { pushProblem, isCovered: user.emailAlerts || pushProblem === null };
+}

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useToast } from '@/contexts/ToastContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSession } from '@/hooks/useSession';
+import { setPassword } from '@/services/user.service';
+import { putProfile } from '@/stores/sessionStore';
+import { hasErrorCode } from '@/types/errors';
+import { newPasswordSchema } from '@/utils/accountSchemas';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+const passwordSchema = z.object({
+  currentPassword: z.string().transform(password => password || undefined),
+  newPassword: newPasswordSchema,
+});
+
+/** `isAfterCode` is true right after a sign-in by code, when the server waives the current password. */
+export function usePasswordForm(isAfterCode: boolean) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { user } = useSession();
+  const [needsCurrentPassword, setNeedsCurrentPassword] = useState(
+    user.hasPassword && !isAfterCode
+  );
+  const form = useForm({
+    resolver: zodResolver(passwordSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  function close() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submission = useFormSubmit(form, async request => {
+    try {
+      putProfile({ user: await setPassword(request) });
+    } catch (error) {
+      // The waiver expires while the screen is open.
+      if (hasErrorCode(error, 'invalid') && error.fieldErrors.currentPassword) {
+        setNeedsCurrentPassword(true);
+      }
+      throw error;
+    }
+    playSuccessHaptic();
+    showToast({ message: 'Password saved' });
+    close();
+  });
+
+  return { form, needsCurrentPassword, close, ...submission };
+}

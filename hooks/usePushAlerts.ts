@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAdapters } from '@/contexts/AdaptersContext';
+import { useNewNotifications } from '@/hooks/useNotifications';
+import { usePushStatus } from '@/hooks/usePushStatus';
+import { buildLocalNotifications } from '@/utils/localNotifications';
+
+/** Raises local notifications where no remote push arrives, and opens a tapped one of either kind. */
+export function usePushAlerts(): void {
+  const { pushSender } = useAdapters();
+  const navigation = useNavigation();
+  const { usesLocalNotifications } = usePushStatus();
+
+  useNewNotifications(notifications => {
+    if (!usesLocalNotifications) return;
+    buildLocalNotifications(notifications).forEach(
+      pushSender.showLocalNotification
+    );
+  });
+
+  useEffect(
+    () =>
+      pushSender.subscribeToTaps(({ kind, trapId }) => {
+        if (trapId) navigation.navigate('TrapDetail', { trapId });
+        else if (kind === 'summary') {
+          navigation.navigate(
+            'Tabs',
+            { screen: 'Alerts', params: { segment: 'open' } },
+            { pop: true }
+          );
+        }
+      }),
+    [navigation, pushSender]
+  );
+}
