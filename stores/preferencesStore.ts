@@ -4,6 +4,7 @@ import { createDurableStore } from '@/stores/createDurableStore';
 
 const preferencesSchema = z.object({
   lastBaitProduct: z.string().optional(),
+  lastBaitAmountGrams: z.number().optional(),
   isSetupDismissed: z.boolean().optional(),
 });
 

@@ -44,18 +44,42 @@ export const optionalEmailSchema = createOptionalTextSchema().pipe(
   emailFormat.nullable()
 );
 
-/** Parses a typed whole number, with or without thousands separators. Blank input becomes null. */
-export function createOptionalIntegerSchema(min: number, max: number) {
-  const rangeMessage = describeFieldError({
+function createRangeSchema(min: number, max: number) {
+  const message = describeFieldError({
     code: 'out_of_range',
     message: '',
     min,
     max,
   });
+  return z.number().min(min, message).max(max, message).nullable();
+}
+
+/** Parses a typed whole number, with or without thousands separators. Blank input becomes null. */
+export function createOptionalIntegerSchema(min: number, max: number) {
   return z
     .string()
     .trim()
     .regex(/^(-?\d+|\d{1,3}([ ,]\d{3})+)?$/, 'Enter a whole number.')
     .transform(text => (text === '' ? null : Number(text.replace(/[ ,]/g, ''))))
-    .pipe(z.number().min(min, rangeMessage).max(max, rangeMessage).nullable());
+    .pipe(createRangeSchema(min, max));
+}
+
+/**
+ * Parses a number with a decimal point or comma. Three decimals are refused,
+ * because "1,000" could mean 1 or 1000. Blank input becomes null.
+ */
+export function createOptionalDecimalSchema(min: number, max: number) {
+  return z
+    .string()
+    .transform(text => text.replace(/\s/g, '').replace(',', '.'))
+    .pipe(
+      z
+        .string()
+        .regex(
+          /^(-?(\d+\.?|\d*\.\d{1,2}))?$/,
+          'Enter a number like 1000 or 12.5.'
+        )
+    )
+    .transform(text => (text === '' ? null : Number(text)))
+    .pipe(createRangeSchema(min, max));
 }

@@ -21,6 +21,18 @@ export function joinParts(
   return parts.filter(Boolean).join(separator);
 }
 
+const MAX_LISTED_NAME_COUNT = 4;
+
+/** "T-01 and T-02", or "T-01, T-02, T-03 and 9 more". */
+export function formatNameList(names: readonly string[]): string {
+  const hiddenCount = names.length - MAX_LISTED_NAME_COUNT + 1;
+  const parts =
+    hiddenCount > 1
+      ? [...names.slice(0, -hiddenCount), `${formatNumber(hiddenCount)} more`]
+      : names;
+  return joinParts([parts.slice(0, -1).join(', '), parts.at(-1)], ' and ');
+}
+
 export function formatInitials(name: string): string {
   const initials = name
     .split(/\s+/)

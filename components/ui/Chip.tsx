@@ -15,6 +15,8 @@ interface ChipProps {
   /** A selected checkbox or radio shows a checkmark in place of `icon`. */
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  /** For a checkbox that is not selected but applies to some of its items. */
+  isMixed?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -27,6 +29,7 @@ export function Chip({
   accessibilityLabel = label,
   role = 'button',
   isSelected = false,
+  isMixed = false,
   icon,
   trailingIcon,
   disabled,
@@ -35,16 +38,23 @@ export function Chip({
   const styles = useStyles();
   const isCheckable = role !== 'button';
   const color = isSelected ? 'onPrimary' : 'textSecondary';
-  const leadingIcon = isCheckable && isSelected ? 'checkmark' : icon;
+  const uncheckedIcon = isMixed ? 'remove' : icon;
+  const leadingIcon = isCheckable && isSelected ? 'checkmark' : uncheckedIcon;
+  const checkedState = isMixed ? 'mixed' : isSelected;
 
   return (
     <Touchable
       role={role}
       accessibilityLabel={accessibilityLabel}
-      aria-checked={isCheckable ? isSelected : undefined}
+      aria-checked={isCheckable ? checkedState : undefined}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        isMixed && styles.mixed,
+        style,
+      ]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
       <AppText
@@ -80,6 +90,10 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.card,
   },
   selected: { backgroundColor: palette.primary, borderColor: palette.primary },
+  mixed: {
+    backgroundColor: palette.tones.brand.fill,
+    borderColor: palette.primary,
+  },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));
