@@ -57,6 +57,7 @@ export type RootStackParamList = {
   };
   TrapBatchForm: { customerId: string };
   TrapEvents: { trapId: string };
+  CounterReset: { trapId: string };
 
   AdjustPosition: { trapId: string };
   PickPosition: {

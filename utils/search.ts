@@ -11,9 +11,9 @@ function normalizeSearchText(text: string): string {
  * query. The fields are normalized once, at the first query that is not blank.
  */
 export function createSearchIndex<Item>(
-  items: Item[],
+  items: readonly Item[],
   getFields: (item: Item) => (string | null | undefined)[]
-): (query: string) => Item[] {
+): (query: string) => readonly Item[] {
   let searchTexts: string[] | undefined;
 
   return query => {

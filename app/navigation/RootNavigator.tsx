@@ -9,6 +9,9 @@ import { CodeEntryScreen } from '@/app/auth/CodeEntryScreen';
 import { CodeRequestScreen } from '@/app/auth/CodeRequestScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { SignUpScreen } from '@/app/auth/SignUpScreen';
+import { CustomerDetailScreen } from '@/app/customers/CustomerDetailScreen';
+import { CustomerFormScreen } from '@/app/customers/CustomerFormScreen';
+import { SiteFormScreen } from '@/app/customers/SiteFormScreen';
 import { AdjustPositionScreen } from '@/app/map/AdjustPositionScreen';
 import { PickPositionScreen } from '@/app/map/PickPositionScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
@@ -18,6 +21,11 @@ import { NotificationSettingsScreen } from '@/app/settings/NotificationSettingsS
 import { PasswordScreen } from '@/app/settings/PasswordScreen';
 import { ProfileScreen } from '@/app/settings/ProfileScreen';
 import { TeamScreen } from '@/app/settings/TeamScreen';
+import { CounterResetScreen } from '@/app/traps/CounterResetScreen';
+import { TrapBatchFormScreen } from '@/app/traps/TrapBatchFormScreen';
+import { TrapDetailScreen } from '@/app/traps/TrapDetailScreen';
+import { TrapEventsScreen } from '@/app/traps/TrapEventsScreen';
+import { TrapFormScreen } from '@/app/traps/TrapFormScreen';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
 import { useSessionStatus } from '@/hooks/useSession';
@@ -54,6 +62,26 @@ export function RootNavigator() {
             <Stack.Group>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen
+                name="CustomerDetail"
+                component={CustomerDetailScreen}
+              />
+              <Stack.Screen
+                name="CustomerForm"
+                component={CustomerFormScreen}
+              />
+              <Stack.Screen name="SiteForm" component={SiteFormScreen} />
+              <Stack.Screen
+                name="CounterReset"
+                component={CounterResetScreen}
+              />
+              <Stack.Screen
+                name="TrapBatchForm"
+                component={TrapBatchFormScreen}
+              />
+              <Stack.Screen name="TrapDetail" component={TrapDetailScreen} />
+              <Stack.Screen name="TrapEvents" component={TrapEventsScreen} />
+              <Stack.Screen name="TrapForm" component={TrapFormScreen} />
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Password" component={PasswordScreen} />
               <Stack.Screen

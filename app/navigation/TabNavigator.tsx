@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
+import { CustomersScreen } from '@/app/customers/CustomersScreen';
 import { MapScreen } from '@/app/map/MapScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TabBar, type TabIcons } from '@/components/layout';
@@ -37,6 +38,7 @@ export function TabNavigator() {
         options={{ tabBarBadge: notifications.length }}
       />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { WeeklyBarChart } from '@/components/traps/WeeklyBarChart';
+import {
+  AppText,
+  Card,
+  ErrorState,
+  ListGroup,
+  ListRow,
+  ProgressBar,
+  SectionLabel,
+  SkeletonList,
+} from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useCustomerStatistics } from '@/hooks/useStatistics';
+import { useTraps } from '@/hooks/useTraps';
+import { spacing } from '@/theme';
+import { describeTrend, sumCounts } from '@/utils/activationTrend';
+import { describeError } from '@/utils/describeError';
+import { formatCount } from '@/utils/formatText';
+
+interface CustomerActivityProps {
+  customerId: string;
+}
+
+/** The activation trend and the most active traps. */
+export function CustomerActivity({ customerId }: CustomerActivityProps) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { trapsById } = useTraps();
+  const { data, error, refresh } = useCustomerStatistics(customerId);
+
+  if (!data) {
+    return error ? (
+      <ErrorState
+        title="Could not load activity"
+        message={describeError(error)}
+        onRetry={refresh}
+      />
+    ) : (
+      <SkeletonList rowCount={3} />
+    );
+  }
+
+  const { weeks, mostActiveTraps } = data;
+  const maxCount = Math.max(...mostActiveTraps.map(({ count }) => count));
+  return (
+    <View style={styles.column}>
+      <Card>
+        <View style={styles.summary}>
+          <AppText role="heading" variant="label" color="textTertiary">
+            Last {weeks.length} weeks
+          </AppText>
+          <AppText variant="metric">
+            {formatCount(sumCounts(weeks), 'activation')}
+          </AppText>
+          <AppText variant="detail" color="textTertiary">
+            {describeTrend(weeks)}
+          </AppText>
+        </View>
+        <WeeklyBarChart weeks={weeks} now={now} />
+      </Card>
+      {mostActiveTraps.length > 0 && <SectionLabel title="Most active traps" />}
+      <ListGroup>
+        {mostActiveTraps.map(({ trapId, label, count }) => (
+          <ListRow
+            key={trapId}
+            title={label}
+            subtitle={trapsById.get(trapId)?.locationNote}
+            subtitleLineCount={1}
+            value={formatCount(count, 'activation')}
+            onPress={() => navigation.navigate('TrapDetail', { trapId })}
+          >
+            <ProgressBar
+              percent={(count / maxCount) * 100}
+              accessibilityLabel="Compared with the most active trap"
+            />
+          </ListRow>
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  summary: { gap: 2 },
+});

@@ -1,0 +1,46 @@
+import type { BadgeProps } from '@/components/ui';
+import type { Tone } from '@/theme';
+import type { Trap } from '@/types/api';
+import { formatNumber } from '@/utils/formatText';
+
+interface TrapCondition {
+  text: string;
+  tone: Tone;
+  isMet: (trap: Trap) => boolean;
+}
+
+/** Most urgent first. One trap can meet several. */
+const TRAP_CONDITIONS: TrapCondition[] = [
+  {
+    text: 'activated',
+    tone: 'danger',
+    isMet: trap => trap.state === 'activated',
+  },
+  {
+    text: 'no signal',
+    tone: 'muted',
+    isMet: trap => trap.signalLostAt !== null,
+  },
+  {
+    text: 'service due',
+    tone: 'warning',
+    isMet: trap => trap.serviceNeeds.some(need => need.kind !== 'no_signal'),
+  },
+  { text: 'not placed', tone: 'info', isMet: trap => trap.lat === null },
+  {
+    text: 'awaiting signal',
+    tone: 'muted',
+    isMet: trap => trap.monitoring === 'waiting' && !trap.signalLostAt,
+  },
+];
+
+export function getCustomerBadges(traps: readonly Trap[]): BadgeProps[] {
+  if (traps.length === 0) return [];
+  const badges = TRAP_CONDITIONS.flatMap(({ text, tone, isMet }) => {
+    const trapCount = traps.filter(isMet).length;
+    return trapCount > 0
+      ? { label: `${formatNumber(trapCount)} ${text}`, tone }
+      : [];
+  });
+  return badges.length > 0 ? badges : [{ label: 'All OK', tone: 'success' }];
+}

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+
+import { PinBadge } from '@/components/map/PinBadge';
+import { getServiceBadges } from '@/components/service/serviceBadges';
+import { Badge, BadgeRow, ListRow, type BadgeProps } from '@/components/ui';
+import type { Trap } from '@/types/api';
+import { joinParts } from '@/utils/formatText';
+
+import { trapStateAppearance } from './trapStateAppearance';
+
+interface TrapRowProps {
+  trap: Trap;
+  subtitle?: string;
+  /** A visit to this trap is in the outbox. */
+  hasPendingVisit?: boolean;
+  onPress: (trap: Trap) => void;
+}
+
+function getBadges(trap: Trap, hasPendingVisit: boolean): BadgeProps[] {
+  const { label, tone } = trapStateAppearance[trap.state];
+  const badges: BadgeProps[] = [
+    ...(trap.state === 'ok' ? [] : [{ label, tone }]),
+    ...getServiceBadges(trap),
+  ];
+  if (hasPendingVisit) {
+    badges.push({ label: 'Visit waiting', tone: 'warning', icon: 'time' });
+  }
+  return badges;
+}
+
+export const TrapRow = memo(function TrapRow({
+  trap,
+  subtitle,
+  hasPendingVisit = false,
+  onPress,
+}: TrapRowProps) {
+  const badges = getBadges(trap, hasPendingVisit);
+  return (
+    <ListRow
+      accessibilityLabel={joinParts(
+        [
+          trap.label,
+          subtitle,
+          trap.state === 'ok' && trapStateAppearance.ok.label,
+          ...badges.map(badge => badge.label),
+        ],
+        ', '
+      )}
+      title={trap.label}
+      subtitle={subtitle}
+      leading={<PinBadge state={trap.state} />}
+      onPress={() => onPress(trap)}
+    >
+      {badges.length > 0 && (
+        <BadgeRow>
+          {badges.map(badge => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </BadgeRow>
+      )}
+    </ListRow>
+  );
+});
