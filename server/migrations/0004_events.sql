@@ -15,7 +15,7 @@ CREATE TABLE trap_events (
     occurred_at timestamptz NOT NULL,
     received_at timestamptz NOT NULL,
     kind event_kind NOT NULL,
-    -- 0 unless one uplink yields several activations.
+    -- 0 unless one uplink yields several activations; -1 for a LoRaWAN join.
     activation_index integer NOT NULL,
     battery_pct integer,
     -- Whether this is an activation of a trap whose type required emptying at receipt.
@@ -64,6 +64,8 @@ CREATE TABLE gateways (
     company_id uuid PRIMARY KEY REFERENCES companies,
     -- SHA-256 is enough: the key is 256 random bits.
     key_hash bytea NOT NULL UNIQUE,
+    -- Authenticates nothing. It attributes a rejected request from a gateway that still sends the replaced key.
+    previous_key_hash bytea UNIQUE,
     key_created_at timestamptz NOT NULL,
     last_event_at timestamptz,
     -- The API's GatewayRejection.

@@ -26,3 +26,4 @@ pub mod statistics;
 pub mod trap_types;
 pub mod traps;
 pub mod visits;
+pub mod wording;

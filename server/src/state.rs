@@ -9,6 +9,7 @@ use crate::auth::AuthState;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::delivery::Delivery;
+use crate::gateway::IngestBatcher;
 use crate::live::LiveHub;
 
 /// A cheaply cloned handle to what handlers and background tasks share.
@@ -21,6 +22,7 @@ pub struct Services {
     pub clock: Arc<dyn Clock>,
     pub auth: AuthState,
     pub delivery: Delivery,
+    pub ingest_batcher: IngestBatcher,
     pub live: LiveHub,
     /// Shutdown waits for the tasks spawned here.
     pub tasks: TaskTracker,
@@ -33,6 +35,7 @@ impl AppState {
         Ok(Self(Arc::new(Services {
             auth: AuthState::new(&config)?,
             delivery: Delivery::new(&config)?,
+            ingest_batcher: IngestBatcher::default(),
             live: LiveHub::default(),
             tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),

@@ -3,14 +3,11 @@
 
 mod hub;
 mod model;
+mod relay;
 mod routes;
+mod socket;
 
 pub use hub::LiveHub;
 pub use model::{LiveMessage, LiveResource};
+pub use relay::start;
 pub use routes::routes;
-
-use crate::state::AppState;
-
-pub async fn start(_state: &AppState) -> sqlx::Result<()> {
-    Ok(())
-}

@@ -30,3 +30,7 @@ pub async fn load_snapshots(connection: &mut PgConnection, trap_ids: &[Uuid]) ->
     .fetch_all(connection)
     .await
 }
+
+pub async fn load_snapshot(connection: &mut PgConnection, trap_id: Uuid) -> sqlx::Result<TrapSnapshot> {
+    load_snapshots(connection, &[trap_id]).await?.pop().ok_or(sqlx::Error::RowNotFound)
+}
