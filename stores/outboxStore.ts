@@ -5,6 +5,7 @@ import { createDurableStore } from '@/stores/createDurableStore';
 import { customersStore, trapsStore } from '@/stores/resourceStores';
 import { discardVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import type { CreateVisitRequest, Notification } from '@/types/api';
+import type { Rejection } from '@/utils/describeRejection';
 
 export const outboxStore = createDurableStore<OutboxItem>({
   name: 'outbox',
@@ -96,11 +97,11 @@ export function enqueueConfirmations(
 export function setOutboxItemStatus(
   id: string,
   status: OutboxItem['status'],
-  rejectionReason: string | null = null
+  rejection: Rejection = { rejectionReason: null, fieldErrors: undefined }
 ): Promise<void> {
   return outboxStore.saveValues(items =>
     items
       .filter(item => item.id === id)
-      .map(item => ({ ...item, status, rejectionReason }))
+      .map(item => ({ ...item, status, ...rejection }))
   );
 }

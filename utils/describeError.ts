@@ -1,5 +1,7 @@
 import type { FieldError } from '@/types/api';
 import { ApiError, StorageError, type ApiErrorCode } from '@/types/errors';
+import { formatNumber } from '@/utils/formatText';
+import { formatDuration } from '@/utils/formatTime';
 
 const FALLBACK_TEXT = 'Something went wrong. Try again.';
 const STORAGE_TEXT =
@@ -40,20 +42,20 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
 export function describeError(error: unknown): string {
   if (error instanceof StorageError) return STORAGE_TEXT;
   if (!(error instanceof ApiError)) return FALLBACK_TEXT;
+  if (error.code === 'throttled' && error.retryAfterMs) {
+    const minutes = Math.ceil(error.retryAfterMs / 60_000);
+    return `Too many attempts. Try again in ${formatDuration(minutes)}.`;
+  }
   // A newer server may send a code that this build does not know.
   return ERROR_TEXTS[error.code] ?? FALLBACK_TEXT;
 }
 
-function formatLimit(limit: number): string {
-  return limit.toLocaleString('en-GB');
-}
-
 function describeRange({ min, max }: FieldError): string {
   if (min != null && max != null) {
-    return `Enter a value from ${formatLimit(min)} to ${formatLimit(max)}.`;
+    return `Enter a value from ${formatNumber(min)} to ${formatNumber(max)}.`;
   }
-  if (min != null) return `Enter ${formatLimit(min)} or more.`;
-  if (max != null) return `Enter ${formatLimit(max)} or less.`;
+  if (min != null) return `Enter ${formatNumber(min)} or more.`;
+  if (max != null) return `Enter ${formatNumber(max)} or less.`;
   return 'This value is out of range.';
 }
 
@@ -65,11 +67,11 @@ export function describeFieldError(error: FieldError): string {
     case 'too_short':
       return error.min == null
         ? 'This is too short.'
-        : `Use at least ${formatLimit(error.min)} characters.`;
+        : `Use at least ${formatNumber(error.min)} characters.`;
     case 'too_long':
       return error.max == null
         ? 'This is too long.'
-        : `Use at most ${formatLimit(error.max)} characters.`;
+        : `Use at most ${formatNumber(error.max)} characters.`;
     case 'out_of_range':
       return describeRange(error);
     case 'taken':

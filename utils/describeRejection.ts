@@ -1,5 +1,11 @@
 import type { ApiError } from '@/types/errors';
 import { describeError, describeFieldError } from '@/utils/describeError';
+import { joinParts } from '@/utils/formatText';
+
+export interface Rejection {
+  rejectionReason: string | null;
+  fieldErrors?: Record<string, string>;
+}
 
 const VISIT_FIELD_NAMES: Record<string, string> = {
   at: 'Visit time',
@@ -21,20 +27,25 @@ function describeFieldPath(
 ): string {
   const [, trapIndex, field = path] =
     /^traps\[(\d+)\]\.?(\w*)/.exec(path) ?? [];
-  return [trapLabels[Number(trapIndex)], VISIT_FIELD_NAMES[field]]
-    .filter(Boolean)
-    .join(', ');
+  return joinParts(
+    [trapLabels[Number(trapIndex)], VISIT_FIELD_NAMES[field]],
+    ', '
+  );
 }
 
 /** Words why the server refused a queued item. `trapLabels` is in request order. */
 export function describeRejection(
   error: ApiError,
   trapLabels: readonly string[]
-): string {
-  const lines = Object.entries(error.fieldErrors).map(([path, fieldError]) =>
-    [describeFieldPath(path, trapLabels), describeFieldError(fieldError)]
-      .filter(Boolean)
-      .join(': ')
+): Rejection {
+  const entries = Object.entries(error.fieldErrors).map(
+    ([path, fieldError]) => [path, describeFieldError(fieldError)] as const
   );
-  return lines.length > 0 ? lines.join('\n') : describeError(error);
+  const lines = entries.map(([path, text]) =>
+    joinParts([describeFieldPath(path, trapLabels), text], ': ')
+  );
+  return {
+    rejectionReason: lines.join('\n') || describeError(error),
+    fieldErrors: Object.fromEntries(entries),
+  };
 }

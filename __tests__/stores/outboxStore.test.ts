@@ -8,6 +8,7 @@ import {
 } from '@/stores/outboxStore';
 import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import { StorageError } from '@/types/errors';
+import { createVisitDraft } from '@/utils/visitDraft';
 
 import { buildVisitRequest } from '../support/visitRequest';
 
@@ -99,7 +100,11 @@ it('rejects and queues nothing when storage stays full', async () => {
 });
 
 describe('drafts', () => {
-  const draft = buildVisitRequest();
+  const draft = createVisitDraft({
+    clientId: 'a',
+    customerId: 'b',
+    at: '2027-01-04T08:00:00Z',
+  });
 
   it('restores a draft after a restart', async () => {
     await saveVisitDraft(draft);

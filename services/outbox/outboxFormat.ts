@@ -31,6 +31,8 @@ const itemBaseSchema = z.object({
   /** Only `pending` items are sent. The user sets an item aside as `deferred`. */
   status: z.enum(['pending', 'rejected', 'deferred']),
   rejectionReason: z.string().nullable(),
+  /** Texts for users, by request path. */
+  fieldErrors: z.record(z.string(), z.string()).optional(),
   customerName: z.string(),
 });
 
