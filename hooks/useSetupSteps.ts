@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { SetupStep } from '@/components/alerts/SetupChecklist';
 import { useCustomers } from '@/hooks/useCustomers';
+import { useDeliveryCoverage } from '@/hooks/useDeliveryCoverage';
 import { useGatewayStatus } from '@/hooks/useGatewayStatus';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
 import { useSession } from '@/hooks/useSession';
@@ -11,11 +12,11 @@ import { useTraps } from '@/hooks/useTraps';
 export function useSetupSteps(): SetupStep[] {
   const navigation = useNavigation();
   const requireConnection = useRequireConnection();
-  const { isOwner, user } = useSession();
+  const { isOwner } = useSession();
   const { customers, status: customersStatus } = useCustomers();
   const { traps, status: trapsStatus } = useTraps();
   const { gateway } = useGatewayStatus();
-  const isCovered = user.emailAlerts;
+  const { isCovered } = useDeliveryCoverage();
   if (customersStatus !== 'ready' || trapsStatus !== 'ready' || !gateway)
     return [];
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DeliveryCoverageNotice } from '@/app/settings/DeliveryCoverageNotice';
 import { AlertCard } from '@/components/alerts/AlertCard';
 import { LEAVE_DURATION_MS, LeavingRow } from '@/components/alerts/LeavingRow';
 import { ListContent, ScrollContent } from '@/components/layout';
@@ -62,6 +63,7 @@ export function OpenAlertList({ notifications }: OpenAlertListProps) {
       data={visibleItems}
       keyExtractor={notification => notification.id}
       onRefresh={synchronizeNow}
+      ListFooterComponent={DeliveryCoverageNotice}
       renderItem={({ item }) => (
         <LeavingRow isLeaving={leavingIds.has(item.id)}>
           <AlertCard
