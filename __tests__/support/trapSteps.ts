@@ -6,7 +6,7 @@ import type { Account } from '@/dev/backend/apiAccount';
 import type { TestBackend } from '@/dev/backend/testBackend';
 import type { Site, TrapType } from '@/types/api';
 
-import { openTab, pressButton } from './interactions';
+import { openTab, pressButton } from './userActions';
 
 /** A new company with the customer Harbour Bakery. */
 export async function signUpWithCustomer(backend: TestBackend) {

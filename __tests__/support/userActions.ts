@@ -27,3 +27,7 @@ export async function fillField(
 export async function toggleSwitch(name: string, app: AppQueries = screen) {
   fireEvent.press(await app.findByRole('switch', { name }));
 }
+
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
