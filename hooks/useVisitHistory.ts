@@ -26,11 +26,9 @@ export function useVisitHistory(customerId: string) {
 
   const visits = useMemo((): VisitSummary[] => {
     const storedIds = new Set(storedVisits.map(visit => visit.clientId));
-    const unsentIds = new Set(unsentVisits.map(item => item.id));
     return [
       ...drafts
         .filter(draft => draft.customerId === customerId)
-        .filter(draft => !unsentIds.has(draft.clientId))
         .map(({ clientId, at, note }): VisitSummary => ({
           id: clientId,
           status: 'draft',

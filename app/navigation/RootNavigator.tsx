@@ -26,6 +26,11 @@ import { TrapBatchFormScreen } from '@/app/traps/TrapBatchFormScreen';
 import { TrapDetailScreen } from '@/app/traps/TrapDetailScreen';
 import { TrapEventsScreen } from '@/app/traps/TrapEventsScreen';
 import { TrapFormScreen } from '@/app/traps/TrapFormScreen';
+import { TrapTypeFormScreen } from '@/app/trapTypes/TrapTypeFormScreen';
+import { TrapTypesScreen } from '@/app/trapTypes/TrapTypesScreen';
+import { CustomerVisitsScreen } from '@/app/visits/CustomerVisitsScreen';
+import { VisitDetailScreen } from '@/app/visits/VisitDetailScreen';
+import { VisitFormScreen } from '@/app/visits/VisitFormScreen';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
 import { useSessionStatus } from '@/hooks/useSession';
@@ -82,6 +87,17 @@ export function RootNavigator() {
               <Stack.Screen name="TrapDetail" component={TrapDetailScreen} />
               <Stack.Screen name="TrapEvents" component={TrapEventsScreen} />
               <Stack.Screen name="TrapForm" component={TrapFormScreen} />
+              <Stack.Screen name="VisitForm" component={VisitFormScreen} />
+              <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+              <Stack.Screen
+                name="CustomerVisits"
+                component={CustomerVisitsScreen}
+              />
+              <Stack.Screen name="TrapTypes" component={TrapTypesScreen} />
+              <Stack.Screen
+                name="TrapTypeForm"
+                component={TrapTypeFormScreen}
+              />
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Password" component={PasswordScreen} />
               <Stack.Screen

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
-import { Badge, BadgeRow, ListRow, type BadgeProps } from '@/components/ui';
+import { Badge, BadgeRow, ListRow } from '@/components/ui';
 import type { ServiceNeed, Trap, TrapType } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 
 import { describeServiceNeed } from './describeServiceStatus';
 import { getServiceNeedTone, serviceNeedAppearance } from './serviceAppearance';
-import { getServiceBadge } from './serviceBadges';
+import { getServiceBadge, WAITING_VISIT_BADGE } from './serviceBadges';
 
 interface ServiceDueRowProps {
   trap: Trap;
@@ -18,12 +18,6 @@ interface ServiceDueRowProps {
   now: Date;
   onPress: (trap: Trap, need: ServiceNeed) => void;
 }
-
-const WAITING_BADGE: BadgeProps = {
-  label: 'Visit waiting',
-  tone: 'warning',
-  icon: 'time-outline',
-};
 
 export const ServiceDueRow = memo(function ServiceDueRow({
   trap,
@@ -43,7 +37,7 @@ export const ServiceDueRow = memo(function ServiceDueRow({
   const badges = trap.serviceNeeds
     .filter(({ kind }) => kind !== need.kind)
     .map(otherNeed => getServiceBadge(otherNeed, trap));
-  if (isWaiting) badges.unshift(WAITING_BADGE);
+  if (isWaiting) badges.unshift(WAITING_VISIT_BADGE);
 
   return (
     <ListRow

@@ -7,6 +7,12 @@ import {
   serviceNeedAppearance,
 } from './serviceAppearance';
 
+export const WAITING_VISIT_BADGE: BadgeProps = {
+  label: 'Visit waiting',
+  tone: 'warning',
+  icon: 'time-outline',
+};
+
 function getBadgeLabel({ kind, status }: ServiceNeed, trap: Trap): string {
   const statusText = status === 'due' ? 'due' : 'due soon';
   if (kind === 'battery' && trap.batteryLow) return 'Battery low';

@@ -1,5 +1,11 @@
 import type { Finding, ServiceActionKind, VisitTrapRequest } from '@/types/api';
-import { formatCount, formatNumber, joinParts } from '@/utils/formatText';
+import {
+  formatCount,
+  formatNameList,
+  formatNumber,
+  joinParts,
+} from '@/utils/formatText';
+import { formatDateTime } from '@/utils/formatTime';
 import { countActions, SERVICE_ACTIONS } from '@/utils/serviceActions';
 
 export const actionLabels: Record<ServiceActionKind, string> = {
@@ -40,7 +46,9 @@ export function describeWork(traps: readonly VisitTrapRequest[]): string {
   );
 }
 
-function describeCatch({ catchCount, species }: VisitTrapRequest): string {
+type ActionDetails = Omit<VisitTrapRequest, 'trapId' | 'actions'>;
+
+function describeCatch({ catchCount, species }: ActionDetails): string {
   if (catchCount === 0) return 'False trigger';
   return joinParts(
     [
@@ -54,7 +62,7 @@ function describeCatch({ catchCount, species }: VisitTrapRequest): string {
 /** What was recorded with one action, as in "2 catches, Brown rat". May be empty. */
 export function describeActionDetails(
   action: ServiceActionKind,
-  trap: VisitTrapRequest
+  trap: ActionDetails
 ): string {
   switch (action) {
     case 'inspection':
@@ -73,4 +81,29 @@ export function describeActionDetails(
     default:
       return '';
   }
+}
+
+/** "Trap emptied: 2 catches, Brown rat". */
+export function describeAction(
+  action: ServiceActionKind,
+  details: ActionDetails
+): string {
+  return joinParts(
+    [actionLabels[action], describeActionDetails(action, details)],
+    ': '
+  );
+}
+
+/** Warns that emptied traps were activated after the visit time `at`. */
+export function describeReactivation(
+  traps: readonly { label: string }[],
+  at: string,
+  now: Date
+) {
+  const labels = formatNameList(traps.map(trap => trap.label));
+  const isSingle = traps.length === 1;
+  return {
+    title: `${labels} ${isSingle ? 'has' : 'have'} fired since this visit`,
+    message: `The visit time is ${formatDateTime(at, now)}, so the new catch is not cleared. If you emptied ${isSingle ? 'the trap' : 'the traps'} after that, change the time.`,
+  };
 }

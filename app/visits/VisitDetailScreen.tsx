@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ListContent,
+  PendingContent,
+  Screen,
+  StackHeader,
+} from '@/components/layout';
+import { FieldSheet } from '@/components/settings/FieldSheet';
+import { Button, GroupedItem, SectionHeader } from '@/components/ui';
+import { VisitSummaryCard } from '@/components/visits/VisitSummaryCard';
+import { VisitTrapRow } from '@/components/visits/VisitTrapRow';
+import { useNow } from '@/hooks/useNow';
+import { useRequireConnection } from '@/hooks/useRequireConnection';
+import { useTraps } from '@/hooks/useTraps';
+import { useVisitDetail } from '@/hooks/useVisitDetail';
+import { spacing } from '@/theme';
+import type { RootScreenProps } from '@/types/navigation';
+import { createRequiredTextSchema } from '@/utils/fieldSchemas';
+
+const reasonSchema = createRequiredTextSchema('Enter a reason for the log.');
+const reasonPresets = ['Wrong customer', 'Wrong traps', 'Registered twice'].map(
+  text => ({ label: text, text })
+);
+
+export function VisitDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'VisitDetail'>) {
+  const now = useNow();
+  const requireConnection = useRequireConnection();
+  const { trapsById } = useTraps();
+  const { visit, error, refresh, canVoid, markVoid } = useVisitDetail(
+    route.params.visitId
+  );
+  const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
+
+  const header = (
+    <StackHeader
+      title="Visit"
+      subtitle={visit?.customerName}
+      action={
+        canVoid && (
+          <Button
+            variant="text"
+            icon="ban"
+            label="Void"
+            accessibilityLabel="Void this visit"
+            onPress={() =>
+              setIsVoidSheetOpen(requireConnection('Voiding a visit'))
+            }
+            style={styles.voidButton}
+          />
+        )
+      }
+    />
+  );
+  if (!visit) {
+    return (
+      <Screen header={header}>
+        <PendingContent subject="this visit" error={error} onRetry={refresh} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <ListContent
+        data={visit.traps}
+        keyExtractor={trap => trap.trapId}
+        onRefresh={refresh}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <VisitSummaryCard visit={visit} now={now} />
+            {visit.traps.length > 0 && <SectionHeader title="Traps" />}
+          </View>
+        }
+        renderItem={({ item: { trapId }, item, index }) => (
+          <GroupedItem
+            isFirst={index === 0}
+            isLast={index === visit.traps.length - 1}
+          >
+            <VisitTrapRow
+              trap={item}
+              onPress={
+                trapsById.has(trapId)
+                  ? () => navigation.push('TrapDetail', { trapId })
+                  : undefined
+              }
+            />
+          </GroupedItem>
+        )}
+      />
+      {isVoidSheetOpen && (
+        <FieldSheet
+          title="Void this visit?"
+          label="Reason"
+          hint="The visit stays in the log, marked as void. Its traps become due again as if it had not happened. This cannot be undone."
+          initialText=""
+          schema={reasonSchema}
+          inputProps={{ placeholder: 'What was wrong?' }}
+          presets={reasonPresets}
+          submitLabel="Void visit"
+          successMessage="Visit voided"
+          onSave={markVoid}
+          onClose={() => setIsVoidSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  voidButton: { paddingHorizontal: spacing.md },
+});

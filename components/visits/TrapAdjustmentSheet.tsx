@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FieldFrame, TextField } from '@/components/forms';
+import { BottomSheet } from '@/components/modals';
+import { Button, Chip, ChipRow } from '@/components/ui';
+import type {
+  DraftDetails,
+  DraftTrap,
+} from '@/services/outbox/visitDraftFormat';
+import { spacing } from '@/theme';
+import { addActions, removeAction, type TrapOption } from '@/utils/visitDraft';
+import { validateNote } from '@/utils/visitValidation';
+
+import { ActionDetailFields } from './ActionDetailFields';
+import { describeTrapOption } from './TrapOptionRow';
+import { actionLabels } from './visitWording';
+
+interface TrapAdjustmentSheetProps {
+  option: TrapOption;
+  draftTrap: DraftTrap;
+  sharedDetails: DraftDetails;
+  /** The selected trap that follows this one. */
+  nextOption?: TrapOption;
+  onChange: (changes: Partial<DraftTrap>) => void;
+  onAdjust: (option: TrapOption) => void;
+  onClose: () => void;
+}
+
+/** Each change applies at once, so closing the sheet in any way loses nothing. */
+export function TrapAdjustmentSheet({
+  option,
+  draftTrap: { actions, details, note },
+  sharedDetails,
+  nextOption,
+  onChange,
+  onAdjust,
+  onClose,
+}: TrapAdjustmentSheetProps) {
+  return (
+    <BottomSheet
+      title={option.label}
+      subtitle={describeTrapOption(option)}
+      onClose={onClose}
+      footer={
+        <View style={styles.buttons}>
+          {nextOption && (
+            <Button
+              variant="secondary"
+              label="Next trap"
+              onPress={() => onAdjust(nextOption)}
+              style={styles.button}
+            />
+          )}
+          <Button label="Done" onPress={onClose} style={styles.button} />
+        </View>
+      }
+    >
+      <FieldFrame label="Work done">
+        <ChipRow>
+          {addActions(option.offeredActions, actions).map(action => (
+            <Chip
+              key={action}
+              role="checkbox"
+              label={actionLabels[action]}
+              accessibilityLabel={`${actionLabels[action]} at ${option.label}`}
+              isSelected={actions.includes(action)}
+              onPress={() =>
+                onChange({
+                  actions: actions.includes(action)
+                    ? removeAction(actions, action)
+                    : addActions(actions, [action]),
+                })
+              }
+            />
+          ))}
+        </ChipRow>
+      </FieldFrame>
+      <ActionDetailFields
+        actions={actions}
+        details={details}
+        defaults={sharedDetails}
+        onChange={nextDetails => onChange({ details: nextDetails })}
+      />
+      <TextField
+        label="Note on this trap"
+        placeholder="Optional"
+        multiline
+        value={note}
+        error={validateNote(note)}
+        onChangeText={text => onChange({ note: text })}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Avatar, ListGroup, ListRow, Notice } from '@/components/ui';
+import { spacing } from '@/theme';
+import type { Visit } from '@/types/api';
+import { formatCount, joinParts } from '@/utils/formatText';
+import {
+  formatClockTime,
+  formatDateTime,
+  formatDayHeading,
+} from '@/utils/formatTime';
+
+import { describeWork } from './visitWording';
+
+interface VisitSummaryCardProps {
+  visit: Visit;
+  now: Date;
+}
+
+function describeCatches({ traps }: Visit): string | false {
+  const count = traps.reduce((sum, trap) => sum + (trap.catchCount ?? 0), 0);
+  return count > 0 && formatCount(count, 'catch', 'catches');
+}
+
+export function VisitSummaryCard({ visit, now }: VisitSummaryCardProps) {
+  const { at, recordedAt, voidedAt, traps, note } = visit;
+  return (
+    <View style={styles.column}>
+      {voidedAt && (
+        <Notice
+          tone="danger"
+          icon="ban"
+          title="This visit is void"
+          message={joinParts(
+            [
+              `“${visit.voidReason}”`,
+              joinParts([visit.voidedByName, formatDateTime(voidedAt, now)]),
+              'It no longer counts toward due dates or reports.',
+            ],
+            '\n'
+          )}
+        />
+      )}
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={visit.userName} />}
+          title={`${formatDayHeading(at, now)}, ${formatClockTime(at)}`}
+          subtitle={joinParts(
+            [visit.userName, `Registered: ${formatDateTime(recordedAt, now)}`],
+            '\n'
+          )}
+          subtitleLineCount={4}
+        />
+        {traps.length > 0 && (
+          <ListRow
+            icon="construct"
+            title={joinParts([
+              `${formatCount(traps.length, 'trap')} serviced`,
+              describeCatches(visit),
+            ])}
+            subtitle={describeWork(traps)}
+            subtitleLineCount={4}
+          />
+        )}
+        {note ? (
+          <View style={styles.note}>
+            <AppText variant="label" color="textTertiary">
+              Note
+            </AppText>
+            <AppText selectable>{note}</AppText>
+          </View>
+        ) : null}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  note: { gap: spacing.xs, padding: 14 },
+});

@@ -1,0 +1,112 @@
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useState } from 'react';
+
+import { usePreferences } from '@/hooks/usePreferences';
+import { useTrapOptions } from '@/hooks/useTrapOptions';
+import { useUnsentVisits, useWaitingTrapIds } from '@/hooks/useUnsentVisits';
+import { useVisitDrafts } from '@/hooks/useVisitDrafts';
+import type { VisitDraft } from '@/services/outbox/visitDraftFormat';
+import type { RootStackParamList } from '@/types/navigation';
+import { SERVICE_ACTIONS } from '@/utils/serviceActions';
+import {
+  createVisitDraft,
+  selectDueTraps,
+  setTrapsSelected,
+  type TrapOption,
+} from '@/utils/visitDraft';
+import { createDraftFromRequest } from '@/utils/visitRequest';
+
+export type VisitFormParams = RootStackParamList['VisitForm'];
+export type DraftUpdater = (update: (draft: VisitDraft) => VisitDraft) => void;
+
+/** The server accepts work on a trap that was deleted or moved in the meantime. */
+function addDepartedTraps(
+  options: TrapOption[],
+  traps: VisitDraft['traps']
+): TrapOption[] {
+  const listedIds = new Set(options.map(option => option.id));
+  const departedOptions = Object.entries(traps)
+    .filter(([id]) => !listedIds.has(id))
+    .map(([id, { label }]) => ({ id, label, offeredActions: SERVICE_ACTIONS }));
+  return departedOptions.length > 0
+    ? [...options, ...departedOptions]
+    : options;
+}
+
+/** The visit form's state. It starts from a rejected visit, a stored draft or nothing. */
+export function useVisitDraft(params: VisitFormParams) {
+  const { customerId, trapIds = [], selectDue, rejectedClientId } = params;
+  const customerOptions = useTrapOptions(customerId);
+  const storedDrafts = useVisitDrafts();
+  const unsentVisits = useUnsentVisits({ customerId });
+  const waitingTrapIds = useWaitingTrapIds();
+  const { preferences } = usePreferences();
+
+  function createNewDraft(): VisitDraft {
+    const draft = createVisitDraft({
+      clientId: randomUUID(),
+      customerId,
+      at: new Date().toISOString(),
+      sharedDetails: {
+        baitProduct: preferences.lastBaitProduct,
+        baitAmountGrams: preferences.lastBaitAmountGrams?.toString(),
+      },
+    });
+    return selectDue
+      ? selectDueTraps(
+          draft,
+          customerOptions.filter(({ id }) => !waitingTrapIds.has(id))
+        )
+      : draft;
+  }
+
+  const [initialState] = useState(() => {
+    const rejectedVisit = unsentVisits.find(
+      ({ id }) => id === rejectedClientId
+    );
+    if (rejectedVisit) {
+      const { request, trapLabels } = rejectedVisit;
+      return {
+        draft: createDraftFromRequest(request, trapLabels),
+        rejectedVisit,
+        isRestored: false,
+      };
+    }
+    const storedDraft = storedDrafts.find(
+      draft => draft.customerId === customerId
+    );
+    return {
+      draft: setTrapsSelected(
+        storedDraft ?? createNewDraft(),
+        customerOptions.filter(({ id }) => trapIds.includes(id)),
+        true
+      ),
+      isRestored: storedDraft !== undefined,
+    };
+  });
+  const [draft, setDraft] = useState(initialState.draft);
+  const updateDraft: DraftUpdater = setDraft;
+
+  const { traps } = draft;
+  const options = useMemo(
+    () => addDepartedTraps(customerOptions, traps),
+    [customerOptions, traps]
+  );
+  const selectedOptions = useMemo(
+    () => options.filter(({ id }) => traps[id]?.isSelected),
+    [options, traps]
+  );
+
+  return {
+    draft,
+    updateDraft,
+    options,
+    selectedOptions,
+    waitingTrapIds,
+    isChanged: draft !== initialState.draft,
+    isRestored: initialState.isRestored,
+    rejectedVisit: initialState.rejectedVisit,
+  };
+}
+
+export type VisitDraftState = ReturnType<typeof useVisitDraft>;
