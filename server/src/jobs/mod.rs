@@ -8,8 +8,8 @@ use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 pub use signal_check::check_signals;
 
-use crate::auth;
 use crate::state::AppState;
+use crate::{auth, gateway};
 
 /// Hourly, between two signal checks.
 const CLEANUP_CRON: &str = "0 17 * * * *";
@@ -62,5 +62,6 @@ async fn run_signal_check(state: AppState) -> anyhow::Result<()> {
 
 async fn run_cleanup(state: AppState) -> anyhow::Result<()> {
     auth::delete_expired_records(&state.pool, state.clock.now()).await?;
+    gateway::delete_expired_events(&state).await?;
     Ok(())
 }

@@ -1,1 +1,6 @@
-//! Tests of `auth`.
+mod codes;
+mod passwords;
+mod route_guards;
+mod secrets;
+mod sessions;
+mod signup;

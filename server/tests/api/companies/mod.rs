@@ -1,1 +1,4 @@
-//! Tests of `companies`.
+mod invites;
+mod joining;
+mod members;
+mod settings;

@@ -1,1 +1,8 @@
-//! Tests of `delivery`.
+mod fixture;
+mod mail_content;
+mod mail_queue;
+mod push;
+mod push_tokens;
+mod workers;
+
+pub use fixture::AlertFixture;

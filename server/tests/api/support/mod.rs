@@ -2,6 +2,9 @@ mod account;
 mod app;
 mod client;
 mod clock;
+mod delivery;
+mod sign_in;
+mod smtp_sink;
 
 use std::time::Duration;
 
@@ -9,6 +12,8 @@ pub use account::{Account, get_id};
 pub use app::{TestApp, TestAppBuilder};
 pub use client::{Client, TestResponse};
 pub use clock::FakeClock;
+pub use sign_in::PASSWORD;
+pub use smtp_sink::{ReceivedMail, SmtpSink};
 
 /// Bounds a wait for something that must happen. It is generous, because only a failing test reaches it.
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
