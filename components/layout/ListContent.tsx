@@ -6,7 +6,7 @@ import {
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, TOUCH_TARGET_SIZE } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
@@ -20,7 +20,7 @@ interface ListContentProps<Item> extends Omit<
 }
 
 // FlashList holds the scroll position, which would put a new first row off-screen.
-const scrollAnchoring = { autoscrollToTopThreshold: TOUCH_TARGET_SIZE };
+const scrollAnchoring = { disabled: true };
 
 export function ListContent<Item>({
   onRefresh,
