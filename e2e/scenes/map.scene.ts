@@ -54,7 +54,9 @@ test('position editor', async ({ app, demo, page, context }) => {
 test('map without traps', async ({ app, backend, page }) => {
   await app.open(await backend.signUp());
   await app.openTab('Map');
-  await expect(page.getByText('No traps yet')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'No traps yet' })
+  ).toBeVisible();
   await app.capture('map-empty');
 });
 

@@ -23,7 +23,7 @@ type TrapLocation = Pick<Trap, 'id' | 'lat' | 'lng'>;
 
 /** react-native-maps becomes slow at a few hundred markers. */
 export const MAX_MARKER_COUNT = 200;
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 44;
 const MAX_INDEX_ZOOM = 22;
 /** The closest zoom at which both platforms have satellite imagery nearly everywhere. */
 const MAX_IMAGERY_ZOOM = 19;
@@ -67,7 +67,7 @@ export function createClusterIndex(
 
   return (region, viewport) => {
     const boundingBox = getBoundingBox(region);
-    let zoom = Math.min(Math.floor(getZoom(region, viewport)), MAX_INDEX_ZOOM);
+    let zoom = Math.min(Math.round(getZoom(region, viewport)), MAX_INDEX_ZOOM);
     let features = index.getClusters(boundingBox, zoom);
     while (features.length > MAX_MARKER_COUNT && zoom > 0) {
       zoom -= 1;

@@ -16,12 +16,17 @@ const FIELDS = `
 
 const BUILDINGS = `
   <rect width="512" height="512" fill="#45543a"/>
-  <path d="M0 470h512M470 0v512" stroke="#5f6368" stroke-width="30"/>
-  <path d="M30 30h120v70H30Z" fill="#5a6a3f"/>
-  <g transform="rotate(-14 240 250)">
-    <rect x="80" y="130" width="330" height="250" fill="#797770"/>
-    <rect x="105" y="155" width="175" height="160" fill="#b4b7ba"/>
-    <rect x="305" y="165" width="75" height="105" fill="#99705c"/>
+  <path d="M0 498h512M498 0v512" stroke="#5f6368" stroke-width="14"/>
+  <g transform="rotate(-8 245 245)">
+    <rect x="35" y="35" width="420" height="420" fill="#797770"/>
+    <rect x="55" y="55" width="170" height="140" fill="#b4b7ba"/>
+    <rect x="250" y="55" width="70" height="100" fill="#99705c"/>
+    <rect x="345" y="55" width="90" height="170" fill="#a0a4a8"/>
+    <rect x="55" y="220" width="100" height="90" fill="#5a6a3f"/>
+    <rect x="180" y="220" width="140" height="120" fill="#a0a4a8"/>
+    <rect x="55" y="335" width="100" height="100" fill="#99705c"/>
+    <rect x="180" y="365" width="140" height="70" fill="#5a6a3f"/>
+    <rect x="345" y="250" width="90" height="185" fill="#b4b7ba"/>
   </g>`;
 
 /** A drawn pattern that moves and scales with the camera. It shows no real terrain. */
