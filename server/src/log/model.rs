@@ -96,7 +96,7 @@ pub struct LogEntry {
     pub details: LogDetails,
     #[schema(required)]
     pub visit_id: Option<Uuid>,
-    /// Whether the entry's visit is void.
+    /// Whether the entry records work of a visit that is void.
     pub voided: bool,
     /// The current status, for the kind `notification`.
     #[schema(required)]

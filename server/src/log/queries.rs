@@ -28,7 +28,8 @@ pub async fn list_entries(
 ) -> sqlx::Result<Vec<LogEntry>> {
     let builder = QueryBuilder::new(
         "SELECT e.*, concat_ws(': ', e.title, e.detail) AS text,
-                coalesce((SELECT voided_at IS NOT NULL FROM visits WHERE id = e.visit_id), false) AS voided,
+                e.kind <> 'visit_voided'
+                    AND coalesce((SELECT voided_at IS NOT NULL FROM visits WHERE id = e.visit_id), false) AS voided,
                 (SELECT email_status FROM notifications
                  WHERE e.kind = 'notification' AND company_id = e.company_id AND id = e.ref_id) AS email_status
          FROM (SELECT * FROM (",

@@ -1,1 +1,3 @@
-//! Tests of `log`.
+mod export;
+mod filters;
+mod permanence;

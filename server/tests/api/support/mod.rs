@@ -3,6 +3,7 @@ mod app;
 mod client;
 mod clock;
 mod delivery;
+mod service_fixture;
 mod sign_in;
 mod smtp_sink;
 
@@ -12,6 +13,7 @@ pub use account::{Account, get_id};
 pub use app::{TestApp, TestAppBuilder};
 pub use client::{Client, TestResponse};
 pub use clock::FakeClock;
+pub use service_fixture::{ServiceFixture, build_service, collect_field};
 pub use sign_in::PASSWORD;
 pub use smtp_sink::{ReceivedMail, SmtpSink};
 

@@ -1,1 +1,2 @@
-//! Tests of `trap_types`.
+mod consumables;
+mod editing;

@@ -1,1 +1,4 @@
-//! Tests of `visits`.
+mod create;
+mod emptying;
+mod validation;
+mod void;
