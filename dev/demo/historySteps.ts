@@ -24,7 +24,7 @@ const VISIT_INTERVAL_DAYS = 28;
 /** Traps at an infestation, whose rate replaces their type's. */
 const ACTIVATION_RATES: Record<string, number> = {
   'G-02': 0.3,
-  'G-04': 0.45,
+  'G-04': 0.38,
   'R-01': 0.12,
   'T-01': 0.06,
 };
