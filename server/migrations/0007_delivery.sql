@@ -28,7 +28,9 @@ CREATE VIEW alert_recipients AS
 SELECT company_id, id AS user_id, 'email'::delivery_channel AS channel FROM users WHERE email_alerts
 UNION ALL
 SELECT company_id, id, 'push' FROM users u
-WHERE push_enabled AND EXISTS (SELECT FROM sessions s JOIN push_tokens p ON p.session_id = s.id WHERE s.user_id = u.id);
+-- Counting stays an index lookup per user. EXISTS is planned as a hash of all companies' tokens.
+WHERE push_enabled
+  AND (SELECT count(*) FROM sessions s JOIN push_tokens p ON p.session_id = s.id WHERE s.user_id = u.id) > 0;
 
 -- At most one row. A gap since last_checked_at means that the server was down.
 CREATE TABLE signal_check_state (

@@ -17,7 +17,7 @@ pub struct Config {
     pub mail_from: Mailbox,
     pub listen_address: SocketAddr,
     pub push_relay_url: Option<Url>,
-    pub push_ios_bundle_id: Option<String>,
+    pub push_ios_bundle_id: String,
     pub signal_check_cron: String,
     pub cors_allowed_origins: Vec<HeaderValue>,
 }
@@ -52,7 +52,7 @@ impl Config {
                 .map(|value| parse_http_url(&value))
                 .transpose()
                 .map_err(name_variable("PUSH_RELAY_URL"))?,
-            push_ios_bundle_id: get("PUSH_IOS_BUNDLE_ID"),
+            push_ios_bundle_id: get_or("PUSH_IOS_BUNDLE_ID", "com.trapward.app"),
             signal_check_cron: get_or("SIGNAL_CHECK_CRON", "0 */5 * * * *"),
             cors_allowed_origins: parse_origins(&get_or("CORS_ALLOWED_ORIGINS", ""))
                 .map_err(name_variable("CORS_ALLOWED_ORIGINS"))?,

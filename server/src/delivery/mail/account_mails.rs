@@ -32,7 +32,7 @@ pub fn build_invite_mail(invite: &InviteDetails) -> Mail {
         ),
         rows: vec![
             Row::new("Step 1", "Open the Trapward app on your phone."),
-            Row::new("Step 2", &format!("Choose to sign in with a code, and enter {}.", invite.email)),
+            Row::new("Step 2", &format!("Tap “E-mail me a code instead”, and enter {}.", invite.email)),
             Row::new("Step 3", &format!("Enter the code that we send you, and join {company}.")),
         ],
         instruction: format!("The invite is valid until {}.", invite.expires_at.format("%-d %B %Y, %H:%M UTC")),

@@ -20,7 +20,7 @@ const UNREGISTERED_ERRORS: [&str; 4] =
 pub struct RelayPushSender {
     client: Client,
     endpoint: String,
-    ios_bundle_id: Option<String>,
+    ios_bundle_id: String,
 }
 
 #[derive(Deserialize)]
@@ -37,7 +37,7 @@ struct RelayLog {
 }
 
 impl RelayPushSender {
-    pub fn new(base_url: &Url, ios_bundle_id: Option<String>) -> anyhow::Result<Self> {
+    pub fn new(base_url: &Url, ios_bundle_id: String) -> anyhow::Result<Self> {
         Ok(Self {
             client: Client::builder().timeout(REQUEST_TIMEOUT).build()?,
             endpoint: format!("{}/api/push", base_url.as_str().trim_end_matches('/')),
