@@ -1,18 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useToast } from '@/contexts/ToastContext';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormExit } from '@/hooks/useFormExit';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSession } from '@/hooks/useSession';
 import { setPassword } from '@/services/user.service';
 import { putProfile } from '@/stores/sessionStore';
 import { hasErrorCode } from '@/types/errors';
 import { newPasswordSchema } from '@/utils/accountSchemas';
-import { playSuccessHaptic } from '@/utils/haptics';
 
 const passwordSchema = z.object({
   currentPassword: z.string().transform(password => password || undefined),
@@ -21,8 +18,6 @@ const passwordSchema = z.object({
 
 /** `isAfterCode` is true right after a sign-in by code, when the server waives the current password. */
 export function usePasswordForm(isAfterCode: boolean) {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const { user } = useSession();
   const [needsCurrentPassword, setNeedsCurrentPassword] = useState(
     user.hasPassword && !isAfterCode
@@ -31,12 +26,7 @@ export function usePasswordForm(isAfterCode: boolean) {
     resolver: zodResolver(passwordSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-
-  function close() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const { close, closeAfterSave } = useFormExit(form.formState.isDirty);
 
   const submission = useFormSubmit(form, async request => {
     try {
@@ -48,9 +38,7 @@ export function usePasswordForm(isAfterCode: boolean) {
       }
       throw error;
     }
-    playSuccessHaptic();
-    showToast({ message: 'Password saved' });
-    close();
+    closeAfterSave('Password saved');
   });
 
   return { form, needsCurrentPassword, close, ...submission };

@@ -7,6 +7,7 @@ import {
   emailInputProps,
   PasswordField,
 } from '@/components/forms/accountFields';
+import { getNextFieldProps } from '@/components/forms/focusChain';
 import { Button, Notice } from '@/components/ui';
 import { useSessionExpiry } from '@/hooks/useSession';
 import { useSignInForm } from '@/hooks/useSignInForm';
@@ -56,9 +57,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
         label="E-mail"
         {...emailInputProps}
         autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <PasswordField
         control={form.control}

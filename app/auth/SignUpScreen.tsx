@@ -7,6 +7,7 @@ import {
   PasswordField,
   personNameInputProps,
 } from '@/components/forms/accountFields';
+import { getNextFieldProps } from '@/components/forms/focusChain';
 import { Button, Notice } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSignUpForm } from '@/hooks/useSignUpForm';
@@ -55,18 +56,14 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
         name="name"
         label="Your name"
         {...personNameInputProps}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('companyName')}
+        {...getNextFieldProps(form, 'companyName')}
       />
       <FormTextField
         control={form.control}
         name="companyName"
         label="Company name"
         {...companyNameInputProps}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        {...getNextFieldProps(form, 'email')}
       />
       <FormTextField
         control={form.control}
@@ -74,9 +71,7 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
         label="E-mail"
         {...emailInputProps}
         textContentType="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <PasswordField
         isNew

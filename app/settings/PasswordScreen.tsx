@@ -1,4 +1,5 @@
 import { PasswordField } from '@/components/forms/accountFields';
+import { getNextFieldProps } from '@/components/forms/focusChain';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { AppText, Button, Notice } from '@/components/ui';
 import { usePasswordForm } from '@/hooks/usePasswordForm';
@@ -70,9 +71,7 @@ export function PasswordScreen({ route }: RootScreenProps<'Password'>) {
           name="currentPassword"
           label="Current password"
           hint="Forgot it? Sign out and choose “Forgot password?”."
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          {...getNextFieldProps(form, 'newPassword')}
         />
       )}
       <PasswordField

@@ -1,9 +1,7 @@
 import type { PushPermission, PushSender } from '@/adapters/pushSender';
 
 import { fakeRegistration } from './fakeRegistration';
-
-/** Set this `localStorage` key to `requestable` or `denied` to preview those states. */
-const PERMISSION_KEY = 'trapward-development:push-permission';
+import { PERMISSION_KEY } from './previewSettings';
 
 function readPermission(): PushPermission {
   const value = localStorage.getItem(PERMISSION_KEY);

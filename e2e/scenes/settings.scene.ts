@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import { PERMISSION_KEY } from '@/dev/adapters/previewSettings';
+import { addTechnician, inviteTechnician } from '@/dev/backend/teamAccounts';
+import { DEMO_TECHNICIAN } from '@/dev/demo/logins';
+
+import { expect, test } from '../support/fixtures';
+import { createLongNamesAccount } from '../support/longNames';
+
+const pressButton = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+
+test('owner', async ({ app, demo, page }) => {
+  await app.open(demo);
+  await app.openTab('Settings');
+  await expect(page.getByText('2 members')).toBeVisible();
+  await app.capture('settings', { height: 1050 });
+
+  await pressButton(page, 'Appearance');
+  await app.capture('settings-appearance');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Notifications');
+  await app.capture('settings-notifications');
+  await pressButton(page, 'Signal timeout');
+  await app.capture('settings-signal-timeout');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Maya');
+  await app.capture('settings-profile');
+  await pressButton(page, 'Change password');
+  await app.capture('settings-password');
+});
+
+test('team', async ({ app, demo, page }) => {
+  await app.open(demo);
+  await app.openTab('Settings');
+  await pressButton(page, 'Team');
+  await expect(page.getByText('Pending')).toBeVisible();
+  await app.capture('team');
+
+  await pressButton(page, 'priya');
+  await app.capture('team-invite-actions');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Invite a technician');
+  await page.getByRole('textbox').fill(DEMO_TECHNICIAN.email);
+  await pressButton(page, 'Send invite');
+  await expect(page.getByText('already on your team')).toBeVisible();
+  await app.capture('team-invite-refused');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Tom');
+  await app.capture('team-member');
+  await pressButton(page, 'Remove from team');
+  await app.capture('team-member-removal');
+});
+
+test('technician with push denied', async ({ app, backend, page }) => {
+  const technician = await backend.signIn(DEMO_TECHNICIAN);
+  await technician.api.patch('/me', { emailAlerts: false });
+  await page.addInitScript(
+    key => localStorage.setItem(key, 'denied'),
+    PERMISSION_KEY
+  );
+  await app.open(technician);
+  await app.openTab('Settings');
+  await pressButton(page, 'Notifications');
+  await app.capture('settings-push-denied');
+
+  await pressButton(page, 'Turn on e-mail alerts');
+  await expect(page.getByText('Alerts now go to')).toBeVisible();
+  await app.capture('settings-push-denied-with-email');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Team');
+  await app.capture('team-read-only');
+});
+
+test.describe('without a relay', () => {
+  test.use({ serverEnv: { PUSH_RELAY_URL: undefined } });
+
+  test('long names', async ({ app, backend, page }) => {
+    const owner = await createLongNamesAccount(backend);
+    await addTechnician(backend, owner, 'Bartholomew Wolfeschlegelsteinhausen');
+    await inviteTechnician(
+      owner,
+      'maximiliana.throckmorton-ashdown@environmental-services.example'
+    );
+    await backend.runSql(
+      `UPDATE invites SET expires_at = now() - interval '2 days'`
+    );
+    await app.open(owner);
+    await app.openTab('Settings');
+    await expect(page.getByText('2 members')).toBeVisible();
+    await app.capture('settings-long-names');
+
+    await pressButton(page, 'Team');
+    await app.capture('team-long-names');
+
+    await pressButton(page, 'Bartholomew');
+    await pressButton(page, 'Hand over');
+    await app.capture('team-hand-over-long-names');
+  });
+});
