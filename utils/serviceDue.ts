@@ -8,10 +8,19 @@ import type {
 import { groupBy } from './collections';
 import { formatCount, joinParts } from './formatText';
 
-export interface DueTrap {
+interface DueTrap {
   trap: Trap;
   mostUrgentNeed: ServiceNeed;
 }
+
+/** `id` is the trap's in a `trap` row, and the customer's in the others. */
+export type ServiceDueListRow =
+  | { type: 'customer'; id: string; supplies: string }
+  | ({ type: 'trap'; id: string; isFirst: boolean; isLast: boolean } & DueTrap)
+  | { type: 'expander'; id: string; hiddenCount: number };
+
+/** Keeps one customer's routine work from burying the next customer's catch. */
+const COLLAPSED_TRAP_COUNT = 4;
 
 const NEED_RANKS: Record<ServiceNeedKind, number> = {
   emptying: 0,
@@ -65,4 +74,36 @@ export function describeSupplies(traps: readonly Trap[]): string {
     }),
     ', '
   );
+}
+
+export function createServiceDueRows(
+  traps: readonly Trap[],
+  expandedCustomerIds: readonly string[]
+): ServiceDueListRow[] {
+  return [...groupDueTraps(traps)].flatMap(([id, dueTraps]) => {
+    const emptyingCount = dueTraps.filter(({ trap }) =>
+      hasServiceNeed(trap, 'emptying')
+    ).length;
+    const visibleCount = Math.max(COLLAPSED_TRAP_COUNT, emptyingCount);
+    const hiddenCount = dueTraps.length - visibleCount;
+    const isCollapsed = hiddenCount > 1 && !expandedCustomerIds.includes(id);
+    const visibleTraps = isCollapsed
+      ? dueTraps.slice(0, visibleCount)
+      : dueTraps;
+    const supplies = describeSupplies(dueTraps.map(({ trap }) => trap));
+
+    const rows: ServiceDueListRow[] = [{ type: 'customer', id, supplies }];
+    visibleTraps.forEach(({ trap, mostUrgentNeed }, index) =>
+      rows.push({
+        type: 'trap',
+        id: trap.id,
+        trap,
+        mostUrgentNeed,
+        isFirst: index === 0,
+        isLast: index === dueTraps.length - 1,
+      })
+    );
+    if (isCollapsed) rows.push({ type: 'expander', id, hiddenCount });
+    return rows;
+  });
 }

@@ -55,11 +55,14 @@ export function addActions(
   );
 }
 
-export function removeAction(
+export function setAction(
   actions: readonly ServiceActionKind[],
-  removedAction: ServiceActionKind
+  action: ServiceActionKind,
+  isApplied: boolean
 ): ServiceActionKind[] {
-  return actions.filter(action => action !== removedAction);
+  return isApplied
+    ? addActions(actions, [action])
+    : actions.filter(item => item !== action);
 }
 
 export function getSharedActions(
@@ -136,8 +139,6 @@ export function setSharedAction(
   action: ServiceActionKind,
   isApplied: boolean
 ): VisitDraft {
-  const updateActions = (actions: ServiceActionKind[]) =>
-    isApplied ? addActions(actions, [action]) : removeAction(actions, action);
   const affectedOptions = options.filter(({ id, offeredActions }) =>
     isApplied
       ? isTrapSelected(draft, id) && offeredActions.includes(action)
@@ -145,9 +146,9 @@ export function setSharedAction(
   );
   return {
     ...updateTraps(draft, affectedOptions, trap => ({
-      actions: updateActions(trap.actions),
+      actions: setAction(trap.actions, action, isApplied),
     })),
-    sharedActions: updateActions(draft.sharedActions),
+    sharedActions: setAction(draft.sharedActions, action, isApplied),
   };
 }
 

@@ -20,6 +20,8 @@ export type DetailErrors = Partial<Record<keyof DraftDetails, string>>;
 export type TrapErrors = DetailErrors & { note?: string };
 
 export interface VisitErrors {
+  /** The visit is empty, which is the fault of no single field. */
+  content?: string;
   traps?: string;
   actions?: string;
   details?: string;
@@ -60,11 +62,7 @@ export function validateTrap({
   return { ...validateDetails(details, actions), note: validateNote(note) };
 }
 
-function validateSelection(
-  draft: VisitDraft,
-  traps: DraftTrap[]
-): string | undefined {
-  if (!hasContent(draft)) return 'Select a trap, or write a note.';
+function validateSelection(traps: DraftTrap[]): string | undefined {
   if (traps.length > MAX_VISIT_TRAP_COUNT) {
     return `Select at most ${formatNumber(MAX_VISIT_TRAP_COUNT)} traps, and register the rest in a second visit.`;
   }
@@ -90,7 +88,10 @@ export function validateVisitDraft(draft: VisitDraft, now: Date): VisitErrors {
   const traps = getSelectedTraps(draft).map(([, trap]) => trap);
   const actions = [...new Set(traps.flatMap(trap => trap.actions))];
   return {
-    traps: validateSelection(draft, traps),
+    content: hasContent(draft)
+      ? undefined
+      : 'Select a trap or write a note first.',
+    traps: validateSelection(traps),
     actions: validateActions(traps),
     details: getFirstError(validateDetails(draft.sharedDetails, actions)),
     note: validateNote(draft.note),

@@ -87,7 +87,14 @@ export function RootNavigator() {
               <Stack.Screen name="TrapDetail" component={TrapDetailScreen} />
               <Stack.Screen name="TrapEvents" component={TrapEventsScreen} />
               <Stack.Screen name="TrapForm" component={TrapFormScreen} />
-              <Stack.Screen name="VisitForm" component={VisitFormScreen} />
+              <Stack.Screen
+                name="VisitForm"
+                component={VisitFormScreen}
+                // Two forms for one customer would share a draft and its clientId.
+                getId={({ params }) =>
+                  params.rejectedClientId ?? params.customerId
+                }
+              />
               <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
               <Stack.Screen
                 name="CustomerVisits"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
 
 import {
   ListContent,
@@ -8,7 +9,7 @@ import {
 } from '@/components/layout';
 import { ServiceDueHeader } from '@/components/service/ServiceDueHeader';
 import { ServiceDueRow } from '@/components/service/ServiceDueRow';
-import { EmptyState, GroupedItem } from '@/components/ui';
+import { EmptyState, GroupedItem, Icon, ListRow } from '@/components/ui';
 import { useCustomers } from '@/hooks/useCustomers';
 import { useNow } from '@/hooks/useNow';
 import { useServiceDue } from '@/hooks/useServiceDue';
@@ -18,40 +19,11 @@ import { useTrapTypes } from '@/hooks/useTrapTypes';
 import { useWaitingTrapIds } from '@/hooks/useUnsentVisits';
 import { useVisitDrafts } from '@/hooks/useVisitDrafts';
 import type { ServiceNeed, Trap } from '@/types/api';
+import { formatCount } from '@/utils/formatText';
 import {
-  describeSupplies,
-  groupDueTraps,
-  type DueTrap,
+  createServiceDueRows,
+  type ServiceDueListRow,
 } from '@/utils/serviceDue';
-
-type Row =
-  | { type: 'customer'; id: string; supplies: string }
-  | ({ type: 'trap'; id: string; isFirst: boolean; isLast: boolean } & DueTrap);
-
-function createRows(
-  traps: readonly Trap[],
-  waitingTrapIds: ReadonlySet<string>
-): Row[] {
-  return [...groupDueTraps(traps)].flatMap(([customerId, dueTraps]): Row[] => [
-    {
-      type: 'customer',
-      id: customerId,
-      supplies: describeSupplies(
-        dueTraps
-          .map(({ trap }) => trap)
-          .filter(trap => !waitingTrapIds.has(trap.id))
-      ),
-    },
-    ...dueTraps.map(({ trap, mostUrgentNeed }, index): Row => ({
-      type: 'trap',
-      id: trap.id,
-      trap,
-      mostUrgentNeed,
-      isFirst: index === 0,
-      isLast: index === dueTraps.length - 1,
-    })),
-  ]);
-}
 
 export function ServiceDueList() {
   const navigation = useNavigation();
@@ -63,9 +35,10 @@ export function ServiceDueList() {
   const { trapTypesById } = useTrapTypes();
   const drafts = useVisitDrafts();
   const waitingTrapIds = useWaitingTrapIds();
+  const [expandedCustomerIds, setExpandedCustomerIds] = useState<string[]>([]);
   const rows = useMemo(
-    () => createRows(dueTraps, waitingTrapIds),
-    [dueTraps, waitingTrapIds]
+    () => createServiceDueRows(dueTraps, expandedCustomerIds),
+    [dueTraps, expandedCustomerIds]
   );
 
   // Only the owner can change a mapping; Trap detail explains that to the others.
@@ -76,6 +49,55 @@ export function ServiceDueList() {
         : navigation.navigate('TrapDetail', { trapId: trap.id }),
     [navigation, isOwner]
   );
+
+  function renderRow({
+    item: row,
+    index,
+  }: ListRenderItemInfo<ServiceDueListRow>) {
+    switch (row.type) {
+      case 'customer':
+        return (
+          <ServiceDueHeader
+            customerName={customersById.get(row.id)?.name ?? 'Customer'}
+            supplies={row.supplies}
+            hasDraft={drafts.some(draft => draft.customerId === row.id)}
+            isFirst={index === 0}
+            onOpenVisit={() =>
+              navigation.navigate('VisitForm', {
+                customerId: row.id,
+                selectDue: true,
+              })
+            }
+          />
+        );
+      case 'trap':
+        return (
+          <GroupedItem isFirst={row.isFirst} isLast={row.isLast}>
+            <ServiceDueRow
+              trap={row.trap}
+              need={row.mostUrgentNeed}
+              trapType={trapTypesById.get(row.trap.typeId)}
+              siteName={sitesById.get(row.trap.siteId ?? '')?.name}
+              isWaiting={waitingTrapIds.has(row.id)}
+              now={now}
+              onPress={openTrap}
+            />
+          </GroupedItem>
+        );
+      case 'expander':
+        return (
+          <GroupedItem isFirst={false} isLast>
+            <ListRow
+              title={`Show ${formatCount(row.hiddenCount, 'more trap')}`}
+              trailing={
+                <Icon name="chevron-down" size={18} color="textTertiary" />
+              }
+              onPress={() => setExpandedCustomerIds(ids => [...ids, row.id])}
+            />
+          </GroupedItem>
+        );
+    }
+  }
 
   if (status !== 'ready') {
     return <PendingContent subject="traps" error={error} onRetry={refresh} />;
@@ -95,37 +117,10 @@ export function ServiceDueList() {
   return (
     <ListContent
       data={rows}
-      keyExtractor={row => row.id}
+      keyExtractor={row => `${row.type}:${row.id}`}
       getItemType={row => row.type}
       onRefresh={refresh}
-      renderItem={({ item: row, index }) =>
-        row.type === 'customer' ? (
-          <ServiceDueHeader
-            customerName={customersById.get(row.id)?.name ?? 'Customer'}
-            supplies={row.supplies}
-            hasDraft={drafts.some(draft => draft.customerId === row.id)}
-            isFirst={index === 0}
-            onOpenVisit={() =>
-              navigation.navigate('VisitForm', {
-                customerId: row.id,
-                selectDue: true,
-              })
-            }
-          />
-        ) : (
-          <GroupedItem isFirst={row.isFirst} isLast={row.isLast}>
-            <ServiceDueRow
-              trap={row.trap}
-              need={row.mostUrgentNeed}
-              trapType={trapTypesById.get(row.trap.typeId)}
-              siteName={sitesById.get(row.trap.siteId ?? '')?.name}
-              isWaiting={waitingTrapIds.has(row.id)}
-              now={now}
-              onPress={openTrap}
-            />
-          </GroupedItem>
-        )
-      }
+      renderItem={renderRow}
     />
   );
 }

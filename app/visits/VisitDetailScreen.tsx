@@ -20,7 +20,7 @@ import type { RootScreenProps } from '@/types/navigation';
 import { createRequiredTextSchema } from '@/utils/fieldSchemas';
 
 const reasonSchema = createRequiredTextSchema('Enter a reason for the log.');
-const reasonPresets = ['Wrong customer', 'Wrong traps', 'Registered twice'].map(
+const reasonPresets = ['Wrong customer', 'Wrong traps', 'Duplicate'].map(
   text => ({ label: text, text })
 );
 
@@ -36,26 +36,7 @@ export function VisitDetailScreen({
   );
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
 
-  const header = (
-    <StackHeader
-      title="Visit"
-      subtitle={visit?.customerName}
-      action={
-        canVoid && (
-          <Button
-            variant="text"
-            icon="ban"
-            label="Void"
-            accessibilityLabel="Void this visit"
-            onPress={() =>
-              setIsVoidSheetOpen(requireConnection('Voiding a visit'))
-            }
-            style={styles.voidButton}
-          />
-        )
-      }
-    />
-  );
+  const header = <StackHeader title="Visit" subtitle={visit?.customerName} />;
   if (!visit) {
     return (
       <Screen header={header}>
@@ -75,6 +56,19 @@ export function VisitDetailScreen({
             <VisitSummaryCard visit={visit} now={now} />
             {visit.traps.length > 0 && <SectionHeader title="Traps" />}
           </View>
+        }
+        ListFooterComponent={
+          canVoid ? (
+            <Button
+              variant="danger"
+              icon="ban"
+              label="Void this visit"
+              onPress={() =>
+                setIsVoidSheetOpen(requireConnection('Voiding a visit'))
+              }
+              style={styles.voidButton}
+            />
+          ) : null
         }
         renderItem={({ item: { trapId }, item, index }) => (
           <GroupedItem
@@ -113,5 +107,5 @@ export function VisitDetailScreen({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  voidButton: { paddingHorizontal: spacing.md },
+  voidButton: { marginTop: spacing.xl },
 });

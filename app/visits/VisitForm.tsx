@@ -88,7 +88,9 @@ export function VisitForm({
           />
         )
       )}
-      error={submission.storageError ?? summarizeErrors(errors)}
+      error={
+        submission.storageError ?? errors.content ?? summarizeErrors(errors)
+      }
       submitButton={
         <Button
           label={joinParts([
@@ -112,7 +114,7 @@ export function VisitForm({
           tone="info"
           icon="create-outline"
           title="Continuing your draft"
-          message={`Its visit time is ${formatDateTime(draft.at, now)}.`}
+          message={`Visit time: ${formatDateTime(draft.at, now)}`}
         />
       )}
       {submission.hasAutosaveFailed && (
@@ -155,11 +157,7 @@ export function VisitForm({
               ? 'This customer has no traps yet, so the visit is a note.'
               : undefined
           }
-          error={
-            options.length === 0 && errors.traps
-              ? 'Write a note.'
-              : (validateNote(draft.note) ?? rejection?.note)
-          }
+          error={validateNote(draft.note) ?? rejection?.note}
           onChangeText={note => changeDraft({ note })}
         />
         <VisitTimeField

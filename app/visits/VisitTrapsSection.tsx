@@ -26,13 +26,13 @@ interface VisitTrapsSectionProps {
 }
 
 /** More rows would push the work and the note out of reach; the rest are in the picker. */
-const MAX_PREVIEW_COUNT = 4;
+const MAX_PREVIEW_COUNT = 3;
 
 function getPreviewOptions(
   options: readonly TrapOption[],
   featuredOptions: readonly TrapOption[]
 ): readonly TrapOption[] {
-  if (options.length <= MAX_PREVIEW_COUNT + 1) return options;
+  if (options.length <= MAX_PREVIEW_COUNT + 2) return options;
   const featuredIds = new Set(featuredOptions.map(option => option.id));
   return [
     ...options.filter(({ id }) => featuredIds.has(id)),

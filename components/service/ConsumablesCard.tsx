@@ -15,9 +15,10 @@ const STATUSES_BY_URGENCY: DueStatus[] = ['due', 'due_soon', 'ok'];
 
 /** Renders nothing for a trap whose type has no consumables. */
 export function ConsumablesCard({ trap, trapType, now }: ConsumablesCardProps) {
-  const worstStatus = STATUSES_BY_URGENCY.find(status =>
-    trap.consumables.some(consumable => consumable.status === status)
+  const consumables = STATUSES_BY_URGENCY.flatMap(status =>
+    trap.consumables.filter(consumable => consumable.status === status)
   );
+  const worstStatus = consumables[0]?.status;
   if (!worstStatus) return null;
 
   return (
@@ -26,7 +27,7 @@ export function ConsumablesCard({ trap, trapType, now }: ConsumablesCardProps) {
         title="Consumables"
         action={<Badge {...dueStatusAppearance[worstStatus]} />}
       />
-      {trap.consumables.map(consumable => (
+      {consumables.map(consumable => (
         <ConsumableGauge
           key={consumable.kind}
           consumable={consumable}

@@ -12,8 +12,8 @@ interface SignalTimeoutFieldProps {
 }
 
 const PRESETS = [
-  { label: 'Company’s', text: '' },
-  ...[3, 13, 49].map(hours => ({
+  { label: 'Default', text: '' },
+  ...[3, 49].map(hours => ({
     label: formatTimeout(hours * 60),
     text: String(hours * 60),
   })),
@@ -37,7 +37,7 @@ export function SignalTimeoutField({
         hint={
           ownTimeoutMin
             ? `A trap that is silent for ${formatTimeout(ownTimeoutMin)} raises an alert.`
-            : `Blank uses the company’s timeout of ${formatTimeout(companyTimeoutMin)}. Traps that report once a day need their own.`
+            : `The default is the company’s timeout of ${formatTimeout(companyTimeoutMin)}. Traps that report once a day need their own.`
         }
         inputMode="numeric"
         returnKeyType="done"

@@ -46,7 +46,7 @@ export function TrapTypeRow({
       onPress={onPress}
     >
       <BadgeRow>
-        <Badge label={countText} tone={trapCount > 0 ? 'info' : 'muted'} />
+        <Badge label={countText} tone="brand" />
         {traits.map(trait => (
           <Badge key={trait} label={trait} tone="muted" />
         ))}

@@ -15,8 +15,6 @@ interface ChipProps {
   /** A selected checkbox or radio shows a checkmark in place of `icon`. */
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
-  /** For a checkbox that is not selected but applies to some of its items. */
-  isMixed?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -29,7 +27,6 @@ export function Chip({
   accessibilityLabel = label,
   role = 'button',
   isSelected = false,
-  isMixed = false,
   icon,
   trailingIcon,
   disabled,
@@ -38,23 +35,16 @@ export function Chip({
   const styles = useStyles();
   const isCheckable = role !== 'button';
   const color = isSelected ? 'onPrimary' : 'textSecondary';
-  const uncheckedIcon = isMixed ? 'remove' : icon;
-  const leadingIcon = isCheckable && isSelected ? 'checkmark' : uncheckedIcon;
-  const checkedState = isMixed ? 'mixed' : isSelected;
+  const leadingIcon = isCheckable && isSelected ? 'checkmark' : icon;
 
   return (
     <Touchable
       role={role}
       accessibilityLabel={accessibilityLabel}
-      aria-checked={isCheckable ? checkedState : undefined}
+      aria-checked={isCheckable ? isSelected : undefined}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[
-        styles.chip,
-        isSelected && styles.selected,
-        isMixed && styles.mixed,
-        style,
-      ]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
       <AppText
@@ -90,10 +80,6 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.card,
   },
   selected: { backgroundColor: palette.primary, borderColor: palette.primary },
-  mixed: {
-    backgroundColor: palette.tones.brand.fill,
-    borderColor: palette.primary,
-  },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -2,18 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldFrame, TextField } from '@/components/forms';
 import { BottomSheet } from '@/components/modals';
-import { Button, Chip, ChipRow } from '@/components/ui';
+import { Button } from '@/components/ui';
 import type {
   DraftDetails,
   DraftTrap,
 } from '@/services/outbox/visitDraftFormat';
 import { spacing } from '@/theme';
-import { addActions, removeAction, type TrapOption } from '@/utils/visitDraft';
+import { addActions, setAction, type TrapOption } from '@/utils/visitDraft';
 import { validateNote } from '@/utils/visitValidation';
 
 import { ActionDetailFields } from './ActionDetailFields';
+import { ActionGrid } from './ActionGrid';
 import { describeTrapOption } from './TrapOptionRow';
-import { actionLabels } from './visitWording';
 
 interface TrapAdjustmentSheetProps {
   option: TrapOption;
@@ -56,24 +56,16 @@ export function TrapAdjustmentSheet({
       }
     >
       <FieldFrame label="Work done">
-        <ChipRow>
-          {addActions(option.offeredActions, actions).map(action => (
-            <Chip
-              key={action}
-              role="checkbox"
-              label={actionLabels[action]}
-              accessibilityLabel={`${actionLabels[action]} at ${option.label}`}
-              isSelected={actions.includes(action)}
-              onPress={() =>
-                onChange({
-                  actions: actions.includes(action)
-                    ? removeAction(actions, action)
-                    : addActions(actions, [action]),
-                })
-              }
-            />
-          ))}
-        </ChipRow>
+        <ActionGrid
+          choices={addActions(option.offeredActions, actions).map(action => ({
+            action,
+            state: actions.includes(action),
+          }))}
+          trapLabel={option.label}
+          onChange={(action, isApplied) =>
+            onChange({ actions: setAction(actions, action, isApplied) })
+          }
+        />
       </FieldFrame>
       <ActionDetailFields
         actions={actions}

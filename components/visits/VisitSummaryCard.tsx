@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Avatar, ListGroup, ListRow, Notice } from '@/components/ui';
@@ -24,6 +25,7 @@ function describeCatches({ traps }: Visit): string | false {
 
 export function VisitSummaryCard({ visit, now }: VisitSummaryCardProps) {
   const { at, recordedAt, voidedAt, traps, note } = visit;
+  const isBackdated = !isSameDay(at, recordedAt);
   return (
     <View style={styles.column}>
       {voidedAt && (
@@ -46,7 +48,10 @@ export function VisitSummaryCard({ visit, now }: VisitSummaryCardProps) {
           leading={<Avatar name={visit.userName} />}
           title={`${formatDayHeading(at, now)}, ${formatClockTime(at)}`}
           subtitle={joinParts(
-            [visit.userName, `Registered: ${formatDateTime(recordedAt, now)}`],
+            [
+              visit.userName,
+              isBackdated && `Registered: ${formatDateTime(recordedAt, now)}`,
+            ],
             '\n'
           )}
           subtitleLineCount={4}

@@ -1,25 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, ListRow, type IconName } from '@/components/ui';
+import { AppText, Icon, ListRow } from '@/components/ui';
 import { spacing } from '@/theme';
-import type { Finding, ServiceActionKind, VisitTrap } from '@/types/api';
+import type { Finding, VisitTrap } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 
-import { describeAction } from './visitWording';
+import { actionIcons, describeAction } from './visitWording';
 
 interface VisitTrapRowProps {
   trap: VisitTrap;
   /** Absent when the trap has been deleted since. */
   onPress?: () => void;
 }
-
-const actionIcons: Record<ServiceActionKind, IconName> = {
-  inspection: 'search-outline',
-  bait_changed: 'nutrition-outline',
-  battery_changed: 'battery-half-outline',
-  gas_changed: 'speedometer-outline',
-  emptied: 'paw-outline',
-};
 
 function isNotable(finding: Finding | null): boolean {
   return finding !== null && finding !== 'no_activity';

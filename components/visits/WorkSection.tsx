@@ -1,12 +1,12 @@
 import { FieldFrame, FormSection } from '@/components/forms';
-import { AppText, Chip, ChipRow } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import type { DraftDetails } from '@/services/outbox/visitDraftFormat';
 import type { ServiceActionKind } from '@/types/api';
-import { formatNumber, joinParts } from '@/utils/formatText';
+import { formatCount, formatNumber } from '@/utils/formatText';
 import type { ActionCoverage } from '@/utils/visitDraft';
 
 import { ActionDetailFields } from './ActionDetailFields';
-import { actionLabels } from './visitWording';
+import { ActionGrid, type ActionChoice } from './ActionGrid';
 
 interface WorkSectionProps {
   coverage: ActionCoverage[];
@@ -23,16 +23,20 @@ const ACTIONS_WITH_DETAILS: ServiceActionKind[] = [
   'emptied',
 ];
 
-function getChipLabel(
+function getChoice(
   { action, appliedCount, eligibleCount }: ActionCoverage,
   selectedCount: number
-): string {
+): ActionChoice {
+  const isComplete = appliedCount === eligibleCount;
   const count = appliedCount || eligibleCount;
-  return joinParts([
-    actionLabels[action],
-    count < selectedCount &&
-      `${formatNumber(count)} of ${formatNumber(selectedCount)}`,
-  ]);
+  return {
+    action,
+    state: isComplete || appliedCount === 0 ? isComplete : 'mixed',
+    caption:
+      count < selectedCount
+        ? `${formatNumber(count)} of ${formatCount(selectedCount, 'trap')}`
+        : undefined,
+  };
 }
 
 export function WorkSection({
@@ -58,21 +62,10 @@ export function WorkSection({
         </AppText>
       ) : (
         <FieldFrame label="Work done" isLabelHidden error={error}>
-          <ChipRow>
-            {coverage.map(item => {
-              const isComplete = item.appliedCount === item.eligibleCount;
-              return (
-                <Chip
-                  key={item.action}
-                  role="checkbox"
-                  label={getChipLabel(item, selectedCount)}
-                  isSelected={isComplete}
-                  isMixed={!isComplete && item.appliedCount > 0}
-                  onPress={() => onSetAction(item.action, !isComplete)}
-                />
-              );
-            })}
-          </ChipRow>
+          <ActionGrid
+            choices={coverage.map(item => getChoice(item, selectedCount))}
+            onChange={onSetAction}
+          />
         </FieldFrame>
       )}
       <ActionDetailFields
@@ -82,8 +75,8 @@ export function WorkSection({
       />
       {hasDetails && selectedCount > 1 && (
         <AppText variant="detail" color="textTertiary">
-          These details count for each trap. Use a trap’s pencil to give it its
-          own.
+          These details apply to each trap with that work. Tap the pencil beside
+          a trap to give it its own.
         </AppText>
       )}
     </FormSection>

@@ -1,3 +1,4 @@
+import type { IconName } from '@/components/ui';
 import type { Finding, ServiceActionKind, VisitTrapRequest } from '@/types/api';
 import {
   formatCount,
@@ -14,6 +15,14 @@ export const actionLabels: Record<ServiceActionKind, string> = {
   battery_changed: 'Battery changed',
   gas_changed: 'Gas canister changed',
   emptied: 'Trap emptied',
+};
+
+export const actionIcons: Record<ServiceActionKind, IconName> = {
+  inspection: 'search-outline',
+  bait_changed: 'nutrition-outline',
+  battery_changed: 'battery-half-outline',
+  gas_changed: 'speedometer-outline',
+  emptied: 'paw-outline',
 };
 
 export const findingLabels: Record<Finding, string> = {
@@ -101,9 +110,8 @@ export function describeReactivation(
   now: Date
 ) {
   const labels = formatNameList(traps.map(trap => trap.label));
-  const isSingle = traps.length === 1;
   return {
-    title: `${labels} ${isSingle ? 'has' : 'have'} fired since this visit`,
-    message: `The visit time is ${formatDateTime(at, now)}, so the new catch is not cleared. If you emptied ${isSingle ? 'the trap' : 'the traps'} after that, change the time.`,
+    title: `${labels} ${traps.length === 1 ? 'has' : 'have'} fired since the visit time`,
+    message: `This visit is dated ${formatDateTime(at, now)}, so it does not clear the newer catch. If you emptied that too, change the time.`,
   };
 }
