@@ -5,12 +5,14 @@ import {
   describeServiceDue,
 } from '@/components/alerts/alertTexts';
 import { PageHeader, PendingContent, Screen } from '@/components/layout';
-import { SegmentedControl } from '@/components/ui';
+import { Notice, SegmentedControl } from '@/components/ui';
 import { useConnection } from '@/hooks/useConnection';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useServiceDue } from '@/hooks/useServiceDue';
 import { useTraps } from '@/hooks/useTraps';
+import { isConnectionError } from '@/types/errors';
 import type { TabScreenProps } from '@/types/navigation';
+import { describeError } from '@/utils/describeError';
 import { formatNumber, joinParts } from '@/utils/formatText';
 
 import { ConfirmAllButton } from './ConfirmAllButton';
@@ -48,6 +50,9 @@ export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
     );
   }
 
+  // The offline banner already covers connection errors.
+  const isStale =
+    status === 'ready' && error !== null && !isConnectionError(error);
   const canConfirmAll = segment === 'open' && notifications.length > 1;
   return (
     <Screen
@@ -61,20 +66,28 @@ export function AlertsScreen({ navigation, route }: TabScreenProps<'Alerts'>) {
         />
       }
       toolbar={
-        <SegmentedControl
-          segments={[
-            {
-              value: 'open',
-              label: formatSegmentLabel('Open', notifications.length),
-            },
-            {
-              value: 'serviceDue',
-              label: formatSegmentLabel('Service due', trapCount),
-            },
-          ]}
-          selectedValue={segment}
-          onChange={value => navigation.setParams({ segment: value })}
-        />
+        <>
+          <SegmentedControl
+            segments={[
+              {
+                value: 'open',
+                label: formatSegmentLabel('Open', notifications.length),
+              },
+              {
+                value: 'serviceDue',
+                label: formatSegmentLabel('Service due', trapCount),
+              },
+            ]}
+            selectedValue={segment}
+            onChange={value => navigation.setParams({ segment: value })}
+          />
+          {isStale && (
+            <Notice
+              title="Alerts may be out of date"
+              message={describeError(error)}
+            />
+          )}
+        </>
       }
     >
       {renderContent()}

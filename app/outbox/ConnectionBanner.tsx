@@ -12,7 +12,7 @@ const APPEARANCES = {
     tone: 'warning',
   },
   notSent: {
-    message: 'Some work needs your attention',
+    message: 'Needs your attention',
     icon: 'alert-circle-outline',
     tone: 'danger',
   },

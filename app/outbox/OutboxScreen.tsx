@@ -105,7 +105,7 @@ export function OutboxScreen({ navigation }: RootScreenProps<'Outbox'>) {
             icon="cloud-done-outline"
             tone="success"
             title="Everything is sent"
-            message="Visits and confirmations that you make without a signal wait here until you are back online."
+            message="Without a signal, visits and confirmations wait here."
           />
         </ScrollContent>
       )}

@@ -57,7 +57,7 @@ export const AlertCard = memo(function AlertCard({
             <AppText variant="label" color={tone}>
               {label}
             </AppText>
-            <AppText variant="panelTitle" numberOfLines={2}>
+            <AppText variant="panelTitle" numberOfLines={5}>
               {trapLabel}
             </AppText>
           </View>

@@ -33,7 +33,7 @@ export function OutboxCard({
             <AppText variant="rowTitle" numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="detail" color="textTertiary" numberOfLines={2}>
+            <AppText variant="detail" color="textTertiary">
               {subtitle}
             </AppText>
           </View>

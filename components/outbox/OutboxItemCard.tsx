@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Notice } from '@/components/ui';
 import type { OutboxItem } from '@/services/outbox/outboxFormat';
-import { joinParts } from '@/utils/formatText';
+import { spacing } from '@/theme';
 import { formatDateTime } from '@/utils/formatTime';
 
 import { OutboxCard } from './OutboxCard';
@@ -30,10 +30,7 @@ function describeItem(item: OutboxItem, now: Date) {
     return {
       icon: 'checkmark-done-outline' as const,
       title: `Confirmation of ${item.trapLabel}`,
-      subtitle: joinParts([
-        item.customerName,
-        formatDateTime(item.createdAt, now),
-      ]),
+      subtitle: `${item.customerName}\n${formatDateTime(item.createdAt, now)}`,
     };
   }
   return {
@@ -98,7 +95,6 @@ export function OutboxItemCard({
         )
       }
     >
-      {item.kind === 'visit' && <VisitContent item={item} />}
       {failureText ? (
         <Notice
           icon="time-outline"
@@ -120,8 +116,11 @@ export function OutboxItemCard({
           message="Set aside. It is not sent until you retry."
         />
       )}
+      {item.kind === 'visit' && <VisitContent item={item} />}
     </OutboxCard>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+});
