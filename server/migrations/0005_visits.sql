@@ -19,6 +19,7 @@ CREATE INDEX visits_company_idx ON visits (company_id, at, id);
 CREATE INDEX visits_customer_idx ON visits (customer_id, at, id);
 
 CREATE TYPE finding AS ENUM ('no_activity', 'activity', 'bait_consumed', 'damaged', 'missing', 'inaccessible');
+CREATE TYPE service_action_kind AS ENUM ('inspection', 'bait_changed', 'battery_changed', 'gas_changed', 'emptied');
 
 -- Here and in service_actions, `at` and `voided` are copies from the visit, so that a trap's latest service
 -- is one index lookup.
@@ -33,6 +34,8 @@ CREATE TABLE visit_traps (
     trap_label text COLLATE natural_order NOT NULL,
     type_name text NOT NULL,
     location_note text,
+    -- Repeats the trap's rows in service_actions, which spares a lookup per trap when visits are read.
+    actions service_action_kind[] NOT NULL,
     note text,
     finding finding,
     catch_count integer CHECK (catch_count >= 0),
@@ -42,8 +45,6 @@ CREATE TABLE visit_traps (
     PRIMARY KEY (visit_id, trap_id)
 );
 CREATE INDEX visit_traps_trap_idx ON visit_traps (trap_id, at, visit_id);
-
-CREATE TYPE service_action_kind AS ENUM ('inspection', 'bait_changed', 'battery_changed', 'gas_changed', 'emptied');
 
 CREATE TABLE service_actions (
     id uuid NOT NULL,

@@ -57,12 +57,8 @@ pub fn parse_instant(text: &str) -> Option<DateTime<Utc>> {
         .map(|instant| instant.to_utc())
 }
 
-pub fn get_local_date(instant: DateTime<Utc>, time_zone: Tz) -> NaiveDate {
-    instant.with_timezone(&time_zone).date_naive()
-}
-
 /// Some zones skip midnight when daylight saving starts; that day begins at its first valid time.
-fn get_day_start(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
+pub fn get_day_start(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
     let mut local_time = date.and_time(NaiveTime::MIN);
     loop {
         match local_time.and_local_timezone(time_zone).earliest() {

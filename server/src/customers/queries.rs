@@ -80,7 +80,8 @@ pub async fn save_customer(
         Customer,
         r#"INSERT INTO customers (company_id, id, name, contact_name, phone, email, address_text, notes, created_at)
            VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-           ON CONFLICT (id) DO UPDATE SET (name, contact_name, phone, email, address_text, notes) = ($3, $4, $5, $6, $7, $8)
+           ON CONFLICT (id) DO UPDATE
+           SET (name, contact_name, phone, email, address_text, notes) = ($3, $4, $5, $6, $7, $8)
            RETURNING id, company_id, name, contact_name, phone, email, address_text, notes, created_at,
                      deleted_at IS NOT NULL AS "deleted!""#,
         company_id,

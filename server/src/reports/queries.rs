@@ -35,12 +35,15 @@ async fn list_assigned_traps(connection: &mut PgConnection, scope: &ReportScope)
                   a.location_note, a.lat, a.lng,
                   a.is_assigned_in_period AS "is_assigned_in_period!", a.is_assigned_now AS "is_assigned_now!",
                   (SELECT t.at FROM visit_traps t
-                   WHERE t.trap_id = a.trap_id AND NOT t.voided AND t.at < $4 AND ($2::uuid IS NULL OR t.site_id = $2)
-                     AND (SELECT customer_id FROM visits WHERE id = t.visit_id) = $1
+                   WHERE t.trap_id = a.trap_id AND NOT t.voided AND t.at < $4
+                     -- As one boolean subquery, this lets the planner stop at the first index entry that passes.
+                     AND (SELECT customer_id = $1 AND ($2::uuid IS NULL OR t.site_id = $2)
+                          FROM visits WHERE id = t.visit_id)
                    ORDER BY t.at DESC LIMIT 1) AS "last_service_at?"
            FROM (
                SELECT DISTINCT ON (trap_id) *,
-                      bool_or(started_at < $4 AND (ended_at IS NULL OR ended_at >= $3)) OVER trap AS is_assigned_in_period,
+                      bool_or(started_at < $4 AND (ended_at IS NULL OR ended_at >= $3)) OVER trap
+                          AS is_assigned_in_period,
                       bool_or(ended_at IS NULL) OVER trap AS is_assigned_now
                FROM trap_assignments
                WHERE customer_id = $1 AND ($2::uuid IS NULL OR site_id = $2)
@@ -128,12 +131,11 @@ async fn list_trap_results(
         TrapResult,
         r#"SELECT visit_id, trap_id, at, trap_label, note, finding AS "finding: _", species, bait_product,
                   coalesce(catch_count, 0)::bigint AS "catch_count!",
-                  coalesce(bait_amount_grams, 0) AS "bait_amount_grams!",
-                  ARRAY(SELECT action FROM service_actions WHERE visit_id = t.visit_id AND trap_id = t.trap_id)
-                      AS "actions!: _"
-           FROM visit_traps t
+                  coalesce(bait_amount_grams, 0) AS "bait_amount_grams!", actions AS "actions: _"
+           FROM visit_traps
            WHERE visit_id = ANY($1) AND ($2::uuid IS NULL OR site_id = $2)
-           ORDER BY at, trap_label"#,
+           -- Natural ordering is slow, and only the rows that a report prints need it.
+           ORDER BY at, CASE WHEN note IS NOT NULL OR finding <> 'no_activity' THEN trap_label END"#,
         visit_ids,
         scope.site_id,
     )

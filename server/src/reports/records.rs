@@ -14,7 +14,7 @@ pub struct ReportRecords {
     pub outages: Vec<ReportOutage>,
     /// Oldest first.
     pub visits: Vec<VisitRecord>,
-    /// Oldest first, then in label order.
+    /// Oldest first. Those with a note or a finding are then in label order.
     pub trap_results: Vec<TrapResult>,
     pub emptying_times: HashMap<Uuid, Vec<DateTime<Utc>>>,
 }

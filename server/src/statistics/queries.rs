@@ -34,18 +34,19 @@ pub async fn count_weekly_activations(
 ) -> sqlx::Result<Vec<WeeklyCount>> {
     sqlx::query_as!(
         WeeklyCount,
-        r#"SELECT monday AS "week_start!", (
-               SELECT count(*) FROM trap_events
+        r#"SELECT week.monday AS "week_start!", coalesce(bucket.count, 0) AS "count!"
+           FROM unnest($3::date[]) WITH ORDINALITY AS week (monday, index)
+           LEFT JOIN (
+               SELECT width_bucket(occurred_at, $4::timestamptz[]) AS index, count(*) FROM trap_events
                WHERE trap_id = ANY($1) AND kind = 'activation' AND ($2::uuid IS NULL OR customer_id = $2)
-                 AND occurred_at >= week.start_at AND occurred_at < week.end_at
-           ) AS "count!"
-           FROM unnest($3::date[], $4::timestamptz[], $5::timestamptz[]) AS week (monday, start_at, end_at)
-           ORDER BY monday"#,
+                 AND occurred_at >= $4[1]
+               GROUP BY 1
+           ) bucket USING (index)
+           ORDER BY index"#,
         trap_ids,
         customer_id,
         &collect_column(weeks, |week| week.monday),
-        &collect_column(weeks, |week| week.range.start),
-        &collect_column(weeks, |week| week.range.end),
+        &collect_column(weeks, |week| week.start),
     )
     .fetch_all(connection)
     .await
@@ -58,11 +59,13 @@ pub async fn list_most_active_traps(
 ) -> sqlx::Result<Vec<TrapActivationCount>> {
     sqlx::query_as!(
         TrapActivationCount,
-        r#"SELECT t.id AS trap_id, t.label, count(*) AS "count!"
-           FROM traps t
-           JOIN trap_events e ON e.trap_id = t.id AND e.customer_id = t.customer_id
-           WHERE t.customer_id = $1 AND t.deleted_at IS NULL AND e.kind = 'activation' AND e.occurred_at >= $2
-           GROUP BY t.id ORDER BY count(*) DESC, t.label LIMIT $3"#,
+        r#"SELECT t.id AS trap_id, t.label, activations.count AS "count!"
+           FROM traps t, LATERAL (
+               SELECT count(*) FROM trap_events
+               WHERE trap_id = t.id AND kind = 'activation' AND occurred_at >= $2 AND customer_id = $1
+           ) activations
+           WHERE t.customer_id = $1 AND t.deleted_at IS NULL AND activations.count > 0
+           ORDER BY activations.count DESC, t.label LIMIT $3"#,
         customer_id,
         since,
         MOST_ACTIVE_TRAP_COUNT,

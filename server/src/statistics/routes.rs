@@ -50,6 +50,6 @@ async fn get_customer_statistics(
     let trap_ids = queries::list_assigned_trap_ids(&mut connection, id).await?;
     Ok(Json(CustomerStatistics {
         weeks: queries::count_weekly_activations(&mut connection, &trap_ids, Some(id), &weeks).await?,
-        most_active_traps: queries::list_most_active_traps(&mut connection, id, weeks[0].range.start).await?,
+        most_active_traps: queries::list_most_active_traps(&mut connection, id, weeks[0].start).await?,
     }))
 }

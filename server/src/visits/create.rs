@@ -2,6 +2,7 @@ use std::collections::{HashMap, HashSet};
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::log_entries::{ServiceActionIds, build_visit_entries};
@@ -97,11 +98,14 @@ async fn insert_visit_traps(
     let trap_ids = sqlx::query_scalar!(
         "INSERT INTO visit_traps (
              visit_id, at, site_id, site_name, trap_label, type_name, location_note,
-             trap_id, note, finding, catch_count, species, bait_product, bait_amount_grams)
+             trap_id, note, finding, catch_count, species, bait_product, bait_amount_grams, actions)
          SELECT DISTINCT ON (t.id)
-             v.id, v.at, a.site_id, s.name, coalesce(a.label, t.label), trap_type.name, a.location_note, request.*
-         FROM unnest($2::uuid[], $3::text[], $4::finding[], $5::int[], $6::text[], $7::text[], $8::float8[])
-             AS request (trap_id)
+             v.id, v.at, a.site_id, s.name, coalesce(a.label, t.label), trap_type.name, a.location_note,
+             t.id, request.note, finding, catch_count, species, bait_product, bait_amount_grams,
+             ARRAY(SELECT jsonb_array_elements_text(actions))::service_action_kind[]
+         FROM unnest(
+             $2::uuid[], $3::text[], $4::finding[], $5::int[], $6::text[], $7::text[], $8::float8[], $9::jsonb[]
+         ) AS request (trap_id, note, finding, catch_count, species, bait_product, bait_amount_grams, actions)
          JOIN visits v ON v.id = $1
          JOIN traps t ON t.id = request.trap_id AND t.company_id = v.company_id
          LEFT JOIN trap_assignments a ON a.trap_id = t.id AND a.customer_id = v.customer_id
@@ -117,6 +121,7 @@ async fn insert_visit_traps(
         collect_column(traps, |trap| trap.species.as_deref()) as _,
         collect_column(traps, |trap| trap.bait_product.as_deref()) as _,
         collect_column(traps, |trap| trap.bait_amount_grams) as _,
+        collect_column(traps, |trap| Json(&trap.actions)) as _,
     )
     .fetch_all(connection)
     .await?;

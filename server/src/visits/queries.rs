@@ -61,11 +61,8 @@ async fn list_visit_traps(connection: &mut PgConnection, visit_ids: &[Uuid]) -> 
         VisitTrap,
         r#"SELECT visit_id, site_id, trap_id, trap_label, type_name, site_name, location_note, note,
                   finding AS "finding: _", catch_count, species, bait_product, bait_amount_grams,
-                  ARRAY(
-                      SELECT action FROM service_actions WHERE visit_id = t.visit_id AND trap_id = t.trap_id
-                      ORDER BY action
-                  ) AS "actions!: _"
-           FROM visit_traps t WHERE visit_id = ANY($1)
+                  actions AS "actions: _"
+           FROM visit_traps WHERE visit_id = ANY($1)
            ORDER BY visit_id, trap_label, trap_id"#,
         visit_ids,
     )

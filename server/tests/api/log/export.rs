@@ -18,7 +18,8 @@ fn parse_rows(text: &str) -> Vec<csv::StringRecord> {
 async fn insert_entries(fixture: &ServiceFixture, entry_count: i32) {
     sqlx::query(
         r#"INSERT INTO log_entries (id, company_id, at, recorded_at, ref_id, kind, title, details)
-           SELECT gen_random_uuid(), $1, $2, $2, $1, 'note', index, '{"kind": "note"}' FROM generate_series(1, $3) index"#,
+           SELECT gen_random_uuid(), $1, $2, $2, $1, 'note', index, '{"kind": "note"}'
+           FROM generate_series(1, $3) index"#,
     )
     .bind(fixture.owner.company_id)
     .bind(fixture.app.now())
