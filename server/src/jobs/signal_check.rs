@@ -1,7 +1,7 @@
 //! Raises one alert for each trap whose silence exceeds its timeout. `list_silent_traps`, in the migrations,
 //! holds that rule.
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::server_outages::record_check;
@@ -9,6 +9,7 @@ use crate::notifications::model::NotificationKind;
 use crate::notifications::{NewNotification, announce_notifications, create_notifications};
 use crate::state::AppState;
 use crate::traps::snapshot::TrapSnapshot;
+use crate::wording::format_duration;
 
 /// Traps per transaction, which bounds how long ingestion waits for their locks. A larger company is not split,
 /// so that its alerts commit with one summary.
@@ -109,11 +110,7 @@ async fn raise_alerts(
 }
 
 fn describe_silence(has_reported: bool, timeout_min: i32) -> String {
-    let timeout = if timeout_min > 60 && timeout_min % 60 == 0 {
-        format!("{} hours", timeout_min / 60)
-    } else {
-        format!("{timeout_min} minutes")
-    };
+    let timeout = format_duration(TimeDelta::minutes(timeout_min.into()));
     if has_reported {
         format!("No report for more than {timeout}")
     } else {

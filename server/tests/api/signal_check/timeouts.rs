@@ -37,7 +37,7 @@ async fn placed_trap_that_never_reported_is_logged_with_a_hint(pool: PgPool) {
     fixture.run_checks_for(65).await;
 
     let entries = fixture.owner.list("/log?kind=notification").await;
-    assert_eq!(entries[0]["detail"], "No first report within 60 minutes. Check the hardware ID");
+    assert_eq!(entries[0]["detail"], "No first report within 1 h. Check the hardware ID");
 }
 
 #[sqlx::test]
