@@ -5,6 +5,8 @@ mod companies;
 mod customers;
 mod delivery;
 mod gateway;
+mod http;
+mod isolation;
 mod live;
 mod log;
 mod notifications;

@@ -1,1 +1,9 @@
-//! Tests of `gateway`.
+mod chirpstack;
+mod counter_invariant;
+mod event_format;
+mod events;
+mod key;
+mod quarantine;
+mod things_stack;
+mod uplink_mapping;
+mod uplinks;
