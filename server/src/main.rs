@@ -7,7 +7,9 @@ use trapward_server::{config::Config, server};
 #[tokio::main]
 async fn main() -> ExitCode {
     tracing_subscriber::fmt()
-        .with_env_filter(EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn".into()))
+        .with_env_filter(
+            EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn,tokio_cron_scheduler=warn".into()),
+        )
         .with_ansi(std::io::stdout().is_terminal())
         .init();
 
