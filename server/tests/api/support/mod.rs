@@ -14,7 +14,7 @@ pub use account::{Account, get_id};
 pub use app::{TestApp, TestAppBuilder};
 pub use client::{Client, TestResponse};
 pub use clock::FakeClock;
-pub use monitored_trap::{MonitoredTrap, collect_field};
+pub use monitored_trap::MonitoredTrap;
 pub use service_fixture::{ServiceFixture, build_service, collect_field};
 pub use sign_in::PASSWORD;
 pub use smtp_sink::{ReceivedMail, SmtpSink};

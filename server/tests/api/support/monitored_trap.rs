@@ -115,8 +115,3 @@ impl Client {
         self.post(&path, json!({ "clientId": client_id })).await
     }
 }
-
-/// Returns the value of `field` in each of `items`, as a JSON array.
-pub fn collect_field(items: &[Value], field: &str) -> Value {
-    items.iter().map(|item| item[field].clone()).collect()
-}
