@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 // Android cannot select a weight within a font that is loaded at run time, so
 // each weight is its own family and no style sets `fontWeight`.
@@ -54,6 +54,11 @@ export const textVariants = {
     textTransform: 'uppercase',
   },
   badge: { fontFamily: bold, fontSize: 11, lineHeight: 15 },
+  code: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 13,
+    lineHeight: 19,
+  },
   caption: { fontFamily: medium, fontSize: 11, lineHeight: 15 },
 } satisfies Record<string, TextStyle>;
 

@@ -1,5 +1,4 @@
-import { Screen, ScrollContent, StackHeader } from '@/components/layout';
-import { EmptyState } from '@/components/ui';
+import { MissingTrapScreen } from '@/app/traps/MissingTrapScreen';
 import { useTrapPosition } from '@/hooks/useTrapPosition';
 import { useTrap } from '@/hooks/useTraps';
 import type { RootScreenProps } from '@/types/navigation';
@@ -15,20 +14,7 @@ export function AdjustPositionScreen({
   const trap = useTrap(trapId);
   const { savePosition, isSaving } = useTrapPosition(trapId);
 
-  if (!trap) {
-    return (
-      <Screen header={<StackHeader title="Adjust position" />}>
-        <ScrollContent>
-          <EmptyState
-            icon="trash-outline"
-            tone="muted"
-            title="This trap was deleted"
-            message="Its history stays in the log."
-          />
-        </ScrollContent>
-      </Screen>
-    );
-  }
+  if (!trap) return <MissingTrapScreen trapId={trapId} />;
   return (
     <PositionEditor
       subject={{

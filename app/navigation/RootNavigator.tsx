@@ -12,6 +12,9 @@ import { SignUpScreen } from '@/app/auth/SignUpScreen';
 import { CustomerDetailScreen } from '@/app/customers/CustomerDetailScreen';
 import { CustomerFormScreen } from '@/app/customers/CustomerFormScreen';
 import { SiteFormScreen } from '@/app/customers/SiteFormScreen';
+import { GatewayScreen } from '@/app/gateway/GatewayScreen';
+import { UnknownDevicesScreen } from '@/app/gateway/UnknownDevicesScreen';
+import { UplinkMappingScreen } from '@/app/gateway/UplinkMappingScreen';
 import { AdjustPositionScreen } from '@/app/map/AdjustPositionScreen';
 import { PickPositionScreen } from '@/app/map/PickPositionScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
@@ -104,6 +107,15 @@ export function RootNavigator() {
               <Stack.Screen
                 name="TrapTypeForm"
                 component={TrapTypeFormScreen}
+              />
+              <Stack.Screen
+                name="UplinkMapping"
+                component={UplinkMappingScreen}
+              />
+              <Stack.Screen name="Gateway" component={GatewayScreen} />
+              <Stack.Screen
+                name="UnknownDevices"
+                component={UnknownDevicesScreen}
               />
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Password" component={PasswordScreen} />
