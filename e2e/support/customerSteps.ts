@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens the first customer or trap that the Customers tab finds for `text`. */
+export async function openSearchResult(page: Page, text: string) {
+  await page.getByRole('tab', { name: 'Customers' }).click();
+  await page.getByRole('searchbox').fill(text);
+  await page
+    .getByRole('button', { name: new RegExp(`^${text}`) })
+    .first()
+    .click();
+}
