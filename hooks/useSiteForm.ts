@@ -51,7 +51,7 @@ export function useSiteForm(customerId: string, original: Site | undefined) {
       name,
       consequence:
         trapCount > 0
-          ? `The customer keeps its ${formatCount(trapCount, 'trap')}, without a site.`
+          ? `The customer keeps the ${formatCount(trapCount, 'trap')} at this site.`
           : 'Its history stays in the log.',
       deleteRecord: async () => {
         await deleteSite(id);

@@ -18,7 +18,7 @@ import { useTraps } from '@/hooks/useTraps';
 import { spacing } from '@/theme';
 import { describeTrend, sumCounts } from '@/utils/activationTrend';
 import { describeError } from '@/utils/describeError';
-import { formatCount } from '@/utils/formatText';
+import { formatCount, formatNumber } from '@/utils/formatText';
 
 interface CustomerActivityProps {
   customerId: string;
@@ -69,7 +69,12 @@ export function CustomerActivity({ customerId }: CustomerActivityProps) {
             title={label}
             subtitle={trapsById.get(trapId)?.locationNote}
             subtitleLineCount={1}
-            value={formatCount(count, 'activation')}
+            accessibilityLabel={`${label}, ${formatCount(count, 'activation')}`}
+            trailing={
+              <AppText variant="metric" style={styles.count}>
+                {formatNumber(count)}
+              </AppText>
+            }
             onPress={() => navigation.navigate('TrapDetail', { trapId })}
           >
             <ProgressBar
@@ -85,5 +90,6 @@ export function CustomerActivity({ customerId }: CustomerActivityProps) {
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
+  count: { minWidth: 44, textAlign: 'right' },
   summary: { gap: 2 },
 });

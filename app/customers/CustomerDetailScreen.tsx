@@ -78,7 +78,6 @@ function CustomerDetail({ customer }: { customer: Customer }) {
           isSearching ? null : (
             <CustomerOverview
               customer={customer}
-              trapCount={list.trapCount}
               segment={segment}
               onSelectSegment={setSegment}
             />

@@ -1,14 +1,16 @@
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { RecentVisits } from '@/app/visits/RecentVisits';
-import { ContactCard } from '@/components/customers/ContactCard';
+import { CustomerNotes } from '@/components/customers/CustomerNotes';
+import { CustomerPanel } from '@/components/customers/CustomerPanel';
 import { ShortcutRow } from '@/components/customers/ShortcutRow';
 import { SegmentedControl } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
+import { useCustomerSites } from '@/hooks/useSites';
+import { useCustomerTraps } from '@/hooks/useTraps';
 import { spacing } from '@/theme';
 import type { Customer } from '@/types/api';
-import { formatNumber, joinParts } from '@/utils/formatText';
 
 import { CustomerActivity } from './CustomerActivity';
 
@@ -16,7 +18,6 @@ export type CustomerSegment = 'traps' | 'visits' | 'activity';
 
 interface CustomerOverviewProps {
   customer: Customer;
-  trapCount: number;
   segment: CustomerSegment;
   onSelectSegment: (segment: CustomerSegment) => void;
 }
@@ -24,22 +25,29 @@ interface CustomerOverviewProps {
 /** Everything on Customer detail except the virtualized trap rows. */
 export function CustomerOverview({
   customer,
-  trapCount,
   segment,
   onSelectSegment,
 }: CustomerOverviewProps) {
   const showToast = useToast();
   const links = useCustomerNavigation(customer.id);
+  const traps = useCustomerTraps(customer.id);
+  const sites = useCustomerSites(customer.id);
 
   function openUrl(url: string) {
     Linking.openURL(url).catch(() =>
-      showToast({ message: 'No app here can open this.', tone: 'danger' })
+      showToast({ message: 'This phone has no app for that.', tone: 'danger' })
     );
   }
 
   return (
     <View style={styles.column}>
-      <ContactCard customer={customer} onOpenUrl={openUrl} />
+      <CustomerPanel
+        customer={customer}
+        traps={traps}
+        siteCount={sites.length}
+        onOpenUrl={openUrl}
+      />
+      {customer.notes ? <CustomerNotes notes={customer.notes} /> : null}
       <ShortcutRow
         variant="outline"
         shortcuts={[
@@ -58,13 +66,7 @@ export function CustomerOverview({
       />
       <SegmentedControl
         segments={[
-          {
-            value: 'traps',
-            label: joinParts([
-              'Traps',
-              trapCount > 0 && formatNumber(trapCount),
-            ]),
-          },
+          { value: 'traps', label: 'Traps' },
           { value: 'visits', label: 'Visits' },
           { value: 'activity', label: 'Activity' },
         ]}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ShortcutRow } from '@/components/customers/ShortcutRow';
-import { EmptyState, ErrorState, SkeletonList } from '@/components/ui';
+import { Button, EmptyState, ErrorState, SkeletonList } from '@/components/ui';
 import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
 import type { useCustomerTrapList } from '@/hooks/useCustomerTrapList';
 import { spacing } from '@/theme';
@@ -26,19 +26,30 @@ export function TrapListFooter({ customerId, list }: TrapListFooterProps) {
     );
   }
 
+  if (list.items.length === 0) {
+    return (
+      <EmptyState
+        icon="cube-outline"
+        title="No traps yet"
+        message="Add a single trap, or a whole numbered series at once."
+      >
+        <Button icon="add" label="Add trap" onPress={links.openTrapForm} />
+        <Button
+          variant="secondary"
+          label="Add several"
+          onPress={links.openTrapBatchForm}
+        />
+        <Button variant="text" label="Add site" onPress={links.openSiteForm} />
+      </EmptyState>
+    );
+  }
+
   return (
     <View style={styles.footer}>
-      {list.items.length === 0 && (
-        <EmptyState
-          icon="cube-outline"
-          title="No traps yet"
-          message="Add one trap, or a numbered series. Sites are for a customer with several addresses."
-        />
-      )}
       <ShortcutRow
         variant="secondary"
         shortcuts={[
-          { label: 'Add trap', icon: 'add', onPress: links.openTrapForm },
+          { label: 'Add trap', onPress: links.openTrapForm },
           { label: 'Add several', onPress: links.openTrapBatchForm },
           { label: 'Add site', onPress: links.openSiteForm },
         ]}

@@ -93,7 +93,11 @@ export function TrapFormScreen({
           label="Hardware ID"
           isOptional
           placeholder="As printed on the device"
-          hint="Without one, this is a manual trap that sends no alerts."
+          hint={
+            hardwareId.trim()
+              ? 'Letter case, spaces, colons and dashes do not matter.'
+              : 'Without one, this is a manual trap that sends no alerts.'
+          }
           autoCapitalize="characters"
           autoCorrect={false}
           {...getNextFieldProps(form, 'locationNote')}

@@ -1,15 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  Avatar,
-  Badge,
-  BadgeRow,
-  Card,
-  Icon,
-  Touchable,
-} from '@/components/ui';
+import { AppText, Avatar, Card, Icon, Touchable } from '@/components/ui';
+import { BadgeList } from '@/components/ui/BadgeList';
 import { spacing } from '@/theme';
 import type { Customer, Trap } from '@/types/api';
 import { formatCount, joinParts } from '@/utils/formatText';
@@ -65,11 +58,7 @@ export const CustomerCard = memo(function CustomerCard({
         </View>
         {badges.length > 0 && (
           <View style={styles.badges}>
-            <BadgeRow>
-              {badges.map(badge => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </BadgeRow>
+            <BadgeList badges={badges} />
           </View>
         )}
       </Touchable>

@@ -23,7 +23,7 @@ export function SiteHeader({
     <View style={styles.header}>
       <View style={styles.titleLine}>
         <View style={styles.text}>
-          <AppText role="heading" variant="panelTitle" numberOfLines={2}>
+          <AppText role="heading" variant="panelTitle" numberOfLines={3}>
             {site?.name ?? 'No site'}
           </AppText>
           <AppText variant="detail" color="textTertiary" numberOfLines={2}>

@@ -1,3 +1,4 @@
+import { isAwaitingSignal } from '@/components/traps/isAwaitingSignal';
 import type { BadgeProps } from '@/components/ui';
 import type { Tone } from '@/theme';
 import type { Trap } from '@/types/api';
@@ -30,7 +31,7 @@ const TRAP_CONDITIONS: TrapCondition[] = [
   {
     text: 'awaiting signal',
     tone: 'muted',
-    isMet: trap => trap.monitoring === 'waiting' && !trap.signalLostAt,
+    isMet: isAwaitingSignal,
   },
 ];
 

@@ -1,7 +1,9 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText, Badge } from '@/components/ui';
-import { brandColors, radii, spacing } from '@/theme';
+import { serviceNeedAppearance } from '@/components/service/serviceAppearance';
+import { AppText, Badge, type BadgeProps } from '@/components/ui';
+import { NavyPanel, navyTextStyles } from '@/components/ui/NavyPanel';
+import { brandColors, spacing } from '@/theme';
 import type { Trap, WeeklyCount } from '@/types/api';
 import { isConnectionError } from '@/types/errors';
 import { formatCount, formatNumber, joinParts } from '@/utils/formatText';
@@ -18,12 +20,22 @@ interface CounterPanelProps {
   now: Date;
 }
 
+/** A trap whose activations cannot be detected must not read as OK. */
+function getStateBadge({ state, detectionProblem }: Trap): BadgeProps {
+  if (state !== 'ok' || !detectionProblem) return trapStateAppearance[state];
+  const { label, icon } = serviceNeedAppearance.detection;
+  return { label, icon, tone: 'warning' };
+}
+
 function Chart({ weeks, chartError, now }: Omit<CounterPanelProps, 'trap'>) {
   if (weeks) return <WeeklyBarChart isOnNavy weeks={weeks} now={now} />;
   return (
     <View style={styles.chartPlaceholder}>
       {chartError ? (
-        <AppText variant="detail" style={[styles.secondary, styles.centered]}>
+        <AppText
+          variant="detail"
+          style={[navyTextStyles.secondary, styles.centered]}
+        >
           {isConnectionError(chartError)
             ? 'The weekly chart needs a connection.'
             : 'Could not load the weekly chart. Pull down to try again.'}
@@ -45,23 +57,23 @@ export function CounterPanel({ trap, ...chartProps }: CounterPanelProps) {
     trap.monitoring === 'manual' && !lastActivationAt;
 
   return (
-    <View style={styles.panel}>
+    <NavyPanel>
       <View>
         <View style={styles.topLine}>
-          <AppText aria-hidden variant="label" style={styles.secondary}>
+          <AppText aria-hidden variant="label" style={navyTextStyles.secondary}>
             Activations
           </AppText>
-          <Badge {...trapStateAppearance[trap.state]} />
+          <Badge {...getStateBadge(trap)} />
         </View>
         <AppText
           accessibilityLabel={formatCount(counter, 'activation')}
           variant="counter"
           maxFontSizeMultiplier={1.5}
-          style={styles.counter}
+          style={navyTextStyles.primary}
         >
           {formatNumber(counter)}
         </AppText>
-        <AppText variant="detail" style={styles.secondary}>
+        <AppText variant="detail" style={navyTextStyles.secondary}>
           {isNeverActivatedManualTrap
             ? 'Manual trap · catches are recorded on visits'
             : joinParts([
@@ -72,17 +84,11 @@ export function CounterPanel({ trap, ...chartProps }: CounterPanelProps) {
         </AppText>
       </View>
       {!isNeverActivatedManualTrap && <Chart {...chartProps} />}
-    </View>
+    </NavyPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.panel,
-    backgroundColor: brandColors.navy,
-  },
   topLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -90,8 +96,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  counter: { color: brandColors.white },
-  secondary: { color: brandColors.onNavySecondary },
   centered: { textAlign: 'center' },
   chartPlaceholder: {
     minHeight: WEEKLY_CHART_HEIGHT,

@@ -1,5 +1,5 @@
 import { isBefore } from 'date-fns/isBefore';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Badge, Card, Icon, type IconName } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
@@ -11,6 +11,9 @@ interface TrapMetricsProps {
   trap: Trap;
   now: Date;
 }
+
+/** Below this window width at the default text size, each tile is as wide as its text. */
+const MIN_EQUAL_TILES_WIDTH = 370;
 
 interface Metric {
   label: string;
@@ -50,11 +53,11 @@ function getLastVisitMetric({ lastVisitAt }: Trap, now: Date): Metric {
   };
 }
 
-function getInspectionMetric({ inspectionDueAt }: Trap, now: Date): Metric {
-  const isDue = inspectionDueAt !== null && isBefore(inspectionDueAt, now);
+function getInspectionMetric(inspectionDueAt: string, now: Date): Metric {
+  const isDue = isBefore(inspectionDueAt, now);
   return {
     label: 'Inspect by',
-    value: inspectionDueAt ? formatDate(inspectionDueAt, now) : 'Not set',
+    value: formatDate(inspectionDueAt, now),
     icon: 'calendar-outline',
     tone: isDue ? 'danger' : 'brand',
     warning: isDue ? 'Due' : undefined,
@@ -62,11 +65,13 @@ function getInspectionMetric({ inspectionDueAt }: Trap, now: Date): Metric {
 }
 
 function MetricTile({ label, value, icon, tone, warning }: Metric) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualWidth = width / fontScale >= MIN_EQUAL_TILES_WIDTH;
   return (
     <Card
       accessible
       accessibilityLabel={joinParts([label, value, warning], ', ')}
-      style={styles.tile}
+      style={[styles.tile, hasEqualWidth && styles.equalTile]}
     >
       <View style={styles.labelLine}>
         <AppText variant="label" color="textTertiary" style={styles.label}>
@@ -84,15 +89,22 @@ function MetricTile({ label, value, icon, tone, warning }: Metric) {
   );
 }
 
-/** What the device reports, or for a manual trap when it was and must be visited. */
+function getMetrics(trap: Trap, now: Date): Metric[] {
+  const { inspectionDueAt, monitoring } = trap;
+  const isManual = monitoring === 'manual';
+  const metrics = isManual
+    ? []
+    : [getBatteryMetric(trap), getHeartbeatMetric(trap, now)];
+  if (isManual || inspectionDueAt) metrics.push(getLastVisitMetric(trap, now));
+  if (inspectionDueAt) metrics.push(getInspectionMetric(inspectionDueAt, now));
+  return metrics;
+}
+
+/** What the device reports, and when the trap was and must be visited. */
 export function TrapMetrics({ trap, now }: TrapMetricsProps) {
-  const metrics =
-    trap.monitoring === 'manual'
-      ? [getLastVisitMetric(trap, now), getInspectionMetric(trap, now)]
-      : [getBatteryMetric(trap), getHeartbeatMetric(trap, now)];
   return (
     <View style={styles.row}>
-      {metrics.map(metric => (
+      {getMetrics(trap, now).map(metric => (
         <MetricTile key={metric.label} {...metric} />
       ))}
     </View>
@@ -102,6 +114,7 @@ export function TrapMetrics({ trap, now }: TrapMetricsProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, gap: spacing.xs, padding: 14 },
+  equalTile: { flexBasis: '45%' },
   labelLine: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -109,6 +122,11 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   label: { flexShrink: 1 },
-  valueLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  valueLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   value: { flexShrink: 1 },
 });

@@ -2,10 +2,12 @@ import { memo } from 'react';
 
 import { PinBadge } from '@/components/map/PinBadge';
 import { getServiceBadges } from '@/components/service/serviceBadges';
-import { Badge, BadgeRow, ListRow, type BadgeProps } from '@/components/ui';
+import { ListRow, type BadgeProps } from '@/components/ui';
+import { BadgeList } from '@/components/ui/BadgeList';
 import type { Trap } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 
+import { isAwaitingSignal } from './isAwaitingSignal';
 import { trapStateAppearance } from './trapStateAppearance';
 
 interface TrapRowProps {
@@ -22,6 +24,9 @@ function getBadges(trap: Trap, hasPendingVisit: boolean): BadgeProps[] {
     ...(trap.state === 'ok' ? [] : [{ label, tone }]),
     ...getServiceBadges(trap),
   ];
+  if (isAwaitingSignal(trap)) {
+    badges.push({ label: 'Awaiting signal', tone: 'muted' });
+  }
   if (hasPendingVisit) {
     badges.push({ label: 'Visit waiting', tone: 'warning', icon: 'time' });
   }
@@ -51,13 +56,7 @@ export const TrapRow = memo(function TrapRow({
       leading={<PinBadge state={trap.state} />}
       onPress={() => onPress(trap)}
     >
-      {badges.length > 0 && (
-        <BadgeRow>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </BadgeRow>
-      )}
+      {badges.length > 0 && <BadgeList badges={badges} />}
     </ListRow>
   );
 });

@@ -19,7 +19,7 @@ const MAX_BAR_HEIGHT = 48;
 const ZERO_BAR_HEIGHT = 3;
 const COUNT_LABEL_HEIGHT = 17;
 /** Keeps a single activation from filling the chart. */
-const MIN_SCALE_COUNT = 3;
+const MIN_SCALE_COUNT = 2;
 
 /** The height of the chart at the default text size, for what stands in for it. */
 export const WEEKLY_CHART_HEIGHT = 89;
@@ -41,6 +41,11 @@ export function WeeklyBarChart({ weeks, now, isOnNavy }: WeeklyBarChartProps) {
       style={styles.chart}
     >
       <View style={styles.bars}>
+        {counts.every(count => count === 0) && (
+          <AppText variant="detail" style={[styles.emptyText, textStyle]}>
+            No activations in {weeks.length} weeks
+          </AppText>
+        )}
         {weeks.map(({ weekStart, count }, index) => (
           <View key={weekStart} style={styles.column}>
             {count > 0 && (
@@ -90,10 +95,17 @@ const styles = StyleSheet.create({
     gap: 5,
     height: MAX_BAR_HEIGHT + COUNT_LABEL_HEIGHT,
   },
+  emptyText: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: spacing.xl,
+    textAlign: 'center',
+  },
   column: { flex: 1, gap: 2 },
   count: { textAlign: 'center' },
   bar: { minHeight: ZERO_BAR_HEIGHT, borderRadius: 4 },
-  zeroBar: { opacity: 0.45 },
+  zeroBar: { opacity: 0.6 },
   axis: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -25,7 +25,7 @@ it('previews and creates T-01 to T-40', async () => {
   await screen.findByText('T-01 to T-40');
   await pressButton('Add 40 traps');
 
-  expect(await screen.findByText('Traps · 41')).toBeOnTheScreen();
+  expect(await screen.findByText('41 traps')).toBeOnTheScreen();
 });
 
 it('creates nothing when one label of the series is taken', async () => {

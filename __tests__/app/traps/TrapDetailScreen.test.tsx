@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { CreateTrapRequest } from '@/types/api';
-
 import { setUpBackend } from '../../support/backend';
 import { fillField, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
@@ -13,7 +11,10 @@ import {
 
 const backend = setUpBackend();
 
-async function renderTrapDetail(fields?: Partial<CreateTrapRequest>) {
+async function renderTrapDetail(fields?: {
+  hardwareId?: null;
+  typeName?: string;
+}) {
   const { account, customerId } = await signUpWithCustomer(backend);
   const trap = await account.createTrap({ customerId, ...fields });
   const app = await renderApp(backend, { account });
@@ -39,6 +40,12 @@ it('shows visits instead of device readings for a manual trap', async () => {
 
   expect(screen.getByLabelText('Last visit, None yet')).toBeOnTheScreen();
   expect(screen.queryByText('Last heartbeat')).toBeNull();
+});
+
+it('shows the inspection date of a connected trap whose type has an interval', async () => {
+  await renderTrapDetail({ typeName: 'Bait station' });
+
+  expect(screen.getByLabelText(/^Inspect by, /)).toBeOnTheScreen();
 });
 
 it('warns of a low battery', async () => {
@@ -111,6 +118,7 @@ it('says that activations cannot be detected without an uplink mapping', async (
     await screen.findByText('Activations cannot be detected')
   ).toBeOnTheScreen();
   expect(screen.getByText('Set up detection')).toBeOnTheScreen();
+  expect(screen.getByText('Not detecting')).toBeOnTheScreen();
 });
 
 it('shows the payload of a raw event', async () => {

@@ -1,0 +1,118 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import { BadgeList } from '@/components/ui/BadgeList';
+import { NavyPanel, navyTextStyles } from '@/components/ui/NavyPanel';
+import { spacing } from '@/theme';
+import type { Customer, Trap } from '@/types/api';
+import { createEmailUrl, createPhoneUrl } from '@/utils/contactLinks';
+import { formatCount, joinParts } from '@/utils/formatText';
+
+import { getCustomerBadges } from './customerBadges';
+
+interface CustomerPanelProps {
+  customer: Customer;
+  traps: readonly Trap[];
+  siteCount: number;
+  onOpenUrl: (url: string) => void;
+}
+
+interface ContactLinkProps {
+  icon: IconName;
+  verb: string;
+  text: string;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+function ContactLink({ icon, verb, text, onPress, style }: ContactLinkProps) {
+  return (
+    <Touchable
+      role="link"
+      accessibilityLabel={`${verb} ${text}`}
+      onPress={onPress}
+      style={[styles.link, style]}
+    >
+      <Icon name={icon} size={16} style={navyTextStyles.accent} />
+      <AppText
+        variant="bodyStrong"
+        numberOfLines={1}
+        style={[styles.linkText, navyTextStyles.primary]}
+      >
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** How the customer's traps are doing, and how to reach the customer. */
+export function CustomerPanel({
+  customer,
+  traps,
+  siteCount,
+  onOpenUrl,
+}: CustomerPanelProps) {
+  const { contactName, addressText, phone, email } = customer;
+  const phoneUrl = phone && createPhoneUrl(phone);
+  const contactText = joinParts([contactName, !phoneUrl && phone]);
+  const details = joinParts([addressText, contactText], '\n');
+  if (traps.length === 0 && !details && !phoneUrl && !email) return null;
+
+  return (
+    <NavyPanel>
+      {traps.length > 0 && (
+        <AppText variant="metric" style={navyTextStyles.primary}>
+          {joinParts(
+            [
+              formatCount(traps.length, 'trap'),
+              siteCount > 1 && formatCount(siteCount, 'site'),
+            ],
+            ' at '
+          )}
+        </AppText>
+      )}
+      <BadgeList badges={getCustomerBadges(traps)} />
+      {details ? (
+        <AppText selectable style={navyTextStyles.secondary}>
+          {details}
+        </AppText>
+      ) : null}
+      {phoneUrl || email ? (
+        <View style={styles.links}>
+          {phone && phoneUrl ? (
+            <ContactLink
+              icon="call"
+              verb="Call"
+              text={phone}
+              onPress={() => onOpenUrl(phoneUrl)}
+              style={styles.phoneLink}
+            />
+          ) : null}
+          {email ? (
+            <ContactLink
+              icon="mail"
+              verb="E-mail"
+              text={email}
+              onPress={() => onOpenUrl(createEmailUrl(email))}
+              style={styles.emailLink}
+            />
+          ) : null}
+        </View>
+      ) : null}
+    </NavyPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The links' touch targets are taller than their text.
+  links: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  phoneLink: { maxWidth: '65%' },
+  emailLink: { flex: 1 },
+  linkText: { flexShrink: 1 },
+});
