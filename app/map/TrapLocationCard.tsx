@@ -71,6 +71,7 @@ export function TrapLocationCard({ trap }: TrapLocationCardProps) {
         icon="location"
         tone={position ? 'brand' : 'info'}
         title={trap.locationNote ?? 'Position'}
+        titleLineCount={12}
         subtitle={coordinates}
         trailing={
           <AppText variant="bodyStrong" color="brand">

@@ -84,7 +84,7 @@ function TrapDetail({ trap }: { trap: Trap }) {
             isFirst={index === 0}
             isLast={index === history.items.length - 1}
           >
-            <TrapHistoryRow item={item} now={now} />
+            <TrapHistoryRow item={item} trapLabel={trap.label} now={now} />
           </GroupedItem>
         )}
       />

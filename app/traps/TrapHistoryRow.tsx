@@ -7,10 +7,18 @@ import { formatClockTime, formatDate } from '@/utils/formatTime';
 
 interface TrapHistoryRowProps {
   item: TrapHistoryItem;
+  trapLabel: string;
   now: Date;
 }
 
-export function TrapHistoryRow({ item, now }: TrapHistoryRowProps) {
+/** Turns "T-01 activated" into "Activated". An earlier label of the trap stays. */
+function removeLabelPrefix(title: string, trapLabel: string): string {
+  if (!title.startsWith(`${trapLabel} `)) return title;
+  const predicate = title.slice(trapLabel.length + 1);
+  return predicate.charAt(0).toUpperCase() + predicate.slice(1);
+}
+
+export function TrapHistoryRow({ item, trapLabel, now }: TrapHistoryRowProps) {
   const navigation = useNavigation();
   if (item.type === 'unsentVisit') {
     return (
@@ -22,10 +30,10 @@ export function TrapHistoryRow({ item, now }: TrapHistoryRowProps) {
     );
   }
 
-  const { at, visitId } = item.entry;
+  const { at, title, visitId } = item.entry;
   return (
     <LogEntryRow
-      entry={item.entry}
+      entry={{ ...item.entry, title: removeLabelPrefix(title, trapLabel) }}
       timeText={`${formatDate(at, now)}\n${formatClockTime(at)}`}
       onPress={
         visitId

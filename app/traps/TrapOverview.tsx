@@ -6,6 +6,8 @@ import { ConsumablesCard } from '@/components/service/ConsumablesCard';
 import { CounterPanel } from '@/components/traps/CounterPanel';
 import { TrapMetrics } from '@/components/traps/TrapMetrics';
 import { TrapNotices } from '@/components/traps/TrapNotices';
+import { describeConsumables } from '@/components/trapTypes/describeConsumables';
+import { trapTypeIcons } from '@/components/trapTypes/trapTypeIcons';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
@@ -72,6 +74,13 @@ export function TrapOverview({ trap, statistics, now }: TrapOverviewProps) {
             navigation.navigate('CustomerDetail', { customerId }, { pop: true })
           }
         />
+        {trapType && (
+          <ListRow
+            icon={trapTypeIcons[trapType.icon]}
+            title={trapType.name}
+            subtitle={describeConsumables(trapType)}
+          />
+        )}
         {(trap.hardwareId ?? trap.lastActivationAt) && (
           <ListRow
             icon="hardware-chip-outline"

@@ -1,8 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Avatar, Card, Icon, Touchable } from '@/components/ui';
-import { BadgeList } from '@/components/ui/BadgeList';
+import {
+  AppText,
+  Avatar,
+  BadgeList,
+  Card,
+  Icon,
+  Touchable,
+} from '@/components/ui';
 import { spacing } from '@/theme';
 import type { Customer, Trap } from '@/types/api';
 import { formatCount, joinParts } from '@/utils/formatText';

@@ -1,8 +1,14 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
-import { BadgeList } from '@/components/ui/BadgeList';
-import { NavyPanel, navyTextStyles } from '@/components/ui/NavyPanel';
+import {
+  AppText,
+  BadgeList,
+  Icon,
+  NavyPanel,
+  navyTextStyles,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { spacing } from '@/theme';
 import type { Customer, Trap } from '@/types/api';
 import { createEmailUrl, createPhoneUrl } from '@/utils/contactLinks';

@@ -1,8 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { serviceNeedAppearance } from '@/components/service/serviceAppearance';
-import { AppText, Badge, type BadgeProps } from '@/components/ui';
-import { NavyPanel, navyTextStyles } from '@/components/ui/NavyPanel';
+import {
+  AppText,
+  Badge,
+  NavyPanel,
+  navyTextStyles,
+  type BadgeProps,
+} from '@/components/ui';
 import { brandColors, spacing } from '@/theme';
 import type { Trap, WeeklyCount } from '@/types/api';
 import { isConnectionError } from '@/types/errors';
@@ -30,12 +35,9 @@ function getStateBadge({ state, detectionProblem }: Trap): BadgeProps {
 function Chart({ weeks, chartError, now }: Omit<CounterPanelProps, 'trap'>) {
   if (weeks) return <WeeklyBarChart isOnNavy weeks={weeks} now={now} />;
   return (
-    <View style={styles.chartPlaceholder}>
+    <View style={!chartError && styles.chartPlaceholder}>
       {chartError ? (
-        <AppText
-          variant="detail"
-          style={[navyTextStyles.secondary, styles.centered]}
-        >
+        <AppText variant="detail" style={navyTextStyles.secondary}>
           {isConnectionError(chartError)
             ? 'The weekly chart needs a connection.'
             : 'Could not load the weekly chart. Pull down to try again.'}
@@ -79,7 +81,7 @@ export function CounterPanel({ trap, ...chartProps }: CounterPanelProps) {
             : joinParts([
                 `Since ${formatDate(counterSince, now)}`,
                 lastActivationAt &&
-                  `last ${formatTimeAgo(lastActivationAt, now)}`,
+                  `latest ${formatTimeAgo(lastActivationAt, now)}`,
               ])}
         </AppText>
       </View>
@@ -96,7 +98,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  centered: { textAlign: 'center' },
   chartPlaceholder: {
     minHeight: WEEKLY_CHART_HEIGHT,
     justifyContent: 'center',

@@ -26,7 +26,7 @@ interface Metric {
 function getBatteryMetric({ batteryPct, batteryLow }: Trap): Metric {
   const label = 'Battery';
   if (batteryPct === null) {
-    return { label, value: 'Unknown', icon: 'battery-dead', tone: 'muted' };
+    return { label, value: 'No data', icon: 'battery-dead', tone: 'muted' };
   }
   const value = `${batteryPct}%`;
   return batteryLow
@@ -35,12 +35,12 @@ function getBatteryMetric({ batteryPct, batteryLow }: Trap): Metric {
 }
 
 function getHeartbeatMetric(trap: Trap, now: Date): Metric {
-  const { lastHeartbeatAt, monitoring, signalLostAt } = trap;
+  const { lastHeartbeatAt, signalLostAt } = trap;
   return {
     label: 'Last heartbeat',
     value: lastHeartbeatAt ? formatTimeAgo(lastHeartbeatAt, now) : 'None yet',
     icon: signalLostAt ? 'cloud-offline-outline' : 'pulse',
-    tone: monitoring === 'reporting' && !signalLostAt ? 'success' : 'muted',
+    tone: lastHeartbeatAt && !signalLostAt ? 'success' : 'muted',
   };
 }
 

@@ -2,8 +2,7 @@ import { memo } from 'react';
 
 import { PinBadge } from '@/components/map/PinBadge';
 import { getServiceBadges } from '@/components/service/serviceBadges';
-import { ListRow, type BadgeProps } from '@/components/ui';
-import { BadgeList } from '@/components/ui/BadgeList';
+import { BadgeList, ListRow, type BadgeProps } from '@/components/ui';
 import type { Trap } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 

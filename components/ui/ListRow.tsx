@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
+  titleLineCount?: number;
   subtitle?: string | null;
   subtitleLineCount?: number;
   icon?: IconName;
@@ -32,6 +33,7 @@ interface ListRowProps extends PropsWithChildren {
 /** A row for a `ListGroup`, a `GroupedItem` or a `Card`. Children go under the subtitle. */
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   subtitleLineCount = 2,
   icon,
@@ -52,7 +54,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle ? (

@@ -1,6 +1,7 @@
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge, BadgeRow, type BadgeProps } from './Badge';
+export { BadgeList } from './BadgeList';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
@@ -11,6 +12,7 @@ export { IconTile } from './IconTile';
 export { GroupedItem, ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
+export { NavyPanel, navyTextStyles } from './NavyPanel';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { SectionHeader, SectionLabel } from './SectionHeader';
