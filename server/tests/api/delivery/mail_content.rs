@@ -1,3 +1,5 @@
+use chrono::TimeDelta;
+use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -80,4 +82,15 @@ async fn long_summary_counts_the_alerts_that_it_omits(pool: PgPool) {
     let mail = fixture.sink.get_last_mail();
     assert_eq!(mail.text.matches("T-01: Mill Bakery").count(), 200);
     assert!(mail.text.contains("30 more"), "{}", mail.text);
+}
+
+#[sqlx::test]
+async fn concurrent_requests_that_share_a_transaction_are_mailed_separately(pool: PgPool) {
+    let fixture = create_fixture(pool).await;
+    let device_times = (0..30).map(|index| fixture.app.now() + TimeDelta::seconds(index));
+
+    join_all(device_times.map(|time| fixture.gateway.post_event(&fixture.trap, "activation", time))).await;
+    fixture.app.send_due_deliveries().await;
+
+    assert_eq!(fixture.sink.list_mails().len(), 30);
 }
