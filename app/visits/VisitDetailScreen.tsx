@@ -48,6 +48,8 @@ export function VisitDetailScreen({
   return (
     <Screen header={header}>
       <ListContent
+        // Voiding returns to the top, where the notice is.
+        key={visit.voidedAt}
         data={visit.traps}
         keyExtractor={trap => trap.trapId}
         onRefresh={refresh}

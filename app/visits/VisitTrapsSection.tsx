@@ -145,10 +145,10 @@ export function VisitTrapsSection({
           ))}
           {hasHiddenOptions && (
             <ListRow
-              title={`Show all ${formatNumber(options.length)} traps`}
+              title={`All ${formatNumber(options.length)} traps`}
               value={
                 hiddenSelectedCount > 0
-                  ? `${formatNumber(hiddenSelectedCount)} more selected`
+                  ? `+${formatNumber(hiddenSelectedCount)} selected`
                   : undefined
               }
               onPress={() => setIsPickerOpen(true)}

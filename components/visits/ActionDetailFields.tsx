@@ -106,7 +106,7 @@ export function ActionDetailFields({
                   />
                 </>
               }
-              {...getFieldProps('catchCount', '–')}
+              {...getFieldProps('catchCount', '')}
             />
           </View>
           <View style={styles.number}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FieldFrame, TextField } from '@/components/forms';
 import { BottomSheet } from '@/components/modals';
@@ -38,6 +38,8 @@ export function TrapAdjustmentSheet({
 }: TrapAdjustmentSheetProps) {
   return (
     <BottomSheet
+      // At full height, the actions stay put when their fields appear.
+      hasList
       title={option.label}
       subtitle={describeTrapOption(option)}
       onClose={onClose}
@@ -55,37 +57,44 @@ export function TrapAdjustmentSheet({
         </View>
       }
     >
-      <FieldFrame label="Work done">
-        <ActionGrid
-          choices={addActions(option.offeredActions, actions).map(action => ({
-            action,
-            state: actions.includes(action),
-          }))}
-          trapLabel={option.label}
-          onChange={(action, isApplied) =>
-            onChange({ actions: setAction(actions, action, isApplied) })
-          }
+      <ScrollView
+        key={option.id}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        <FieldFrame label="Work done">
+          <ActionGrid
+            choices={addActions(option.offeredActions, actions).map(action => ({
+              action,
+              state: actions.includes(action),
+            }))}
+            trapLabel={option.label}
+            onChange={(action, isApplied) =>
+              onChange({ actions: setAction(actions, action, isApplied) })
+            }
+          />
+        </FieldFrame>
+        <ActionDetailFields
+          actions={actions}
+          details={details}
+          defaults={sharedDetails}
+          onChange={nextDetails => onChange({ details: nextDetails })}
         />
-      </FieldFrame>
-      <ActionDetailFields
-        actions={actions}
-        details={details}
-        defaults={sharedDetails}
-        onChange={nextDetails => onChange({ details: nextDetails })}
-      />
-      <TextField
-        label="Note on this trap"
-        placeholder="Optional"
-        multiline
-        value={note}
-        error={validateNote(note)}
-        onChangeText={text => onChange({ note: text })}
-      />
+        <TextField
+          label="Note on this trap"
+          placeholder="Optional"
+          multiline
+          value={note}
+          error={validateNote(note)}
+          onChangeText={text => onChange({ note: text })}
+        />
+      </ScrollView>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.md },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 });

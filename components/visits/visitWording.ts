@@ -112,6 +112,6 @@ export function describeReactivation(
   const labels = formatNameList(traps.map(trap => trap.label));
   return {
     title: `${labels} ${traps.length === 1 ? 'has' : 'have'} fired since the visit time`,
-    message: `This visit is dated ${formatDateTime(at, now)}, so it does not clear the newer catch. If you emptied that too, change the time.`,
+    message: `A catch after the visit time (${formatDateTime(at, now)}) is not cleared. If you emptied that one too, change the time.`,
   };
 }

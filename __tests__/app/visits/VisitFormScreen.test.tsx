@@ -72,7 +72,7 @@ it('registers every trap in three taps', async () => {
 it('selects the traps of one site', async () => {
   const account = await openFormForManyTraps();
 
-  await pressButton('Show all 41 traps');
+  await pressButton('All 41 traps');
   await pressButton('Select the traps of Yard');
   await pressButton('Done');
   await toggleCheckbox('Inspection');
