@@ -33,7 +33,7 @@ export function useSetupSteps(): SetupStep[] {
 
   const gatewayStep: SetupStep = {
     title: 'Connect your traps',
-    description: 'Create the key for your trap gateway',
+    description: 'Create your gateway key',
     icon: 'key-outline',
     isDone: gateway.keyCreatedAt !== null,
     onPress: () => navigation.navigate('Gateway'),
@@ -42,7 +42,7 @@ export function useSetupSteps(): SetupStep[] {
   return [
     {
       title: 'Add your first customer',
-      description: 'Every trap belongs to a customer',
+      description: 'Each trap belongs to one',
       icon: 'business-outline',
       isDone: customers.length > 0,
       onPress: addCustomer,
@@ -51,7 +51,7 @@ export function useSetupSteps(): SetupStep[] {
       title: 'Add your first trap',
       description:
         customers.length > 0
-          ? 'Give it a label and its hardware ID'
+          ? 'Its label and hardware ID'
           : 'Add a customer first',
       icon: 'cube-outline',
       isDone: traps.length > 0,
@@ -59,8 +59,8 @@ export function useSetupSteps(): SetupStep[] {
     },
     ...(isOwner ? [gatewayStep] : []),
     {
-      title: 'Choose how alerts reach you',
-      description: 'A closed app gets no alerts yet',
+      title: 'Set up alert delivery',
+      description: 'By push or by e-mail',
       icon: 'notifications-outline',
       isDone: isCovered,
       onPress: () => navigation.navigate('NotificationSettings'),

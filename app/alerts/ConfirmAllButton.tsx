@@ -18,7 +18,7 @@ export function ConfirmAllButton({ notifications }: ConfirmAllButtonProps) {
   return (
     <Button
       variant={prompt ? 'primary' : 'text'}
-      icon="checkmark-done"
+      icon={prompt ? undefined : 'checkmark-done'}
       label={prompt ? 'Tap again' : 'Confirm all'}
       accessibilityLabel={prompt}
       onPress={pressConfirmAll}

@@ -3,17 +3,21 @@ import { SetupChecklist } from '@/components/alerts/SetupChecklist';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useSetupSteps } from '@/hooks/useSetupSteps';
 
-/** The checklist's last step covers delivery, so only one of the two shows. */
 export function SetupGuide() {
   const steps = useSetupSteps();
   const { preferences, updatePreferences } = usePreferences();
-  if (preferences.isSetupDismissed || steps.every(step => step.isDone)) {
-    return <DeliveryCoverageNotice />;
-  }
+  const hasChecklist =
+    !preferences.isSetupDismissed && steps.some(step => !step.isDone);
+
   return (
-    <SetupChecklist
-      steps={steps}
-      onDismiss={() => updatePreferences({ isSetupDismissed: true })}
-    />
+    <>
+      {hasChecklist && (
+        <SetupChecklist
+          steps={steps}
+          onDismiss={() => updatePreferences({ isSetupDismissed: true })}
+        />
+      )}
+      <DeliveryCoverageNotice />
+    </>
   );
 }

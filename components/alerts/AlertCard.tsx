@@ -57,7 +57,7 @@ export const AlertCard = memo(function AlertCard({
             <AppText variant="label" color={tone}>
               {label}
             </AppText>
-            <AppText variant="panelTitle" numberOfLines={5}>
+            <AppText variant="panelTitle" numberOfLines={3}>
               {trapLabel}
             </AppText>
           </View>
@@ -68,11 +68,16 @@ export const AlertCard = memo(function AlertCard({
           label="Confirm"
           accessibilityLabel={`Confirm ${trapLabel}`}
           onPress={() => onConfirm(notification)}
+          style={styles.confirm}
         />
       </View>
       <View pointerEvents="none" style={styles.details}>
         <View style={styles.customerLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.titles}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={styles.customer}
+          >
             {customerName}
           </AppText>
           <AppText variant="detail" color="textTertiary" style={styles.time}>
@@ -103,16 +108,20 @@ const useStyles = createThemedStyles(palette => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    rowGap: spacing.sm,
+    columnGap: spacing.xs,
   },
+  // A long label pushes Confirm onto its own line, which it then fills.
   identity: {
-    flexGrow: 1,
-    flexBasis: 130,
+    flexGrow: 100,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  titles: { flex: 1 },
+  titles: { flexShrink: 1 },
+  confirm: { flexGrow: 1 },
+  customer: { flex: 1 },
   details: { gap: 2 },
   customerLine: {
     flexDirection: 'row',

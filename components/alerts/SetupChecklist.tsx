@@ -21,7 +21,7 @@ export interface SetupStep {
 
 interface SetupChecklistProps {
   steps: readonly SetupStep[];
-  onDismiss?: () => void;
+  onDismiss: () => void;
 }
 
 export function SetupChecklist({ steps, onDismiss }: SetupChecklistProps) {
@@ -41,14 +41,13 @@ export function SetupChecklist({ steps, onDismiss }: SetupChecklistProps) {
                 {progressText}
               </AppText>
             </View>
-            {onDismiss && (
-              <Button
-                variant="text"
-                label="Hide"
-                accessibilityLabel="Hide the set-up steps"
-                onPress={onDismiss}
-              />
-            )}
+
+            <Button
+              variant="text"
+              label="Hide"
+              accessibilityLabel="Hide the set-up steps"
+              onPress={onDismiss}
+            />
           </View>
           <ProgressBar
             percent={(100 * doneCount) / steps.length}
