@@ -41,7 +41,7 @@ export function GatewayDetails({ gateway }: GatewayDetailsProps) {
             icon="help-circle-outline"
             tone="warning"
             title={formatCount(quarantinedDevices.length, 'unknown device')}
-            subtitle="Their reports are not counted"
+            subtitle="Reporting, but not counted"
             onPress={() => navigation.navigate('UnknownDevices')}
           />
         )}
@@ -74,7 +74,7 @@ export function GatewayDetails({ gateway }: GatewayDetailsProps) {
             }
             subtitle={
               isOwner
-                ? 'A key is shown only once, when you create it.'
+                ? 'A key is shown only once.'
                 : 'Only the owner can create or replace the key.'
             }
           />
