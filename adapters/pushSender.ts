@@ -38,13 +38,21 @@ export interface PushSender {
 /** The server addresses its Android messages to this channel. */
 const ANDROID_CHANNEL_ID = 'alerts';
 
+/** Android lets the user block one channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel =
+    await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 // Android 13 reports the status `denied` before its first prompt, so only `canAskAgain` is reliable.
-function toPushPermission({
+async function toPushPermission({
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+}: Notifications.NotificationPermissionsStatus): Promise<PushPermission> {
+  if (!granted) return canAskAgain ? 'requestable' : 'denied';
+  return (await isChannelBlocked()) ? 'denied' : 'granted';
 }
 
 function readPushData({ request }: Notifications.Notification): PushData {

@@ -30,9 +30,6 @@ export function useAccountSetupForm({
   const openInvites = grant.invites.filter(
     ({ status }) => status === 'pending'
   );
-  const closedInvites = grant.invites.filter(
-    ({ status }) => status === 'expired' || status === 'revoked'
-  );
   const form = useForm({
     resolver: zodResolver(accountSetupSchema),
     defaultValues: {
@@ -65,7 +62,6 @@ export function useAccountSetupForm({
   return {
     form,
     openInvites,
-    closedInvites,
     selectedInvite:
       mode === 'join'
         ? openInvites.find(({ id }) => id === inviteId)

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 
 import { useDialog } from '@/contexts/DialogContext';
@@ -11,7 +12,7 @@ import type { CodeSession } from '@/types/api';
 import { hasErrorCode } from '@/types/errors';
 import type { RootStackParamList } from '@/types/navigation';
 import { describeError } from '@/utils/describeError';
-import { CODE_LENGTH } from '@/utils/oneTimeCode';
+import { CODE_LENGTH, findCode } from '@/utils/oneTimeCode';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -28,10 +29,9 @@ export function useCodeEntry(params: RootStackParamList['CodeEntry']) {
 
   async function signIn({ passwordReset, ...session }: CodeSession) {
     await startSession(session);
-    if (purpose === 'passwordReset') {
+    if (passwordReset) passwordOfferStore.setState({ offer: 'cleared' });
+    else if (purpose === 'passwordReset') {
       passwordOfferStore.setState({ offer: 'forgotten' });
-    } else if (passwordReset) {
-      passwordOfferStore.setState({ offer: 'cleared' });
     }
     if (purpose === 'join') {
       void showDialog({
@@ -74,6 +74,15 @@ export function useCodeEntry(params: RootStackParamList['CodeEntry']) {
     if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
   }
 
+  async function pasteCode() {
+    // Reading rejects or is empty when the user refuses the system's paste prompt.
+    const pastedCode = findCode(
+      await Clipboard.getStringAsync().catch(() => '')
+    );
+    if (pastedCode) changeCode(pastedCode);
+    else setError('Copy the code from the e-mail first.');
+  }
+
   function resendCode() {
     return runAction(async () => {
       await requestCode(email);
@@ -87,6 +96,7 @@ export function useCodeEntry(params: RootStackParamList['CodeEntry']) {
     code,
     error,
     changeCode,
+    pasteCode,
     submit: () => submitCode(code),
     isVerifying,
     resendCode,

@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
-import { ClosedInviteNotice } from '@/components/auth/ClosedInviteNotice';
+import { NoOpenInvite } from '@/components/auth/NoOpenInvite';
 import { FormTextField } from '@/components/forms';
 import {
   companyNameInputProps,
@@ -26,7 +28,6 @@ export function AccountSetupScreen({
   const {
     form,
     openInvites,
-    closedInvites,
     selectedInvite,
     submit,
     isSubmitting,
@@ -34,6 +35,24 @@ export function AccountSetupScreen({
   } = useAccountSetupForm(route.params);
   const isJoining = selectedInvite !== undefined;
   const hasOpenInvite = openInvites.length > 0;
+  const closedInvites = grant.invites.filter(
+    ({ status }) => status === 'expired' || status === 'revoked'
+  );
+  // An address with a company cannot be invited, so nobody may create one by mistake.
+  const [isExplainingInvite, setIsExplainingInvite] = useState(
+    !hasOpenInvite && (purpose === 'join' || closedInvites.length > 0)
+  );
+
+  if (isExplainingInvite) {
+    return (
+      <NoOpenInvite
+        email={email}
+        closedInvites={closedInvites}
+        onBack={navigation.goBack}
+        onCreateCompany={() => setIsExplainingInvite(false)}
+      />
+    );
+  }
 
   return (
     <AuthLayout
@@ -54,16 +73,6 @@ export function AccountSetupScreen({
         )
       }
     >
-      {!hasOpenInvite &&
-        closedInvites.map(invite => (
-          <ClosedInviteNotice key={invite.id} invite={invite} />
-        ))}
-      {purpose === 'join' && grant.invites.length === 0 && (
-        <Notice
-          title="No invite for this address"
-          message="To join a team, go back and use the address that the invite was sent to, or ask the owner to invite this one."
-        />
-      )}
       {isJoining && (
         <ListGroup>
           {openInvites.map(invite => (

@@ -1,8 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
 import { CodeField } from '@/components/auth/CodeField';
 import { AppText, Button, Notice } from '@/components/ui';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function CodeEntryScreen({
@@ -10,23 +13,21 @@ export function CodeEntryScreen({
   route,
 }: RootScreenProps<'CodeEntry'>) {
   const entry = useCodeEntry(route.params);
-  const canResend = entry.secondsUntilResend === 0;
 
   return (
     <AuthLayout
       title="Check your e-mail"
       description={
         <>
-          We sent a code to{' '}
-          <AppText variant="bodyStrong">{route.params.email}</AppText>. It works
-          for 10 minutes.
+          We sent a code to{'\n'}
+          <AppText variant="bodyStrong">{route.params.email}</AppText>
         </>
       }
       onBack={navigation.goBack}
       footer={
         <AuthLink
-          prompt="Nothing in your inbox or spam?"
-          label="Change the address"
+          prompt="No e-mail? Check spam, or"
+          label="change the address"
           onPress={navigation.goBack}
         />
       }
@@ -48,17 +49,38 @@ export function CodeEntryScreen({
         isLoading={entry.isVerifying}
         onPress={entry.submit}
       />
-      <Button
-        label={
-          canResend
-            ? 'Send a new code'
-            : `New code in ${entry.secondsUntilResend} s`
-        }
-        variant="secondary"
-        disabled={!canResend}
-        isLoading={entry.isResending}
-        onPress={entry.resendCode}
-      />
+      <View style={styles.actions}>
+        <Button
+          label="Paste code"
+          variant="text"
+          icon="clipboard-outline"
+          onPress={entry.pasteCode}
+        />
+        {entry.secondsUntilResend > 0 ? (
+          <AppText color="textTertiary">
+            Resend in {entry.secondsUntilResend} s
+          </AppText>
+        ) : (
+          <Button
+            label="Resend code"
+            variant="text"
+            isLoading={entry.isResending}
+            onPress={entry.resendCode}
+          />
+        )}
+      </View>
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+});

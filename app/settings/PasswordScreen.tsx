@@ -1,7 +1,7 @@
 import { PasswordField } from '@/components/forms/accountFields';
 import { getNextFieldProps } from '@/components/forms/focusChain';
 import { FormScreen, StackHeader } from '@/components/layout';
-import { AppText, Button, Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { usePasswordForm } from '@/hooks/usePasswordForm';
 import { useSession } from '@/hooks/useSession';
 import type { PasswordOffer, RootScreenProps } from '@/types/navigation';
@@ -17,7 +17,7 @@ const noticesByOffer: Record<
   cleared: {
     title: 'Your address is confirmed',
     message:
-      'This was your first code, so we cleared the earlier password and alert address, and signed out other phones. Set a password, or keep using codes.',
+      'As this was your first code, your password and alert address were reset and other phones signed out. Set a new password, or keep using codes.',
   },
   newAccount: {
     title: 'Your account is ready',
@@ -83,9 +83,11 @@ export function PasswordScreen({ route }: RootScreenProps<'Password'>) {
         onSubmitEditing={submit}
       />
       {!offer && (
-        <AppText variant="detail" color="textTertiary">
-          Saving signs you out on your other phones.
-        </AppText>
+        <Notice
+          tone="brand"
+          icon="phone-portrait-outline"
+          message="Saving signs you out on your other phones."
+        />
       )}
     </FormScreen>
   );

@@ -10,7 +10,7 @@ import { joinParts } from '@/utils/formatText';
 
 import { EditableRow } from './EditableRow';
 
-const presets = [15, 60, 360, 720, 1440].map(minutes => ({
+const presets = [15, 60, 360, 1440].map(minutes => ({
   label: formatTimeout(minutes),
   text: String(minutes),
 }));

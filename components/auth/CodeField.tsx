@@ -18,7 +18,8 @@ const LABEL = 'Six-digit code';
 /**
  * One transparent input covers the cells, so that autofill, paste and screen
  * readers see a single field. It has no `maxLength`, which would cut pasted
- * text before its separators are removed.
+ * text before its separators are removed, and no `caretHidden`, which removes
+ * Android's paste menu.
  */
 export function CodeField({ code, error, onChange }: CodeFieldProps) {
   const styles = useStyles();
@@ -26,7 +27,11 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <FieldFrame label={LABEL} error={error}>
+    <FieldFrame
+      label={LABEL}
+      hint="It works once, for 10 minutes."
+      error={error}
+    >
       <View>
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -50,7 +55,6 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
         <TextInput
           accessibilityLabel={LABEL}
           autoFocus
-          caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
           keyboardAppearance={colorScheme}
@@ -80,6 +84,12 @@ const useStyles = createThemedStyles(palette => ({
   },
   focused: { borderWidth: 2, borderColor: palette.primary },
   invalid: { borderColor: palette.tones.danger.text },
-  // iOS sends no touch to a view whose opacity is under 0.01.
-  input: { ...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.02 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    // iOS sends no touch to a view whose opacity is under 0.01.
+    opacity: 0.02,
+    color: 'transparent',
+    // With tiny text, any tap puts the caret after the last digit.
+    fontSize: 1,
+  },
 }));

@@ -4,11 +4,7 @@ import { inviteTechnician, readCode } from '@/dev/backend/teamAccounts';
 
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
+import { fillField, pressButton } from '../support/pageActions';
 
 async function requestCode(page: Page, email: string, buttonName: string) {
   await fillField(page, 'E-mail', email);
@@ -53,7 +49,7 @@ test('ended session and forgotten password', async ({ app, backend, page }) => {
 
   const code = await readCode(backend, account.email);
   await fillField(page, 'Six-digit code', code);
-  await expect(page.getByText('You are signed in')).toBeVisible();
+  await expect(page.getByText('Your address is confirmed')).toBeVisible();
   await app.capture('auth-password-offer');
 });
 

@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { PERMISSION_KEY } from '@/dev/adapters/previewSettings';
 import { addTechnician, inviteTechnician } from '@/dev/backend/teamAccounts';
 import { DEMO_TECHNICIAN } from '@/dev/demo/logins';
 
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+import { fillField, pressButton } from '../support/pageActions';
 
 test('owner', async ({ app, demo, page }) => {
   await app.open(demo);
@@ -45,7 +41,7 @@ test('team', async ({ app, demo, page }) => {
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Invite a technician');
-  await page.getByRole('textbox').fill(DEMO_TECHNICIAN.email);
+  await fillField(page, 'E-mail', DEMO_TECHNICIAN.email);
   await pressButton(page, 'Send invite');
   await expect(page.getByText('already on your team')).toBeVisible();
   await app.capture('team-invite-refused');
@@ -78,6 +74,15 @@ test('technician with push denied', async ({ app, backend, page }) => {
   await app.capture('team-read-only');
 });
 
+test('team that fails to load', async ({ app, demo, page }) => {
+  await app.failRequests('GET /members');
+  await app.open(demo);
+  await app.openTab('Settings');
+  await pressButton(page, 'Team');
+  await expect(page.getByText('Could not load the team')).toBeVisible();
+  await app.capture('team-error');
+});
+
 test.describe('without a relay', () => {
   test.use({ serverEnv: { PUSH_RELAY_URL: undefined } });
 
@@ -95,6 +100,10 @@ test.describe('without a relay', () => {
     await app.openTab('Settings');
     await expect(page.getByText('2 members')).toBeVisible();
     await app.capture('settings-long-names');
+
+    await pressButton(page, 'Notifications');
+    await app.capture('settings-no-relay');
+    await pressButton(page, 'Back');
 
     await pressButton(page, 'Team');
     await app.capture('team-long-names');

@@ -96,6 +96,18 @@ it('explains a revoked invite', async () => {
   ).toBeOnTheScreen();
 });
 
+it('creates a company after a revoked invite only on request', async () => {
+  const { owner, id, email } = await createInvite();
+  await owner.api.delete(`/invites/${id}`);
+  await proveAddress(email);
+  await screen.findByText('You cannot join yet');
+  expect(screen.queryByText('Create account')).not.toBeOnTheScreen();
+
+  await pressButton('Create your own company');
+
+  expect(await screen.findByLabelText('Company name')).toBeOnTheScreen();
+});
+
 it('explains an invite that is revoked after the code', async () => {
   const { owner, id, email } = await createInvite();
   await proveAddress(email);

@@ -6,7 +6,7 @@ const createSubscription = () => ({ remove: jest.fn() });
 
 export const DEFAULT_ACTION_IDENTIFIER =
   'expo.modules.notifications.actions.DEFAULT';
-export const AndroidImportance = { DEFAULT: 5, HIGH: 6, MAX: 7 };
+export const AndroidImportance = { NONE: 2, DEFAULT: 5, HIGH: 6, MAX: 7 };
 export const PermissionStatus = {
   GRANTED: 'granted',
   DENIED: 'denied',
@@ -21,6 +21,7 @@ export const getDevicePushTokenAsync = jest.fn(async () => ({
 }));
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => null);
+export const getNotificationChannelAsync = jest.fn(async () => null);
 export const scheduleNotificationAsync = jest.fn(async () => 'notification-id');
 export const getLastNotificationResponse = jest.fn(() => null);
 export const clearLastNotificationResponse = jest.fn();
