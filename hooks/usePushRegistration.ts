@@ -14,10 +14,7 @@ function subscribeToForeground(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/**
- * Keeps the permission and the device token current. It never prompts: the
- * request follows a tap on a notice that says what the permission is for.
- */
+/** Keeps the permission and the device token current. It never prompts. */
 export function usePushRegistration(): void {
   const { pushSender } = useAdapters();
   const { company } = useSession();

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createDurableStore } from '@/stores/createDurableStore';
 
 const preferencesSchema = z.object({
+  hasPromptedForPush: z.boolean().optional(),
   lastBaitProduct: z.string().optional(),
   lastBaitAmountGrams: z.number().optional(),
   isSetupDismissed: z.boolean().optional(),

@@ -26,8 +26,8 @@ export function CodeEntryScreen({
       onBack={navigation.goBack}
       footer={
         <AuthLink
-          prompt="No e-mail? Check spam, or"
-          label="change the address"
+          prompt="Not in your inbox or spam?"
+          label="Change address"
           onPress={navigation.goBack}
         />
       }

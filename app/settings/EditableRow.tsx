@@ -29,6 +29,7 @@ export function EditableRow({
       <ListRow
         title={title}
         subtitle={valueText}
+        subtitleLineCount={4}
         icon={icon}
         onPress={isReadOnly ? undefined : openSheet}
       />

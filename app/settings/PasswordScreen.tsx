@@ -70,7 +70,7 @@ export function PasswordScreen({ route }: RootScreenProps<'Password'>) {
           control={form.control}
           name="currentPassword"
           label="Current password"
-          hint="Forgot it? Sign out and choose “Forgot password?”."
+          hint="Forgot it? Sign out, and reset it with a code."
           {...getNextFieldProps(form, 'newPassword')}
         />
       )}

@@ -44,7 +44,12 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
           title="Signing in"
           footnote="You can always sign in with a code sent to this address."
         >
-          <ListRow title="E-mail" subtitle={user.email} icon="mail-outline" />
+          <ListRow
+            title="E-mail"
+            subtitle={user.email}
+            subtitleLineCount={4}
+            icon="mail-outline"
+          />
           <ListRow
             title={user.hasPassword ? 'Change password' : 'Set a password'}
             icon="lock-closed-outline"

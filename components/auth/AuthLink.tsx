@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText, Touchable } from '@/components/ui';
+import { spacing } from '@/theme';
 
 interface AuthLinkProps {
   prompt: string;
@@ -12,17 +13,20 @@ interface AuthLinkProps {
 export function AuthLink({ prompt, label, onPress }: AuthLinkProps) {
   return (
     <Touchable accessibilityLabel={label} onPress={onPress} style={styles.link}>
-      <AppText color="textTertiary" style={styles.text}>
-        {prompt}{' '}
-        <AppText variant="bodyStrong" color="brand">
-          {label}
-        </AppText>
+      <AppText color="textTertiary">{prompt}</AppText>
+      <AppText variant="bodyStrong" color="brand">
+        {label}
       </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center' },
-  text: { textAlign: 'center' },
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
 });

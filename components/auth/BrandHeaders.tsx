@@ -1,5 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Logo, Touchable } from '@/components/ui';
 import { brandColors, spacing, TOUCH_TARGET_SIZE } from '@/theme';
@@ -8,10 +8,14 @@ interface BrandBarProps {
   onBack: () => void;
 }
 
+/** Below this window height, the full logo would push the sign-up link out of view. */
+const MIN_FULL_HERO_HEIGHT = 740;
+
 export function BrandHero() {
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
   return (
-    <View style={styles.hero}>
-      <Logo size={76} />
+    <View style={[styles.hero, isCompact && styles.compactHero]}>
+      <Logo size={isCompact ? 48 : 76} />
       <AppText variant="counter" allowFontScaling={false} style={styles.name}>
         Trapward
       </AppText>
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     paddingTop: 40,
     paddingBottom: spacing.xxl,
   },
+  compactHero: { paddingTop: spacing.md, paddingBottom: spacing.lg },
   name: { fontSize: 38, lineHeight: 46, color: brandColors.white },
   tagline: { color: brandColors.gold, textAlign: 'center' },
   bar: {

@@ -29,6 +29,7 @@ export function MemberRow({
     <ListRow
       title={member.name}
       subtitle={member.email}
+      subtitleLineCount={onPress ? 1 : 4}
       leading={<Avatar name={member.name} />}
       accessibilityLabel={joinParts(
         [member.name, member.email, ...badges.map(badge => badge.label)],

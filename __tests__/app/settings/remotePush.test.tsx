@@ -78,12 +78,22 @@ describe('registration', () => {
 });
 
 describe('permission', () => {
-  it('is requested only after a tap on the notice', async () => {
+  it('is requested when the company gets its first connected trap', async () => {
+    setPermission(false);
+    await renderApp(backend, { account });
+    await screen.findByText('No traps yet');
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+
+    await createTrap();
+
+    await waitForPushTokens(account, ['first-token']);
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested on a tap on the notice', async () => {
     setPermission(false);
     await renderApp(backend, { account });
     await openTab('Settings');
-    await screen.findByText('Allow notifications');
-    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 
     await pressButton('Allow notifications');
 

@@ -83,7 +83,7 @@ describe('invites', () => {
     await pressButton('Revoke');
 
     await screen.findByText('Invite revoked');
-    expect(screen.queryByText(email)).toBeNull();
+    expect(screen.queryByText(email)).not.toBeOnTheScreen();
   });
 });
 
@@ -140,7 +140,7 @@ describe('the owner', () => {
     await pressButton('Hand over');
 
     await screen.findByText('Sam Rivers is now the owner');
-    expect(screen.queryByText('Remove from team')).toBeNull();
+    expect(screen.queryByText('Remove from team')).not.toBeOnTheScreen();
     expect((await fetchUser(technician)).role).toBe('owner');
   });
 });
@@ -151,10 +151,10 @@ describe('a technician', () => {
 
     expect(
       screen.queryByRole('button', { name: /Invite|Company name/ })
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
     await pressButton(/^Alex Morgan/);
     await screen.findByText('Alert address');
-    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
   });
 
   it('gets the owner’s controls as soon as ownership arrives', async () => {
