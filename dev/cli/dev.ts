@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 
-import concurrently from 'concurrently';
+import concurrently, { type CloseEvent } from 'concurrently';
 
 import { buildRequiredEnv, startApiServer } from '../backend/apiServer';
 import { runCargo } from '../backend/cargo';
@@ -49,8 +49,8 @@ async function runExpo(apiUrl: string, lanHost: string) {
     ],
     { raw: true, cwd: ROOT_DIRECTORY }
   );
-  await result.catch(() => {
-    throw new Error('Expo exited with an error.');
+  await result.catch(([expo]: CloseEvent[]) => {
+    if (!expo?.killed) throw new Error(`Expo exited with ${expo?.exitCode}.`);
   });
 }
 

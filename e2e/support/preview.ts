@@ -11,7 +11,7 @@ import { PREVIEW_DIRECTORY } from './paths';
 
 /** Chromium maps this name to a free port, so that one export serves every run. */
 export const API_HOST = 'api.trapward.test';
-export const API_URL = `http://${API_HOST}`;
+const API_URL = `http://${API_HOST}`;
 
 const SOURCE_PATHS = [
   'adapters',
