@@ -20,14 +20,22 @@ pub struct TimeRange {
 impl TimeRange {
     /// Covers `first_day` to `last_day`, both included.
     pub fn from_days(first_day: NaiveDate, last_day: NaiveDate, time_zone: Tz) -> Self {
-        Self { start: get_day_start(first_day, time_zone), end: get_day_start(last_day + Days::new(1), time_zone) }
+        Self {
+            start: get_day_start(first_day, time_zone),
+            end: get_day_start(last_day + Days::new(1), time_zone),
+        }
     }
 
     /// Parses `YYYY-MM-DD` as that whole day, or an RFC 3339 instant as that one microsecond.
     pub fn parse(text: &str, time_zone: Tz) -> Option<Self> {
         parse_date(text)
             .map(|date| Self::from_days(date, date, time_zone))
-            .or_else(|| parse_instant(text).map(|start| Self { start, end: start + TimeDelta::microseconds(1) }))
+            .or_else(|| {
+                parse_instant(text).map(|start| Self {
+                    start,
+                    end: start + TimeDelta::microseconds(1),
+                })
+            })
     }
 
     pub fn contains(&self, instant: DateTime<Utc>) -> bool {
@@ -37,14 +45,25 @@ impl TimeRange {
 
 /// Parses a request's `timeZone`, which defaults to UTC.
 pub fn parse_time_zone(name: Option<&str>) -> ApiResult<Tz> {
-    let Some(name) = name.map(str::trim).filter(|name| !name.is_empty()) else { return Ok(Tz::UTC) };
-    TZ_VARIANTS.into_iter().find(|time_zone| time_zone.name().eq_ignore_ascii_case(name)).ok_or_else(|| {
-        ApiError::invalid_field("timeZone", FieldErrorCode::Invalid, "must be an IANA name, such as Europe/Copenhagen")
-    })
+    let Some(name) = name.map(str::trim).filter(|name| !name.is_empty()) else {
+        return Ok(Tz::UTC);
+    };
+    TZ_VARIANTS
+        .into_iter()
+        .find(|time_zone| time_zone.name().eq_ignore_ascii_case(name))
+        .ok_or_else(|| {
+            ApiError::invalid_field(
+                "timeZone",
+                FieldErrorCode::Invalid,
+                "must be an IANA name, such as Europe/Copenhagen",
+            )
+        })
 }
 
 pub fn parse_date(text: &str) -> Option<NaiveDate> {
-    NaiveDate::parse_from_str(text.trim(), "%Y-%m-%d").ok().filter(|date| SUPPORTED_YEARS.contains(&date.year()))
+    NaiveDate::parse_from_str(text.trim(), "%Y-%m-%d")
+        .ok()
+        .filter(|date| SUPPORTED_YEARS.contains(&date.year()))
 }
 
 pub fn parse_instant(text: &str) -> Option<DateTime<Utc>> {
@@ -90,7 +109,10 @@ mod tests {
     #[test]
     fn day_without_midnight_starts_at_its_first_valid_time() {
         let range = TimeRange::parse("2024-09-08", Santiago).unwrap();
-        assert_eq!(range.start.with_timezone(&Santiago).to_rfc3339(), "2024-09-08T01:00:00-03:00");
+        assert_eq!(
+            range.start.with_timezone(&Santiago).to_rfc3339(),
+            "2024-09-08T01:00:00-03:00"
+        );
     }
 
     #[test]
@@ -101,13 +123,22 @@ mod tests {
 
     #[test]
     fn ambiguous_or_unsupported_times_are_rejected() {
-        for text in ["10-01-27", "10/01/2027", "2027-01-10T08:00:00", "2027-02-30", "+262142-12-31"] {
+        for text in [
+            "10-01-27",
+            "10/01/2027",
+            "2027-01-10T08:00:00",
+            "2027-02-30",
+            "+262142-12-31",
+        ] {
             assert_eq!(TimeRange::parse(text, Copenhagen), None, "{text}");
         }
     }
 
     #[test]
     fn time_zone_ignores_letter_case_and_surrounding_spaces() {
-        assert_eq!(parse_time_zone(Some(" europe/copenhagen ")).unwrap(), Copenhagen);
+        assert_eq!(
+            parse_time_zone(Some(" europe/copenhagen ")).unwrap(),
+            Copenhagen
+        );
     }
 }

@@ -29,7 +29,11 @@ impl Config {
 
     /// Reads each variable through `lookup`. A blank value counts as unset.
     pub fn from_variables(lookup: impl Fn(&str) -> Option<String>) -> Result<Self> {
-        let get = |name: &str| lookup(name).map(|value| value.trim().to_owned()).filter(|value| !value.is_empty());
+        let get = |name: &str| {
+            lookup(name)
+                .map(|value| value.trim().to_owned())
+                .filter(|value| !value.is_empty())
+        };
         let require = |name: &str| get(name).with_context(|| format!("{name} is required"));
         let get_or = |name: &str, default: &str| get(name).unwrap_or_else(|| default.to_owned());
 
@@ -44,7 +48,9 @@ impl Config {
             database_url: database_url.into(),
             jwt_secret: jwt_secret.into(),
             smtp_url: require("SMTP_URL")?.into(),
-            mail_from: require("MAIL_FROM")?.parse().map_err(name_variable("MAIL_FROM"))?,
+            mail_from: require("MAIL_FROM")?
+                .parse()
+                .map_err(name_variable("MAIL_FROM"))?,
             listen_address: get_or("LISTEN_ADDRESS", "127.0.0.1:8080")
                 .parse()
                 .map_err(name_variable("LISTEN_ADDRESS"))?,
@@ -75,7 +81,12 @@ fn parse_origins(list: &str) -> Result<Vec<HeaderValue>> {
     list.split(',')
         .map(str::trim)
         .filter(|origin| !origin.is_empty())
-        .map(|origin| Ok(parse_http_url(origin)?.origin().ascii_serialization().parse()?))
+        .map(|origin| {
+            Ok(parse_http_url(origin)?
+                .origin()
+                .ascii_serialization()
+                .parse()?)
+        })
         .collect()
 }
 
@@ -114,7 +125,14 @@ mod tests {
 
     #[test]
     fn origins_are_normalized() {
-        let config = load_with("CORS_ALLOWED_ORIGINS", "http://localhost:8081/, HTTPS://Example.com").unwrap();
-        assert_eq!(config.cors_allowed_origins, ["http://localhost:8081", "https://example.com"]);
+        let config = load_with(
+            "CORS_ALLOWED_ORIGINS",
+            "http://localhost:8081/, HTTPS://Example.com",
+        )
+        .unwrap();
+        assert_eq!(
+            config.cors_allowed_origins,
+            ["http://localhost:8081", "https://example.com"]
+        );
     }
 }

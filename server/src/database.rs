@@ -14,8 +14,14 @@ pub async fn connect(database_url: &str) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = database_url.parse().context("DATABASE_URL is invalid")?;
 
     // A pool would retry until its timeout and then hide the cause.
-    let mut connection = options.connect().await.context("cannot connect to the database at DATABASE_URL")?;
-    sqlx::migrate!().run(&mut connection).await.context("cannot apply the database migrations")?;
+    let mut connection = options
+        .connect()
+        .await
+        .context("cannot connect to the database at DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot apply the database migrations")?;
     connection.close().await?;
 
     Ok(PgPoolOptions::new()
@@ -32,17 +38,28 @@ pub async fn connect(database_url: &str) -> anyhow::Result<PgPool> {
         })
         // JIT compilation takes longer than any of this server's queries.
         .after_connect(|connection, _| {
-            Box::pin(async move { sqlx::query("SET jit = off").execute(connection).await.map(drop) })
+            Box::pin(async move {
+                sqlx::query("SET jit = off")
+                    .execute(connection)
+                    .await
+                    .map(drop)
+            })
         })
         .connect_lazy_with(options))
 }
 
 /// Whether `error` is a violation of the constraint or unique index named `constraint`.
 pub fn violates_constraint(error: &sqlx::Error, constraint: &str) -> bool {
-    error.as_database_error().and_then(|error| error.constraint()) == Some(constraint)
+    error
+        .as_database_error()
+        .and_then(|error| error.constraint())
+        == Some(constraint)
 }
 
 /// Collects one field of every row, as an array parameter of `unnest`.
-pub fn collect_column<'a, Row, Value>(rows: &'a [Row], get_value: impl FnMut(&'a Row) -> Value) -> Vec<Value> {
+pub fn collect_column<'a, Row, Value>(
+    rows: &'a [Row],
+    get_value: impl FnMut(&'a Row) -> Value,
+) -> Vec<Value> {
     rows.iter().map(get_value).collect()
 }

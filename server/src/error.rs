@@ -55,10 +55,9 @@ impl ErrorCode {
             Throttled => StatusCode::TOO_MANY_REQUESTS,
             Unavailable => StatusCode::SERVICE_UNAVAILABLE,
             Internal => StatusCode::INTERNAL_SERVER_ERROR,
-            EmailTaken | InvitePending | InviteExpired | InviteRevoked | AlreadyMember | OwnerHasMembers
-            | LabelTaken | NameTaken | HardwareIdTaken | CustomerHasTraps | AlreadyConfirmed | AlreadyVoided => {
-                StatusCode::CONFLICT
-            }
+            EmailTaken | InvitePending | InviteExpired | InviteRevoked | AlreadyMember
+            | OwnerHasMembers | LabelTaken | NameTaken | HardwareIdTaken | CustomerHasTraps
+            | AlreadyConfirmed | AlreadyVoided => StatusCode::CONFLICT,
         }
     }
 }
@@ -96,11 +95,17 @@ impl ApiError {
             confirmed_by_name: None,
             conflicting_trap_id: None,
         };
-        Self { body: Box::new(body), retry_after: None }
+        Self {
+            body: Box::new(body),
+            retry_after: None,
+        }
     }
 
     pub fn not_found(resource: &str, id: impl std::fmt::Display) -> Self {
-        Self::new(ErrorCode::NotFound, format!("{resource} {id} does not exist"))
+        Self::new(
+            ErrorCode::NotFound,
+            format!("{resource} {id} does not exist"),
+        )
     }
 
     /// A 422 for one field. `message` continues the field's name: "must be positive".
@@ -110,7 +115,10 @@ impl ApiError {
     }
 
     pub fn throttled(message: impl Into<String>, retry_after: TimeDelta) -> Self {
-        Self { retry_after: Some(retry_after), ..Self::new(ErrorCode::Throttled, message) }
+        Self {
+            retry_after: Some(retry_after),
+            ..Self::new(ErrorCode::Throttled, message)
+        }
     }
 
     /// Attaches this error's message to `field`, so that a form can show it there.
@@ -123,14 +131,18 @@ impl ApiError {
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
-        let retry_after = self.retry_after.map(|delay| [(header::RETRY_AFTER, delay.num_seconds().max(1).to_string())]);
+        let retry_after = self
+            .retry_after
+            .map(|delay| [(header::RETRY_AFTER, delay.num_seconds().max(1).to_string())]);
         (self.body.code.to_status(), retry_after, Json(self.body)).into_response()
     }
 }
 
 impl From<anyhow::Error> for ApiError {
     fn from(error: anyhow::Error) -> Self {
-        error.downcast::<sqlx::Error>().map_or_else(report_internal_error, Self::from)
+        error
+            .downcast::<sqlx::Error>()
+            .map_or_else(report_internal_error, Self::from)
     }
 }
 
@@ -142,14 +154,21 @@ impl From<sqlx::Error> for ApiError {
         let sqlstate_class = sqlstate.as_deref().and_then(|code| code.get(..2));
         match (&error, sqlstate_class) {
             // Connection exception, transaction rollback, insufficient resources, operator intervention.
-            (Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed, _) | (_, Some("08" | "40" | "53" | "57")) => {
+            (Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed, _)
+            | (_, Some("08" | "40" | "53" | "57")) => {
                 tracing::warn!(%error, "database unavailable");
-                Self::new(ErrorCode::Unavailable, "the database is unavailable; retry the request")
+                Self::new(
+                    ErrorCode::Unavailable,
+                    "the database is unavailable; retry the request",
+                )
             }
             // Data exception: a request value, such as a time in a cursor, that PostgreSQL cannot represent.
             (_, Some("22")) => {
                 tracing::warn!(%error, "database rejected a value");
-                Self::new(ErrorCode::Invalid, "the request contains a value that cannot be stored")
+                Self::new(
+                    ErrorCode::Invalid,
+                    "the request contains a value that cannot be stored",
+                )
             }
             _ => report_internal_error(error.into()),
         }

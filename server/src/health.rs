@@ -21,5 +21,7 @@ pub fn routes() -> OpenApiRouter<AppState> {
 #[utoipa::path(get, path = "/health", tag = "health", security(()), responses((status = 200, body = Health)))]
 async fn get_health(State(state): State<AppState>) -> ApiResult<Json<Health>> {
     state.pool.acquire().await?.ping().await?;
-    Ok(Json(Health { version: env!("CARGO_PKG_VERSION") }))
+    Ok(Json(Health {
+        version: env!("CARGO_PKG_VERSION"),
+    }))
 }

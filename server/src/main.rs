@@ -8,7 +8,8 @@ use trapward_server::{config::Config, server};
 async fn main() -> ExitCode {
     tracing_subscriber::fmt()
         .with_env_filter(
-            EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn,tokio_cron_scheduler=warn".into()),
+            EnvFilter::try_from_default_env()
+                .unwrap_or_else(|_| "info,sqlx=warn,tokio_cron_scheduler=warn".into()),
         )
         .with_ansi(std::io::stdout().is_terminal())
         .init();

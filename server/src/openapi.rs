@@ -19,17 +19,32 @@ pub fn complete_document(mut document: OpenApi) -> OpenApi {
     document.info.license = None;
     let components = document.components.get_or_insert_default();
     for name in ["session", "gatewayKey"] {
-        components.add_security_scheme(name, SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)));
+        components.add_security_scheme(
+            name,
+            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
+        );
     }
 
     let error_response = ResponseBuilder::new()
         .description("Error")
-        .content("application/json", Content::new(Some(Ref::from_schema_name("ErrorBody"))))
+        .content(
+            "application/json",
+            Content::new(Some(Ref::from_schema_name("ErrorBody"))),
+        )
         .build();
     for path in document.paths.paths.values_mut() {
-        let operations = [&mut path.get, &mut path.post, &mut path.put, &mut path.patch, &mut path.delete];
+        let operations = [
+            &mut path.get,
+            &mut path.post,
+            &mut path.put,
+            &mut path.patch,
+            &mut path.delete,
+        ];
         for operation in operations.into_iter().flatten() {
-            operation.responses.responses.insert("default".to_owned(), error_response.clone().into());
+            operation
+                .responses
+                .responses
+                .insert("default".to_owned(), error_response.clone().into());
         }
     }
     document

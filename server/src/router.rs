@@ -61,7 +61,10 @@ pub fn build_router(state: AppState) -> Router {
     Router::from(collect_routes())
         .fallback(reject_unknown_path)
         .method_not_allowed_fallback(reject_unknown_method)
-        .layer(TimeoutLayer::with_status_code(StatusCode::REQUEST_TIMEOUT, REQUEST_TIMEOUT))
+        .layer(TimeoutLayer::with_status_code(
+            StatusCode::REQUEST_TIMEOUT,
+            REQUEST_TIMEOUT,
+        ))
         .layer(map_response(describe_timeout))
         .layer(compression)
         .layer(cors)
@@ -74,7 +77,10 @@ async fn reject_unknown_path(uri: Uri) -> ApiError {
 }
 
 async fn reject_unknown_method(method: Method, uri: Uri) -> ApiError {
-    ApiError::new(ErrorCode::MethodNotAllowed, format!("{} does not accept {method}", uri.path()))
+    ApiError::new(
+        ErrorCode::MethodNotAllowed,
+        format!("{} does not accept {method}", uri.path()),
+    )
 }
 
 /// Replaces the empty response of [`TimeoutLayer`] with the API's error body.
@@ -82,6 +88,9 @@ async fn describe_timeout(response: Response) -> Response {
     if response.status() != StatusCode::REQUEST_TIMEOUT {
         return response;
     }
-    let message = format!("the request took longer than {} seconds", REQUEST_TIMEOUT.as_secs());
+    let message = format!(
+        "the request took longer than {} seconds",
+        REQUEST_TIMEOUT.as_secs()
+    );
     ApiError::new(ErrorCode::Unavailable, message).into_response()
 }

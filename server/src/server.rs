@@ -21,8 +21,9 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     let pool = database::connect(config.database_url.expose_secret()).await?;
     let state = AppState::new(config, pool, Arc::new(SystemClock))?;
     let address = state.config.listen_address;
-    let listener =
-        TcpListener::bind(address).await.with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
+    let listener = TcpListener::bind(address)
+        .await
+        .with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
 
     live::start(&state).await?;
     delivery::start(&state);
@@ -42,7 +43,10 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     tracing::info!("shutting down");
     state.shutdown.cancel();
     state.tasks.close();
-    if tokio::time::timeout(SHUTDOWN_TIMEOUT, state.tasks.wait()).await.is_err() {
+    if tokio::time::timeout(SHUTDOWN_TIMEOUT, state.tasks.wait())
+        .await
+        .is_err()
+    {
         tracing::warn!(task_count = state.tasks.len(), "shutdown timed out");
     }
     Ok(())

@@ -4,7 +4,11 @@ use chrono::TimeDelta;
 
 /// "11 min", "2 h 5 min" or "3 d 4 h".
 pub fn format_duration(duration: TimeDelta) -> String {
-    match (duration.num_days(), duration.num_hours() % 24, duration.num_minutes() % 60) {
+    match (
+        duration.num_days(),
+        duration.num_hours() % 24,
+        duration.num_minutes() % 60,
+    ) {
         _ if duration < TimeDelta::minutes(1) => "under a minute".to_owned(),
         (0, 0, minutes) => format!("{minutes} min"),
         (0, hours, 0) => format!("{hours} h"),

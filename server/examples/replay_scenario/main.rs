@@ -42,8 +42,15 @@ struct Step {
 #[derive(Deserialize)]
 #[serde(tag = "kind", rename_all = "camelCase")]
 enum Action {
-    Request { method: String, path: String, token: Option<String>, body: Option<Value> },
-    ReadCode { recipient: String },
+    Request {
+        method: String,
+        path: String,
+        token: Option<String>,
+        body: Option<Value>,
+    },
+    ReadCode {
+        recipient: String,
+    },
     SignalCheck,
 }
 
@@ -58,10 +65,15 @@ impl Clock for ScenarioClock {
 
 #[tokio::main]
 async fn main() -> Result<()> {
-    let scenario_path = std::env::args().nth(1).context("usage: replay_scenario <scenario.json>")?;
+    let scenario_path = std::env::args()
+        .nth(1)
+        .context("usage: replay_scenario <scenario.json>")?;
     let config = Config::from_environment()?;
     let pool = database::connect(config.database_url.expose_secret()).await?;
-    if sqlx::query_scalar("SELECT EXISTS (SELECT FROM companies)").fetch_one(&pool).await? {
+    if sqlx::query_scalar("SELECT EXISTS (SELECT FROM companies)")
+        .fetch_one(&pool)
+        .await?
+    {
         return Ok(());
     }
 
@@ -69,7 +81,9 @@ async fn main() -> Result<()> {
     println!("Loading the demo company ({} steps)", steps.len());
     let clock = Arc::new(ScenarioClock::default());
     let state = AppState::new(config, pool, clock.clone())?;
-    replay_steps(&state, &clock, steps).await.context("the demo is incomplete; drop the database to load it again")
+    replay_steps(&state, &clock, steps)
+        .await
+        .context("the demo is incomplete; drop the database to load it again")
 }
 
 async fn replay_steps(state: &AppState, clock: &ScenarioClock, steps: Vec<Value>) -> Result<()> {
@@ -77,11 +91,20 @@ async fn replay_steps(state: &AppState, clock: &ScenarioClock, steps: Vec<Value>
     let mut variables = Variables::default();
     for mut step in steps {
         variables.substitute(&mut step)?;
-        let Step { at, save_as, action } = serde_json::from_value(step)?;
+        let Step {
+            at,
+            save_as,
+            action,
+        } = serde_json::from_value(step)?;
         *clock.0.lock().expect("the clock's lock is poisoned") = at;
 
         let result = match action {
-            Action::Request { method, path, token, body } => send_request(&router, &method, &path, token, body).await?,
+            Action::Request {
+                method,
+                path,
+                token,
+                body,
+            } => send_request(&router, &method, &path, token, body).await?,
             Action::ReadCode { recipient } => wait_for_code(&recipient).await?.into(),
             Action::SignalCheck => jobs::check_signals(state).await.map(|_| Value::Null)?,
         };
@@ -99,7 +122,10 @@ async fn send_request(
     token: Option<String>,
     body: Option<Value>,
 ) -> Result<Value> {
-    let mut request = Request::builder().method(method).uri(path).header(header::CONTENT_TYPE, "application/json");
+    let mut request = Request::builder()
+        .method(method)
+        .uri(path)
+        .header(header::CONTENT_TYPE, "application/json");
     if let Some(token) = token {
         request = request.header(header::AUTHORIZATION, format!("Bearer {token}"));
     }
@@ -108,8 +134,16 @@ async fn send_request(
     let response = router.clone().oneshot(request).await?;
     let status = response.status();
     let bytes = to_bytes(response.into_body(), usize::MAX).await?;
-    ensure!(status.is_success(), "{method} {path} returned {status}: {}", String::from_utf8_lossy(&bytes));
-    Ok(if bytes.is_empty() { Value::Null } else { serde_json::from_slice(&bytes)? })
+    ensure!(
+        status.is_success(),
+        "{method} {path} returned {status}: {}",
+        String::from_utf8_lossy(&bytes)
+    );
+    Ok(if bytes.is_empty() {
+        Value::Null
+    } else {
+        serde_json::from_slice(&bytes)?
+    })
 }
 
 /// A message in MailDev's inbox.
@@ -126,15 +160,22 @@ struct Mailbox {
 
 impl Mail {
     fn find_code(&self, recipient: &str) -> Option<&str> {
-        self.to.iter().find(|mailbox| mailbox.address == recipient)?;
-        self.text.split(|character: char| !character.is_ascii_digit()).find(|digits| digits.len() == CODE_LENGTH)
+        self.to
+            .iter()
+            .find(|mailbox| mailbox.address == recipient)?;
+        self.text
+            .split(|character: char| !character.is_ascii_digit())
+            .find(|digits| digits.len() == CODE_LENGTH)
     }
 }
 
 async fn wait_for_code(recipient: &str) -> Result<String> {
     let inbox_url = std::env::var("MAIL_INBOX_URL").context("MAIL_INBOX_URL is required")?;
     for _ in 0..MAIL_POLL_COUNT {
-        let inbox: Vec<Mail> = reqwest::get(format!("{inbox_url}/api/email")).await?.json().await?;
+        let inbox: Vec<Mail> = reqwest::get(format!("{inbox_url}/api/email"))
+            .await?
+            .json()
+            .await?;
         if let Some(code) = inbox.iter().find_map(|mail| mail.find_code(recipient)) {
             return Ok(code.to_owned());
         }

@@ -15,14 +15,19 @@ impl Variables {
     /// Replaces the reference in each string of `value`. A string holds at most one.
     pub fn substitute(&self, value: &mut Value) -> Result<()> {
         match value {
-            Value::Array(items) => items.iter_mut().try_for_each(|item| self.substitute(item))?,
-            Value::Object(fields) => fields.values_mut().try_for_each(|field| self.substitute(field))?,
+            Value::Array(items) => items
+                .iter_mut()
+                .try_for_each(|item| self.substitute(item))?,
+            Value::Object(fields) => fields
+                .values_mut()
+                .try_for_each(|field| self.substitute(field))?,
             Value::String(text) => {
                 if let Some((prefix, remainder)) = text.split_once("{{")
                     && let Some((reference, suffix)) = remainder.split_once("}}")
                 {
-                    let replacement =
-                        self.resolve_reference(reference).with_context(|| format!("{reference} is not defined"))?;
+                    let replacement = self
+                        .resolve_reference(reference)
+                        .with_context(|| format!("{reference} is not defined"))?;
                     *text = format!("{prefix}{replacement}{suffix}");
                 }
             }

@@ -18,9 +18,16 @@ use crate::state::AppState;
 const CODE_LENGTH: usize = 6;
 const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const MAX_ATTEMPTS_PER_CODE: i32 = 5;
-const CODE_REQUESTS: Throttle = Throttle { scope: "code requests", max_attempts: 5, window: TimeDelta::hours(1) };
-const CODE_FAILURES: Throttle =
-    Throttle { scope: "failed code attempts", max_attempts: 20, window: TimeDelta::days(1) };
+const CODE_REQUESTS: Throttle = Throttle {
+    scope: "code requests",
+    max_attempts: 5,
+    window: TimeDelta::hours(1),
+};
+const CODE_FAILURES: Throttle = Throttle {
+    scope: "failed code attempts",
+    max_attempts: 20,
+    window: TimeDelta::days(1),
+};
 /// Short, because the user waits for the response.
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 
@@ -28,10 +35,14 @@ const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 pub async fn send_code(state: &AppState, email: &str) -> ApiResult<()> {
     let now = state.clock.now();
     let code = format!("{:0CODE_LENGTH$}", rand::random_range(0..1_000_000));
-    let code_hmac = build_code_hmac(state, email, &code)?.finalize().into_bytes();
+    let code_hmac = build_code_hmac(state, email, &code)?
+        .finalize()
+        .into_bytes();
 
     let mut transaction = state.pool.begin().await?;
-    CODE_REQUESTS.count_attempt(&mut transaction, email, now).await?;
+    CODE_REQUESTS
+        .count_attempt(&mut transaction, email, now)
+        .await?;
     sqlx::query!(
         "INSERT INTO one_time_codes (email, code_hmac, expires_at) VALUES ($1, $2, $3)
          ON CONFLICT (email) DO UPDATE SET code_hmac = $2, expires_at = $3, attempt_count = 0",
@@ -44,24 +55,39 @@ pub async fn send_code(state: &AppState, email: &str) -> ApiResult<()> {
     transaction.commit().await?;
 
     let mail = build_code_mail(code, CODE_LIFETIME);
-    state.delivery.mailer.send(email, &mail, SEND_TIMEOUT).await.map_err(|error| {
-        tracing::warn!(%error, "cannot send a one-time code");
-        match error {
-            MailError::RecipientRefused(_) => {
-                ApiError::invalid_field("email", FieldErrorCode::Invalid, "was refused by the mail server")
+    state
+        .delivery
+        .mailer
+        .send(email, &mail, SEND_TIMEOUT)
+        .await
+        .map_err(|error| {
+            tracing::warn!(%error, "cannot send a one-time code");
+            match error {
+                MailError::RecipientRefused(_) => ApiError::invalid_field(
+                    "email",
+                    FieldErrorCode::Invalid,
+                    "was refused by the mail server",
+                ),
+                MailError::NotSent(_) => ApiError::new(
+                    ErrorCode::Unavailable,
+                    "the mail server is unavailable; retry the request",
+                ),
             }
-            MailError::NotSent(_) => {
-                ApiError::new(ErrorCode::Unavailable, "the mail server is unavailable; retry the request")
-            }
-        }
-    })
+        })
 }
 
 /// Returns the digits of a code that was typed or pasted with spaces or hyphens.
 pub fn normalize_code(validator: &mut Validator, typed_code: &SecretString) -> SecretString {
-    let code = typed_code.expose_secret().replace(|character: char| character.is_whitespace() || character == '-', "");
+    let code = typed_code.expose_secret().replace(
+        |character: char| character.is_whitespace() || character == '-',
+        "",
+    );
     if code.len() != CODE_LENGTH || !code.bytes().all(|byte| byte.is_ascii_digit()) {
-        validator.reject("code", FieldErrorCode::Invalid, &format!("must have {CODE_LENGTH} digits"));
+        validator.reject(
+            "code",
+            FieldErrorCode::Invalid,
+            &format!("must have {CODE_LENGTH} digits"),
+        );
     }
     code.into()
 }
@@ -88,14 +114,23 @@ pub async fn consume_code(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or_else(reject)?;
-    CODE_FAILURES.count_attempt(&mut transaction, email, now).await?;
+    CODE_FAILURES
+        .count_attempt(&mut transaction, email, now)
+        .await?;
 
-    if build_code_hmac(state, email, code.expose_secret())?.verify_slice(&stored_hmac).is_err() {
+    if build_code_hmac(state, email, code.expose_secret())?
+        .verify_slice(&stored_hmac)
+        .is_err()
+    {
         transaction.commit().await?;
         return Err(reject());
     }
-    CODE_FAILURES.refund_attempt(&mut *transaction, email).await?;
-    sqlx::query!("DELETE FROM one_time_codes WHERE email = $1", email).execute(&mut *transaction).await?;
+    CODE_FAILURES
+        .refund_attempt(&mut *transaction, email)
+        .await?;
+    sqlx::query!("DELETE FROM one_time_codes WHERE email = $1", email)
+        .execute(&mut *transaction)
+        .await?;
     Ok(transaction)
 }
 

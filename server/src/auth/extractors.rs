@@ -23,7 +23,10 @@ impl FromRequestParts<AppState> for CurrentUser {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let token = get_bearer_token(&parts.headers).ok_or_else(|| {
-            ApiError::new(ErrorCode::Unauthenticated, "the Authorization header must be `Bearer <session token>`")
+            ApiError::new(
+                ErrorCode::Unauthenticated,
+                "the Authorization header must be `Bearer <session token>`",
+            )
         })?;
         authenticate(state, token).await
     }
@@ -39,7 +42,10 @@ impl FromRequestParts<AppState> for Owner {
         let user = CurrentUser::from_request_parts(parts, state).await?;
         match user.role {
             Role::Owner => Ok(Self(user)),
-            Role::Technician => Err(ApiError::new(ErrorCode::OwnerOnly, "this call requires the role owner")),
+            Role::Technician => Err(ApiError::new(
+                ErrorCode::OwnerOnly,
+                "this call requires the role owner",
+            )),
         }
     }
 }

@@ -30,16 +30,29 @@ pub struct AuthState {
 impl AuthState {
     pub fn new(config: &Config) -> anyhow::Result<Self> {
         let secret = config.jwt_secret.expose_secret().as_bytes();
-        Ok(Self { encoding_key: EncodingKey::from_secret(secret)?, decoding_key: DecodingKey::from_secret(secret)? })
+        Ok(Self {
+            encoding_key: EncodingKey::from_secret(secret)?,
+            decoding_key: DecodingKey::from_secret(secret)?,
+        })
     }
 }
 
 /// Deletes expired sessions, codes and throttle counters. No rule depends on it, because readers check expiry.
 pub async fn delete_expired_records(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM sessions WHERE last_used_at <= $1", now - sessions::SESSION_LIFETIME)
+    sqlx::query!(
+        "DELETE FROM sessions WHERE last_used_at <= $1",
+        now - sessions::SESSION_LIFETIME
+    )
+    .execute(pool)
+    .await?;
+    sqlx::query!("DELETE FROM one_time_codes WHERE expires_at <= $1", now)
         .execute(pool)
         .await?;
-    sqlx::query!("DELETE FROM one_time_codes WHERE expires_at <= $1", now).execute(pool).await?;
-    sqlx::query!("DELETE FROM throttles WHERE $1 >= ALL (attempts_expire_at)", now).execute(pool).await?;
+    sqlx::query!(
+        "DELETE FROM throttles WHERE $1 >= ALL (attempts_expire_at)",
+        now
+    )
+    .execute(pool)
+    .await?;
     Ok(())
 }

@@ -22,10 +22,14 @@ pub fn check_new_password(validator: &mut Validator, field: &str, password: &Sec
         validator.reject(field, FieldErrorCode::Required, "is required");
     } else if length < MIN_PASSWORD_LENGTH as usize {
         let message = format!("must have at least {MIN_PASSWORD_LENGTH} characters");
-        validator.reject(field, FieldErrorCode::TooShort, &message).min = Some(MIN_PASSWORD_LENGTH.into());
+        validator
+            .reject(field, FieldErrorCode::TooShort, &message)
+            .min = Some(MIN_PASSWORD_LENGTH.into());
     } else if length > MAX_PASSWORD_LENGTH as usize {
         let message = format!("must have at most {MAX_PASSWORD_LENGTH} characters");
-        validator.reject(field, FieldErrorCode::TooLong, &message).max = Some(MAX_PASSWORD_LENGTH.into());
+        validator
+            .reject(field, FieldErrorCode::TooLong, &message)
+            .max = Some(MAX_PASSWORD_LENGTH.into());
     }
 }
 
@@ -51,7 +55,9 @@ pub async fn verify_password(password: SecretString, stored_hash: Option<String>
     .await
 }
 
-async fn run_blocking<T: Send + 'static>(compute: impl FnOnce() -> Result<T> + Send + 'static) -> Result<T> {
+async fn run_blocking<T: Send + 'static>(
+    compute: impl FnOnce() -> Result<T> + Send + 'static,
+) -> Result<T> {
     let permit = HASH_PERMITS.acquire().await?;
     // The task owns the permit, because it keeps running when the client disconnects.
     tokio::task::spawn_blocking(move || {

@@ -7,7 +7,8 @@ use super::CurrentUser;
 use super::code_sign_in::sign_in_by_code;
 use super::codes::send_code;
 use super::model::{
-    CodeRequest, CodeVerification, LoginRequest, Session, SetPasswordRequest, SignupRequest, VerifyCodeRequest,
+    CodeRequest, CodeVerification, LoginRequest, Session, SetPasswordRequest, SignupRequest,
+    VerifyCodeRequest,
 };
 use super::password_sign_in::{replace_password, sign_in_by_password};
 use super::signup::create_account;
@@ -34,20 +35,28 @@ async fn sign_up(
     State(state): State<AppState>,
     Json(request): Json<SignupRequest>,
 ) -> ApiResult<(StatusCode, Json<Session>)> {
-    Ok((StatusCode::CREATED, Json(create_account(&state, request).await?)))
+    Ok((
+        StatusCode::CREATED,
+        Json(create_account(&state, request).await?),
+    ))
 }
 
 /// Starts a session with a password.
 #[utoipa::path(post, path = "/auth/login", tag = "auth", security(()), request_body = LoginRequest,
     responses((status = 200, body = Session)))]
-async fn log_in(State(state): State<AppState>, Json(request): Json<LoginRequest>) -> ApiResult<Json<Session>> {
+async fn log_in(
+    State(state): State<AppState>,
+    Json(request): Json<LoginRequest>,
+) -> ApiResult<Json<Session>> {
     sign_in_by_password(&state, request).await.map(Json)
 }
 
 /// Ends the session, with its WebSockets and push token.
 #[utoipa::path(post, path = "/auth/logout", tag = "auth", responses((status = 204)))]
 async fn log_out(State(state): State<AppState>, user: CurrentUser) -> ApiResult<StatusCode> {
-    sqlx::query!("DELETE FROM sessions WHERE id = $1", user.session_id).execute(&state.pool).await?;
+    sqlx::query!("DELETE FROM sessions WHERE id = $1", user.session_id)
+        .execute(&state.pool)
+        .await?;
     state.live.revalidate_sessions(user.company_id);
     Ok(StatusCode::NO_CONTENT)
 }
@@ -55,7 +64,10 @@ async fn log_out(State(state): State<AppState>, user: CurrentUser) -> ApiResult<
 /// Mails a one-time code. The answer is the same whether or not the address has an account.
 #[utoipa::path(post, path = "/auth/code/request", tag = "auth", security(()), request_body = CodeRequest,
     responses((status = 204)))]
-async fn request_code(State(state): State<AppState>, Json(request): Json<CodeRequest>) -> ApiResult<StatusCode> {
+async fn request_code(
+    State(state): State<AppState>,
+    Json(request): Json<CodeRequest>,
+) -> ApiResult<StatusCode> {
     let mut validator = Validator::default();
     let email = validator.require_email("email", &request.email);
     validator.finish()?;
@@ -82,5 +94,7 @@ async fn set_password(
     Json(request): Json<SetPasswordRequest>,
 ) -> ApiResult<Json<User>> {
     replace_password(&state, &user, request).await?;
-    get_user(&state.pool, user.id, state.clock.now()).await.map(Json)
+    get_user(&state.pool, user.id, state.clock.now())
+        .await
+        .map(Json)
 }

@@ -30,7 +30,9 @@ pub async fn create_session(
     user_id: Uuid,
     method: SignInMethod,
 ) -> ApiResult<String> {
-    let claims = SessionClaims { sid: Uuid::now_v7() };
+    let claims = SessionClaims {
+        sid: Uuid::now_v7(),
+    };
     sqlx::query!(
         "INSERT INTO sessions (id, user_id, method, created_at, last_used_at) VALUES ($1, $2, $3, $4, $4)",
         claims.sid,
@@ -40,20 +42,30 @@ pub async fn create_session(
     )
     .execute(connection)
     .await?;
-    let token = jsonwebtoken::encode(&Header::new(Algorithm::HS256), &claims, &state.auth.encoding_key);
+    let token = jsonwebtoken::encode(
+        &Header::new(Algorithm::HS256),
+        &claims,
+        &state.auth.encoding_key,
+    );
     Ok(token.context("cannot sign the session token")?)
 }
 
 /// Returns the user of `token` and extends the session.
 pub async fn authenticate(state: &AppState, token: &str) -> ApiResult<CurrentUser> {
-    let reject = || ApiError::new(ErrorCode::Unauthenticated, "the session token is invalid or has ended");
+    let reject = || {
+        ApiError::new(
+            ErrorCode::Unauthenticated,
+            "the session token is invalid or has ended",
+        )
+    };
     let mut validation = Validation::new(Algorithm::HS256);
     // Expiry slides with use, so it is in the row and not in the token.
     validation.required_spec_claims.clear();
-    let session_id = jsonwebtoken::decode::<SessionClaims>(token, &state.auth.decoding_key, &validation)
-        .map_err(|_| reject())?
-        .claims
-        .sid;
+    let session_id =
+        jsonwebtoken::decode::<SessionClaims>(token, &state.auth.decoding_key, &validation)
+            .map_err(|_| reject())?
+            .claims
+            .sid;
 
     let now = state.clock.now();
     let row = sqlx::query!(
@@ -68,11 +80,21 @@ pub async fn authenticate(state: &AppState, token: &str) -> ApiResult<CurrentUse
     .ok_or_else(reject)?;
 
     if now - row.last_used_at >= LAST_USE_RESOLUTION {
-        sqlx::query!("UPDATE sessions SET last_used_at = $2 WHERE id = $1", session_id, now)
-            .execute(&state.pool)
-            .await?;
+        sqlx::query!(
+            "UPDATE sessions SET last_used_at = $2 WHERE id = $1",
+            session_id,
+            now
+        )
+        .execute(&state.pool)
+        .await?;
     }
-    Ok(CurrentUser { id: row.id, company_id: row.company_id, session_id, role: row.role, name: row.name })
+    Ok(CurrentUser {
+        id: row.id,
+        company_id: row.company_id,
+        session_id,
+        role: row.role,
+        name: row.name,
+    })
 }
 
 /// Starts a session and returns it with its user and company.
@@ -85,7 +107,11 @@ pub async fn start_session(
     let token = create_session(state, connection, user_id, method).await?;
     let user = get_user(&mut *connection, user_id, state.clock.now()).await?;
     let company = get_company(state, connection, user.company_id).await?;
-    Ok(Session { token, user, company })
+    Ok(Session {
+        token,
+        user,
+        company,
+    })
 }
 
 /// Ends the user's sessions, and with them their push tokens. The caller revalidates the company's WebSockets.
@@ -94,8 +120,12 @@ pub async fn end_sessions(
     user_id: Uuid,
     kept_session_id: Option<Uuid>,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2", user_id, kept_session_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2",
+        user_id,
+        kept_session_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

@@ -44,10 +44,24 @@ pub async fn create_account(state: &AppState, request: SignupRequest) -> ApiResu
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let (company_id, role) = match membership {
-        Membership::NewCompany { name } => (create_company(&mut transaction, &name, now).await?, Role::Owner),
-        Membership::Invite { id } => (accept_invite(&mut transaction, id, &user.email, now).await?, Role::Technician),
+        Membership::NewCompany { name } => (
+            create_company(&mut transaction, &name, now).await?,
+            Role::Owner,
+        ),
+        Membership::Invite { id } => (
+            accept_invite(&mut transaction, id, &user.email, now).await?,
+            Role::Technician,
+        ),
     };
-    let user_id = insert_user(&mut transaction, &user, password_hash, company_id, role, now).await?;
+    let user_id = insert_user(
+        &mut transaction,
+        &user,
+        password_hash,
+        company_id,
+        role,
+        now,
+    )
+    .await?;
     let session = start_session(state, &mut transaction, user_id, user.method).await?;
     transaction.commit().await?;
 
@@ -60,10 +74,18 @@ fn validate_request(state: &AppState, request: SignupRequest) -> ApiResult<(NewU
     let mut validator = Validator::default();
     let name = validator.require_text("name", &request.name, MAX_TEXT_LENGTH);
     let (email, method, password) = match &request.signup_token {
-        Some(token) => (verify_signup_token(state, token.expose_secret())?, SignInMethod::Code, request.password),
+        Some(token) => (
+            verify_signup_token(state, token.expose_secret())?,
+            SignInMethod::Code,
+            request.password,
+        ),
         None => {
             let email = validator.require_email("email", &request.email.unwrap_or_default());
-            (email, SignInMethod::Password, Some(request.password.unwrap_or_default()))
+            (
+                email,
+                SignInMethod::Password,
+                Some(request.password.unwrap_or_default()),
+            )
         }
     };
     if let Some(password) = &password {
@@ -72,23 +94,40 @@ fn validate_request(state: &AppState, request: SignupRequest) -> ApiResult<(NewU
     let membership = match request.invite_id {
         Some(id) => {
             if method != SignInMethod::Code {
-                validator.reject("signupToken", FieldErrorCode::Required, "is required with inviteId");
+                validator.reject(
+                    "signupToken",
+                    FieldErrorCode::Required,
+                    "is required with inviteId",
+                );
             }
             Membership::Invite { id }
         }
         None => {
             let name = request.company_name.unwrap_or_default();
-            Membership::NewCompany { name: validator.require_text("companyName", &name, MAX_TEXT_LENGTH) }
+            Membership::NewCompany {
+                name: validator.require_text("companyName", &name, MAX_TEXT_LENGTH),
+            }
         }
     };
     validator.finish()?;
-    Ok((NewUser { name, email, method, password }, membership))
+    Ok((
+        NewUser {
+            name,
+            email,
+            method,
+            password,
+        },
+        membership,
+    ))
 }
 
 /// An invited person who signed up by password would found a second company by mistake.
 async fn reject_invited_address(state: &AppState, email: &str) -> ApiResult<()> {
     let offers = list_invite_offers(&state.pool, email, state.clock.now()).await?;
-    if offers.iter().any(|offer| offer.status == InviteStatus::Pending) {
+    if offers
+        .iter()
+        .any(|offer| offer.status == InviteStatus::Pending)
+    {
         return Err(ApiError::new(
             ErrorCode::InvitePending,
             "email has a pending invite; prove it with a one-time code",
@@ -122,10 +161,11 @@ async fn insert_user(
     .await;
     match inserted {
         Ok(_) => Ok(id),
-        Err(error) if violates_constraint(&error, "users_email_key") => {
-            Err(ApiError::new(ErrorCode::EmailTaken, "email already has an account")
-                .with_field("email", FieldErrorCode::Taken))
-        }
+        Err(error) if violates_constraint(&error, "users_email_key") => Err(ApiError::new(
+            ErrorCode::EmailTaken,
+            "email already has an account",
+        )
+        .with_field("email", FieldErrorCode::Taken)),
         Err(error) => Err(error.into()),
     }
 }

@@ -20,9 +20,17 @@ struct SignupClaims {
 }
 
 pub fn create_signup_token(state: &AppState, email: String) -> anyhow::Result<String> {
-    let claims = SignupClaims { aud: AUDIENCE.to_owned(), email, exp: (state.clock.now() + LIFETIME).timestamp() };
-    jsonwebtoken::encode(&Header::new(Algorithm::HS256), &claims, &state.auth.encoding_key)
-        .context("cannot sign the signup token")
+    let claims = SignupClaims {
+        aud: AUDIENCE.to_owned(),
+        email,
+        exp: (state.clock.now() + LIFETIME).timestamp(),
+    };
+    jsonwebtoken::encode(
+        &Header::new(Algorithm::HS256),
+        &claims,
+        &state.auth.encoding_key,
+    )
+    .context("cannot sign the signup token")
 }
 
 /// Returns the address that `token` proves.
@@ -35,5 +43,10 @@ pub fn verify_signup_token(state: &AppState, token: &str) -> ApiResult<String> {
         .ok()
         .filter(|decoded| decoded.claims.exp > state.clock.now().timestamp())
         .map(|decoded| decoded.claims.email)
-        .ok_or_else(|| ApiError::new(ErrorCode::InvalidCode, "signupToken is invalid or expired; request a new code"))
+        .ok_or_else(|| {
+            ApiError::new(
+                ErrorCode::InvalidCode,
+                "signupToken is invalid or expired; request a new code",
+            )
+        })
 }

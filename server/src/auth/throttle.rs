@@ -51,11 +51,18 @@ impl Throttle {
             self.scope,
             self.window.num_minutes()
         );
-        Err(ApiError::throttled(message, next_expiry.unwrap_or(now) - now))
+        Err(ApiError::throttled(
+            message,
+            next_expiry.unwrap_or(now) - now,
+        ))
     }
 
     /// Takes back the last attempt, for a throttle that counts only failures.
-    pub async fn refund_attempt(&self, executor: impl PgExecutor<'_>, subject: &str) -> sqlx::Result<()> {
+    pub async fn refund_attempt(
+        &self,
+        executor: impl PgExecutor<'_>,
+        subject: &str,
+    ) -> sqlx::Result<()> {
         sqlx::query!(
             "UPDATE throttles SET attempts_expire_at = attempts_expire_at[:cardinality(attempts_expire_at) - 1]
              WHERE scope = $1 AND subject = $2",
@@ -67,10 +74,18 @@ impl Throttle {
         Ok(())
     }
 
-    pub async fn clear_attempts(&self, executor: impl PgExecutor<'_>, subject: &str) -> sqlx::Result<()> {
-        sqlx::query!("DELETE FROM throttles WHERE scope = $1 AND subject = $2", self.scope, subject)
-            .execute(executor)
-            .await?;
+    pub async fn clear_attempts(
+        &self,
+        executor: impl PgExecutor<'_>,
+        subject: &str,
+    ) -> sqlx::Result<()> {
+        sqlx::query!(
+            "DELETE FROM throttles WHERE scope = $1 AND subject = $2",
+            self.scope,
+            subject
+        )
+        .execute(executor)
+        .await?;
         Ok(())
     }
 }

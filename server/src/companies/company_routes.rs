@@ -16,13 +16,17 @@ use crate::state::AppState;
 const SIGNAL_TIMEOUT_MINUTES: RangeInclusive<i32> = 15..=1_440;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(get_company, update_company)).routes(routes!(transfer_ownership))
+    OpenApiRouter::new()
+        .routes(routes!(get_company, update_company))
+        .routes(routes!(transfer_ownership))
 }
 
 /// Returns the user's company.
 #[utoipa::path(get, path = "/company", tag = "company", responses((status = 200, body = Company)))]
 async fn get_company(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Json<Company>> {
-    Ok(Json(queries::get_company(&state, &state.pool, user.company_id).await?))
+    Ok(Json(
+        queries::get_company(&state, &state.pool, user.company_id).await?,
+    ))
 }
 
 /// Changes the company's name or signal timeout.
@@ -34,14 +38,18 @@ async fn update_company(
     Json(request): Json<UpdateCompanyRequest>,
 ) -> ApiResult<Json<Company>> {
     let mut validator = Validator::default();
-    let name = request.name.map(|name| validator.require_text("name", &name, MAX_TEXT_LENGTH));
+    let name = request
+        .name
+        .map(|name| validator.require_text("name", &name, MAX_TEXT_LENGTH));
     let signal_timeout_min = request
         .signal_timeout_min
         .map(|minutes| validator.check_range("signalTimeoutMin", minutes, SIGNAL_TIMEOUT_MINUTES));
     validator.finish()?;
 
     queries::update_company(&state.pool, owner.company_id, name, signal_timeout_min).await?;
-    state.live.publish_all(owner.company_id, LiveResource::Company);
+    state
+        .live
+        .publish_all(owner.company_id, LiveResource::Company);
     get_company(State(state), owner).await
 }
 
@@ -56,6 +64,8 @@ async fn transfer_ownership(
     let mut transaction = state.pool.begin().await?;
     queries::transfer_ownership(&mut transaction, &owner, request.user_id).await?;
     transaction.commit().await?;
-    state.live.publish_all(owner.company_id, LiveResource::Members);
+    state
+        .live
+        .publish_all(owner.company_id, LiveResource::Members);
     Ok(StatusCode::NO_CONTENT)
 }

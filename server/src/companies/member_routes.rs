@@ -13,7 +13,9 @@ use crate::live::LiveResource;
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_members)).routes(routes!(update_member, remove_member))
+    OpenApiRouter::new()
+        .routes(routes!(list_members))
+        .routes(routes!(update_member, remove_member))
 }
 
 /// Lists the company's members by name.
@@ -24,7 +26,9 @@ async fn list_members(
     page: PageRequest<(String, Uuid)>,
 ) -> ApiResult<Json<Page<Member>>> {
     let members = queries::list_members(&state.pool, user.company_id, &page).await?;
-    Ok(Json(page.build_page(members, |member| (member.name.clone(), member.id))))
+    Ok(Json(page.build_page(members, |member| {
+        (member.name.clone(), member.id)
+    })))
 }
 
 /// Sets a member's e-mail alerts.
@@ -39,7 +43,9 @@ async fn update_member(
 ) -> ApiResult<Json<Member>> {
     let changes = UpdateUserRequest::from(request).normalize()?;
     let member = queries::update_user(&state.pool, owner.company_id, id, changes).await?;
-    state.live.publish_all(owner.company_id, LiveResource::Members);
+    state
+        .live
+        .publish_all(owner.company_id, LiveResource::Members);
     Ok(Json(member))
 }
 
@@ -52,10 +58,15 @@ async fn remove_member(
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     if id == owner.id {
-        return Err(ApiError::new(ErrorCode::Invalid, "id names the owner, who leaves with DELETE /me"));
+        return Err(ApiError::new(
+            ErrorCode::Invalid,
+            "id names the owner, who leaves with DELETE /me",
+        ));
     }
     queries::delete_technician(&state.pool, owner.company_id, id).await?;
     state.live.revalidate_sessions(owner.company_id);
-    state.live.publish_all(owner.company_id, LiveResource::Members);
+    state
+        .live
+        .publish_all(owner.company_id, LiveResource::Members);
     Ok(StatusCode::NO_CONTENT)
 }

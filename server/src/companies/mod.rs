@@ -14,5 +14,8 @@ pub use queries::{create_company, get_company, get_user};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    company_routes::routes().merge(member_routes::routes()).merge(profile_routes::routes()).merge(invites::routes())
+    company_routes::routes()
+        .merge(member_routes::routes())
+        .merge(profile_routes::routes())
+        .merge(invites::routes())
 }

@@ -92,23 +92,41 @@ pub struct UpdateMemberRequest {
 
 impl From<UpdateMemberRequest> for UpdateUserRequest {
     fn from(request: UpdateMemberRequest) -> Self {
-        Self { email_alerts: request.email_alerts, alert_email: request.alert_email, ..Self::default() }
+        Self {
+            email_alerts: request.email_alerts,
+            alert_email: request.alert_email,
+            ..Self::default()
+        }
     }
 }
 
 impl UpdateUserRequest {
     pub fn normalize(self) -> ApiResult<Self> {
         let mut validator = Validator::default();
-        let name = self.name.map(|name| validator.require_text("name", &name, MAX_TEXT_LENGTH));
+        let name = self
+            .name
+            .map(|name| validator.require_text("name", &name, MAX_TEXT_LENGTH));
         let alert_email = self.alert_email.map(|address| {
             let address = address.filter(|address| !address.trim().is_empty())?;
             Some(validator.require_email("alertEmail", &address))
         });
         let time_zone = self.time_zone.map(|name| name.trim().to_owned());
-        if time_zone.as_ref().is_some_and(|name| name.parse::<Tz>().is_err()) {
-            validator.reject("timeZone", FieldErrorCode::Invalid, "must be an IANA time zone, such as Europe/Berlin");
+        if time_zone
+            .as_ref()
+            .is_some_and(|name| name.parse::<Tz>().is_err())
+        {
+            validator.reject(
+                "timeZone",
+                FieldErrorCode::Invalid,
+                "must be an IANA time zone, such as Europe/Berlin",
+            );
         }
         validator.finish()?;
-        Ok(Self { name, alert_email, time_zone, ..self })
+        Ok(Self {
+            name,
+            alert_email,
+            time_zone,
+            ..self
+        })
     }
 }

@@ -18,7 +18,9 @@ pub fn routes() -> OpenApiRouter<AppState> {
 /// Returns the signed-in user.
 #[utoipa::path(get, path = "/me", tag = "profile", responses((status = 200, body = User)))]
 async fn get_profile(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Json<User>> {
-    queries::get_user(&state.pool, user.id, state.clock.now()).await.map(Json)
+    queries::get_user(&state.pool, user.id, state.clock.now())
+        .await
+        .map(Json)
 }
 
 /// Changes the user's name or notification settings.
@@ -29,7 +31,9 @@ async fn update_profile(
     Json(request): Json<UpdateUserRequest>,
 ) -> ApiResult<Json<User>> {
     queries::update_user(&state.pool, user.company_id, user.id, request.normalize()?).await?;
-    state.live.publish_all(user.company_id, LiveResource::Members);
+    state
+        .live
+        .publish_all(user.company_id, LiveResource::Members);
     get_profile(State(state), user).await
 }
 
@@ -40,6 +44,8 @@ async fn delete_account(State(state): State<AppState>, user: CurrentUser) -> Api
     queries::delete_account(&mut transaction, &user).await?;
     transaction.commit().await?;
     state.live.revalidate_sessions(user.company_id);
-    state.live.publish_all(user.company_id, LiveResource::Members);
+    state
+        .live
+        .publish_all(user.company_id, LiveResource::Members);
     Ok(StatusCode::NO_CONTENT)
 }

@@ -13,16 +13,29 @@ use crate::state::AppState;
 use crate::trap_types::create_starter_types;
 
 /// Creates a company with its starter trap types and returns its ID.
-pub async fn create_company(connection: &mut PgConnection, name: &str, now: DateTime<Utc>) -> sqlx::Result<Uuid> {
+pub async fn create_company(
+    connection: &mut PgConnection,
+    name: &str,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Uuid> {
     let id = Uuid::now_v7();
-    sqlx::query!("INSERT INTO companies (id, name, created_at) VALUES ($1, $2, $3)", id, name, now)
-        .execute(&mut *connection)
-        .await?;
+    sqlx::query!(
+        "INSERT INTO companies (id, name, created_at) VALUES ($1, $2, $3)",
+        id,
+        name,
+        now
+    )
+    .execute(&mut *connection)
+    .await?;
     create_starter_types(connection, id, now).await?;
     Ok(id)
 }
 
-pub async fn get_company(state: &AppState, executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<Company> {
+pub async fn get_company(
+    state: &AppState,
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+) -> sqlx::Result<Company> {
     sqlx::query_as!(
         Company,
         r#"SELECT id, name, signal_timeout_min, created_at, $2::boolean AS "push_relay_configured!"
@@ -52,7 +65,11 @@ pub async fn update_company(
     Ok(())
 }
 
-pub async fn get_user(executor: impl PgExecutor<'_>, id: Uuid, now: DateTime<Utc>) -> ApiResult<User> {
+pub async fn get_user(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<User> {
     sqlx::query_as!(
         User,
         r#"SELECT id, company_id, role AS "role: Role", name, email, email_alerts, alert_email, push_enabled,
@@ -122,7 +139,11 @@ pub async fn update_user(
 }
 
 /// The user's sessions and push tokens are deleted by cascade.
-pub async fn delete_technician(executor: impl PgExecutor<'_>, company_id: Uuid, id: Uuid) -> ApiResult<()> {
+pub async fn delete_technician(
+    executor: impl PgExecutor<'_>,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
     sqlx::query_scalar!(
         "DELETE FROM users WHERE company_id = $1 AND id = $2 AND role = 'technician' RETURNING id",
         company_id,
@@ -140,10 +161,18 @@ pub async fn transfer_ownership(
     owner: &CurrentUser,
     successor_id: Uuid,
 ) -> ApiResult<()> {
-    sqlx::query_scalar!("UPDATE users SET role = 'technician' WHERE id = $1 AND role = 'owner' RETURNING id", owner.id)
-        .fetch_optional(&mut *connection)
-        .await?
-        .ok_or_else(|| ApiError::new(ErrorCode::OwnerOnly, "a concurrent request has transferred the ownership"))?;
+    sqlx::query_scalar!(
+        "UPDATE users SET role = 'technician' WHERE id = $1 AND role = 'owner' RETURNING id",
+        owner.id
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| {
+        ApiError::new(
+            ErrorCode::OwnerOnly,
+            "a concurrent request has transferred the ownership",
+        )
+    })?;
     sqlx::query_scalar!(
         "UPDATE users SET role = 'owner' WHERE company_id = $1 AND id = $2 RETURNING id",
         owner.company_id,
@@ -158,24 +187,34 @@ pub async fn transfer_ownership(
 /// Must run in a transaction, which the caller rolls back on an error.
 pub async fn delete_account(connection: &mut PgConnection, user: &CurrentUser) -> ApiResult<()> {
     // The role is read again, because ownership may have been transferred since the request was authenticated.
-    let role = sqlx::query_scalar!(r#"DELETE FROM users WHERE id = $1 RETURNING role AS "role: Role""#, user.id)
-        .fetch_optional(&mut *connection)
-        .await?;
+    let role = sqlx::query_scalar!(
+        r#"DELETE FROM users WHERE id = $1 RETURNING role AS "role: Role""#,
+        user.id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
     if role != Some(Role::Owner) {
         return Ok(());
     }
 
     // Revoking waits for an invite that is being accepted, so the count includes that member.
     revoke_pending_invites(&mut *connection, user.company_id).await?;
-    let member_count =
-        sqlx::query_scalar!(r#"SELECT count(*) AS "count!" FROM users WHERE company_id = $1"#, user.company_id)
-            .fetch_one(&mut *connection)
-            .await?;
+    let member_count = sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM users WHERE company_id = $1"#,
+        user.company_id
+    )
+    .fetch_one(&mut *connection)
+    .await?;
     if member_count > 0 {
         let message = "the company has other members; transfer the ownership or remove them first";
         return Err(ApiError::new(ErrorCode::OwnerHasMembers, message));
     }
     // Nobody is left to see an alert, so the gateway must get an error instead of an acknowledgement.
-    sqlx::query!("DELETE FROM gateways WHERE company_id = $1", user.company_id).execute(connection).await?;
+    sqlx::query!(
+        "DELETE FROM gateways WHERE company_id = $1",
+        user.company_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

@@ -52,10 +52,18 @@ impl CreateCustomerRequest {
         let email = validator.check_text("email", self.email.as_deref(), MAX_TEXT_LENGTH);
         let request = Self {
             name: validator.require_text("name", &self.name, MAX_TEXT_LENGTH),
-            contact_name: validator.check_text("contactName", self.contact_name.as_deref(), MAX_TEXT_LENGTH),
+            contact_name: validator.check_text(
+                "contactName",
+                self.contact_name.as_deref(),
+                MAX_TEXT_LENGTH,
+            ),
             phone: validator.check_text("phone", self.phone.as_deref(), MAX_TEXT_LENGTH),
             email: email.map(|email| validator.require_email("email", &email)),
-            address_text: validator.check_text("addressText", self.address_text.as_deref(), MAX_TEXT_LENGTH),
+            address_text: validator.check_text(
+                "addressText",
+                self.address_text.as_deref(),
+                MAX_TEXT_LENGTH,
+            ),
             notes: validator.check_text("notes", self.notes.as_deref(), MAX_NOTE_LENGTH),
         };
         validator.finish().map(|()| request)

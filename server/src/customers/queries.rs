@@ -52,12 +52,22 @@ pub async fn find_customer(
 }
 
 /// Like [`find_customer`], with a 404 for an unknown ID.
-pub async fn require_customer(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<Customer> {
-    find_customer(connection, company_id, id).await?.ok_or_else(|| ApiError::not_found("customer", id))
+pub async fn require_customer(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<Customer> {
+    find_customer(connection, company_id, id)
+        .await?
+        .ok_or_else(|| ApiError::not_found("customer", id))
 }
 
 /// Locks a customer that is not deleted until the transaction ends. Returns whether there is one.
-pub async fn lock_customer(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> sqlx::Result<bool> {
+pub async fn lock_customer(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<bool> {
     let locked_id = sqlx::query_scalar!(
         "SELECT id FROM customers WHERE company_id = $1 AND id = $2 AND deleted_at IS NULL FOR NO KEY UPDATE",
         company_id,
@@ -108,7 +118,11 @@ pub async fn count_traps(connection: &mut PgConnection, customer_id: Uuid) -> sq
 }
 
 /// Marks the customer and its sites as deleted, and returns the IDs of those sites.
-pub async fn delete_customer(connection: &mut PgConnection, id: Uuid, now: DateTime<Utc>) -> sqlx::Result<Vec<Uuid>> {
+pub async fn delete_customer(
+    connection: &mut PgConnection,
+    id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "WITH customer AS (UPDATE customers SET deleted_at = $2 WHERE id = $1)
          UPDATE sites SET deleted_at = $2 WHERE customer_id = $1 AND deleted_at IS NULL RETURNING id",

@@ -12,11 +12,9 @@ use crate::live::LiveResource;
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_customers, create_customer)).routes(routes!(
-        get_customer,
-        update_customer,
-        delete_customer
-    ))
+    OpenApiRouter::new()
+        .routes(routes!(list_customers, create_customer))
+        .routes(routes!(get_customer, update_customer, delete_customer))
 }
 
 /// Lists customers by name.
@@ -33,9 +31,17 @@ async fn list_customers(
 ) -> ApiResult<Json<Page<Customer>>> {
     let ids = ids.parse()?;
     let mut connection = state.pool.acquire().await?;
-    let customers =
-        queries::list_customers(&mut connection, user.company_id, params.deleted, ids.as_deref(), &page).await?;
-    Ok(Json(page.build_page(customers, |customer| (customer.name.clone(), customer.id))))
+    let customers = queries::list_customers(
+        &mut connection,
+        user.company_id,
+        params.deleted,
+        ids.as_deref(),
+        &page,
+    )
+    .await?;
+    Ok(Json(page.build_page(customers, |customer| {
+        (customer.name.clone(), customer.id)
+    })))
 }
 
 #[utoipa::path(
@@ -49,9 +55,17 @@ async fn create_customer(
 ) -> ApiResult<(StatusCode, Json<Customer>)> {
     let fields = request.validate()?;
     let mut connection = state.pool.acquire().await?;
-    let customer =
-        queries::save_customer(&mut connection, user.company_id, Uuid::now_v7(), &fields, state.clock.now()).await?;
-    state.live.publish(user.company_id, LiveResource::Customers, [customer.id]);
+    let customer = queries::save_customer(
+        &mut connection,
+        user.company_id,
+        Uuid::now_v7(),
+        &fields,
+        state.clock.now(),
+    )
+    .await?;
+    state
+        .live
+        .publish(user.company_id, LiveResource::Customers, [customer.id]);
     Ok((StatusCode::CREATED, Json(customer)))
 }
 
@@ -64,8 +78,12 @@ async fn get_customer(
     user: CurrentUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Customer>> {
-    let customer = queries::find_customer(&mut *state.pool.acquire().await?, user.company_id, id).await?;
-    customer.filter(|customer| !customer.deleted).map(Json).ok_or_else(|| ApiError::not_found("customer", id))
+    let customer =
+        queries::find_customer(&mut *state.pool.acquire().await?, user.company_id, id).await?;
+    customer
+        .filter(|customer| !customer.deleted)
+        .map(Json)
+        .ok_or_else(|| ApiError::not_found("customer", id))
 }
 
 #[utoipa::path(
@@ -84,9 +102,18 @@ async fn update_customer(
     }
     let current = queries::require_customer(&mut transaction, user.company_id, id).await?;
     let fields = request.merge_with(current).validate()?;
-    let customer = queries::save_customer(&mut transaction, user.company_id, id, &fields, state.clock.now()).await?;
+    let customer = queries::save_customer(
+        &mut transaction,
+        user.company_id,
+        id,
+        &fields,
+        state.clock.now(),
+    )
+    .await?;
     transaction.commit().await?;
-    state.live.publish(user.company_id, LiveResource::Customers, [id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Customers, [id]);
     Ok(Json(customer))
 }
 
@@ -105,12 +132,17 @@ async fn delete_customer(
     }
     let trap_count = queries::count_traps(&mut transaction, id).await?;
     if trap_count > 0 {
-        let message = format!("customer {id} cannot be deleted while it has traps (it has {trap_count})");
+        let message =
+            format!("customer {id} cannot be deleted while it has traps (it has {trap_count})");
         return Err(ApiError::new(ErrorCode::CustomerHasTraps, message));
     }
     let site_ids = queries::delete_customer(&mut transaction, id, state.clock.now()).await?;
     transaction.commit().await?;
-    state.live.publish(user.company_id, LiveResource::Customers, [id]);
-    state.live.publish(user.company_id, LiveResource::Sites, site_ids);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Customers, [id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Sites, site_ids);
     Ok(StatusCode::NO_CONTENT)
 }

@@ -39,7 +39,10 @@ impl Alert {
 }
 
 /// Returns the notifications as they were when created, by customer and label.
-pub async fn load_alerts(executor: impl PgExecutor<'_>, delivery: &LeasedDelivery) -> sqlx::Result<Vec<Alert>> {
+pub async fn load_alerts(
+    executor: impl PgExecutor<'_>,
+    delivery: &LeasedDelivery,
+) -> sqlx::Result<Vec<Alert>> {
     sqlx::query!(
         r#"SELECT id, kind AS "kind: NotificationKind", occurred_at, counter, trap_id, trap_label, customer_id,
                   customer_name, site_id, site_name, location_note
@@ -79,10 +82,15 @@ pub fn format_summary_title(kind: NotificationKind, alert_count: usize) -> Strin
 
 /// Names the first customer of `alerts`, which are ordered by customer, and counts the others.
 pub fn format_customers(alerts: &[Alert]) -> String {
-    let mut names: Vec<_> = alerts.iter().map(|alert| alert.trap.customer_name.as_str()).collect();
+    let mut names: Vec<_> = alerts
+        .iter()
+        .map(|alert| alert.trap.customer_name.as_str())
+        .collect();
     names.dedup();
     match names.as_slice() {
-        [first, others @ ..] if others.len() > 1 => format!("{first} and {} other customers", others.len()),
+        [first, others @ ..] if others.len() > 1 => {
+            format!("{first} and {} other customers", others.len())
+        }
         one_or_two => one_or_two.join(" and "),
     }
 }

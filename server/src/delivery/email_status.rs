@@ -13,7 +13,11 @@ use crate::notifications::model::EmailStatus;
 use crate::state::AppState;
 
 /// Records the final `status` of one recipient's mail.
-pub async fn finish_alert_mail(state: &AppState, delivery: &LeasedDelivery, status: EmailStatus) -> sqlx::Result<()> {
+pub async fn finish_alert_mail(
+    state: &AppState,
+    delivery: &LeasedDelivery,
+    status: EmailStatus,
+) -> sqlx::Result<()> {
     let mut transaction = state.pool.begin().await?;
     // Locking every recipient's row makes exactly one of them the last to finish.
     let mut recipients = sqlx::query!(
@@ -24,37 +28,56 @@ pub async fn finish_alert_mail(state: &AppState, delivery: &LeasedDelivery, stat
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let Some(recipient) = recipients.iter_mut().find(|row| row.id == delivery.id && row.status == EmailStatus::Pending)
+    let Some(recipient) = recipients
+        .iter_mut()
+        .find(|row| row.id == delivery.id && row.status == EmailStatus::Pending)
     else {
         // The lease ended, and another worker has finished the delivery.
         return Ok(());
     };
     recipient.status = status;
-    let (delivery_ids, statuses): (Vec<_>, Vec<_>) = recipients.iter().map(|row| (row.id, row.status)).unzip();
+    let (delivery_ids, statuses): (Vec<_>, Vec<_>) =
+        recipients.iter().map(|row| (row.id, row.status)).unzip();
 
     if statuses.contains(&EmailStatus::Pending) {
-        sqlx::query!("UPDATE deliveries SET status = $2 WHERE id = $1", delivery.id, status as EmailStatus)
+        sqlx::query!(
+            "UPDATE deliveries SET status = $2 WHERE id = $1",
+            delivery.id,
+            status as EmailStatus
+        )
+        .execute(&mut *transaction)
+        .await?;
+    } else {
+        sqlx::query!("DELETE FROM deliveries WHERE id = ANY($1)", &delivery_ids)
             .execute(&mut *transaction)
             .await?;
-    } else {
-        sqlx::query!("DELETE FROM deliveries WHERE id = ANY($1)", &delivery_ids).execute(&mut *transaction).await?;
     }
     if status == EmailStatus::Failed {
         log_failure(&mut transaction, delivery, state.clock.now()).await?;
     }
-    let changed_ids = set_email_status(&mut transaction, delivery, combine_statuses(&statuses)).await?;
+    let changed_ids =
+        set_email_status(&mut transaction, delivery, combine_statuses(&statuses)).await?;
     transaction.commit().await?;
 
     if status == EmailStatus::Failed || !changed_ids.is_empty() {
-        state.live.publish_all(delivery.company_id, LiveResource::Log);
+        state
+            .live
+            .publish_all(delivery.company_id, LiveResource::Log);
     }
-    state.live.publish(delivery.company_id, LiveResource::Notifications, changed_ids);
+    state.live.publish(
+        delivery.company_id,
+        LiveResource::Notifications,
+        changed_ids,
+    );
     Ok(())
 }
 
 fn combine_statuses(statuses: &[EmailStatus]) -> EmailStatus {
     let by_precedence = [EmailStatus::Failed, EmailStatus::Pending, EmailStatus::Sent];
-    by_precedence.into_iter().find(|status| statuses.contains(status)).unwrap_or(EmailStatus::Off)
+    by_precedence
+        .into_iter()
+        .find(|status| statuses.contains(status))
+        .unwrap_or(EmailStatus::Off)
 }
 
 /// Returns the IDs of the notifications that changed.
@@ -79,7 +102,11 @@ async fn set_email_status(
     .await
 }
 
-async fn log_failure(connection: &mut PgConnection, delivery: &LeasedDelivery, now: DateTime<Utc>) -> sqlx::Result<()> {
+async fn log_failure(
+    connection: &mut PgConnection,
+    delivery: &LeasedDelivery,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
     // The entry names the person and not the address, because the log is exported to customers.
     let name = sqlx::query_scalar!("SELECT name FROM users WHERE id = $1", delivery.user_id)
         .fetch_optional(&mut *connection)
@@ -93,9 +120,14 @@ async fn log_failure(connection: &mut PgConnection, delivery: &LeasedDelivery, n
         .await?
         .iter()
         .map(|alert| {
-            NewLogEntry::for_trap(&alert.trap, now, LogDetails::EmailFailed, "alert e-mail failed")
-                .with_ref_id(alert.id)
-                .with_detail(detail.clone())
+            NewLogEntry::for_trap(
+                &alert.trap,
+                now,
+                LogDetails::EmailFailed,
+                "alert e-mail failed",
+            )
+            .with_ref_id(alert.id)
+            .with_detail(detail.clone())
         })
         .collect();
     append_entries(connection, &entries, now).await

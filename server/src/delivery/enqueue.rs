@@ -18,7 +18,11 @@ pub struct AlertGroup {
 
 impl AlertGroup {
     fn count_notifications_per_message(&self) -> usize {
-        if self.notification_ids.len() > MAX_SEPARATE_ALERTS { self.notification_ids.len() } else { 1 }
+        if self.notification_ids.len() > MAX_SEPARATE_ALERTS {
+            self.notification_ids.len()
+        } else {
+            1
+        }
     }
 }
 
@@ -31,9 +35,13 @@ pub async fn enqueue_alerts(
 ) -> sqlx::Result<Vec<EmailStatus>> {
     // A message is a slice of `notification_ids`, because SQL has no ragged arrays. Its bounds are 1-based.
     let mut notification_ids = Vec::new();
-    let (mut company_ids, mut first_indexes, mut last_indexes) = (Vec::new(), Vec::new(), Vec::new());
+    let (mut company_ids, mut first_indexes, mut last_indexes) =
+        (Vec::new(), Vec::new(), Vec::new());
     for group in groups {
-        for message in group.notification_ids.chunks(group.count_notifications_per_message()) {
+        for message in group
+            .notification_ids
+            .chunks(group.count_notifications_per_message())
+        {
             company_ids.push(group.company_id);
             first_indexes.push(notification_ids.len() as i32 + 1);
             notification_ids.extend_from_slice(message);
@@ -60,7 +68,11 @@ pub async fn enqueue_alerts(
     .fetch_all(connection)
     .await?;
     let get_status = |group: &AlertGroup| {
-        if mailed_company_ids.contains(&group.company_id) { EmailStatus::Pending } else { EmailStatus::Off }
+        if mailed_company_ids.contains(&group.company_id) {
+            EmailStatus::Pending
+        } else {
+            EmailStatus::Off
+        }
     };
     Ok(groups.iter().map(get_status).collect())
 }

@@ -31,10 +31,17 @@ pub struct Delivery {
 impl Delivery {
     pub fn new(config: &Config) -> anyhow::Result<Self> {
         let push_sender: Option<Box<dyn PushSender>> = match &config.push_relay_url {
-            Some(url) => Some(Box::new(RelayPushSender::new(url, config.push_ios_bundle_id.clone())?)),
+            Some(url) => Some(Box::new(RelayPushSender::new(
+                url,
+                config.push_ios_bundle_id.clone(),
+            )?)),
             None => None,
         };
-        Ok(Self { mailer: Mailer::new(config)?, push_sender, queue_changed: watch::Sender::new(()) })
+        Ok(Self {
+            mailer: Mailer::new(config)?,
+            push_sender,
+            queue_changed: watch::Sender::new(()),
+        })
     }
 
     /// Tells the workers that deliveries were committed.

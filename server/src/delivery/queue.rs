@@ -7,7 +7,11 @@ use uuid::Uuid;
 /// Longer than the timeout of any send.
 const LEASE_DURATION: TimeDelta = TimeDelta::minutes(1);
 /// The delay before each retry.
-const RETRY_DELAYS: [TimeDelta; 3] = [TimeDelta::seconds(15), TimeDelta::minutes(1), TimeDelta::minutes(5)];
+const RETRY_DELAYS: [TimeDelta; 3] = [
+    TimeDelta::seconds(15),
+    TimeDelta::minutes(1),
+    TimeDelta::minutes(5),
+];
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
 #[sqlx(type_name = "delivery_channel", rename_all = "snake_case")]
@@ -60,7 +64,11 @@ pub async fn lease_next_delivery(
 }
 
 /// Does nothing if another worker has taken over the lease.
-pub async fn schedule_retry(pool: &PgPool, delivery: &LeasedDelivery, retry_at: DateTime<Utc>) -> sqlx::Result<()> {
+pub async fn schedule_retry(
+    pool: &PgPool,
+    delivery: &LeasedDelivery,
+    retry_at: DateTime<Utc>,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE deliveries SET next_attempt_at = $3, reached_tokens = $4 WHERE id = $1 AND attempt_count = $2",
         delivery.id,
@@ -74,6 +82,8 @@ pub async fn schedule_retry(pool: &PgPool, delivery: &LeasedDelivery, retry_at: 
 }
 
 pub async fn delete_delivery(pool: &PgPool, id: i64) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM deliveries WHERE id = $1", id).execute(pool).await?;
+    sqlx::query!("DELETE FROM deliveries WHERE id = $1", id)
+        .execute(pool)
+        .await?;
     Ok(())
 }

@@ -17,7 +17,11 @@ use crate::state::AppState;
 
 /// Several times the length of an APNs or FCM token, and within PostgreSQL's limit for an index entry.
 const MAX_TOKEN_LENGTH: u32 = 1_024;
-const TEST_ALERTS: Throttle = Throttle { scope: "test alerts", max_attempts: 10, window: TimeDelta::hours(1) };
+const TEST_ALERTS: Throttle = Throttle {
+    scope: "test alerts",
+    max_attempts: 10,
+    window: TimeDelta::hours(1),
+};
 
 #[derive(Deserialize, ToSchema)]
 struct PushTokenRequest {
@@ -34,7 +38,9 @@ struct TestAlertResult {
 }
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(set_push_token)).routes(routes!(send_test_alert))
+    OpenApiRouter::new()
+        .routes(routes!(set_push_token))
+        .routes(routes!(send_test_alert))
 }
 
 /// Sets the session's push token, and removes that token from any other session.
@@ -51,7 +57,15 @@ async fn set_push_token(
     }
     validator.finish()?;
 
-    register_token(&state.pool, user.session_id, &PushToken { token, platform: request.platform }).await?;
+    register_token(
+        &state.pool,
+        user.session_id,
+        &PushToken {
+            token,
+            platform: request.platform,
+        },
+    )
+    .await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -63,7 +77,9 @@ async fn send_test_alert(
 ) -> ApiResult<(StatusCode, Json<TestAlertResult>)> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
-    TEST_ALERTS.count_attempt(&mut transaction, &user.id.to_string(), now).await?;
+    TEST_ALERTS
+        .count_attempt(&mut transaction, &user.id.to_string(), now)
+        .await?;
     let channels = enqueue_test_alert(&mut transaction, user.id, now).await?;
     transaction.commit().await?;
     state.delivery.wake_workers();

@@ -19,9 +19,14 @@ const MIN_IDLE_TIME: Duration = Duration::from_millis(50);
 
 /// Spawns the delivery workers. Shutdown ends them, and waits for their running attempts.
 pub fn start(state: &AppState) {
-    for (channel, max_concurrency) in [(Channel::Email, MAX_CONCURRENT_MAILS), (Channel::Push, MAX_CONCURRENT_PUSHES)] {
+    for (channel, max_concurrency) in [
+        (Channel::Email, MAX_CONCURRENT_MAILS),
+        (Channel::Push, MAX_CONCURRENT_PUSHES),
+    ] {
         let worker = run_worker(state.clone(), channel, max_concurrency);
-        state.tasks.spawn(state.shutdown.clone().run_until_cancelled_owned(worker));
+        state
+            .tasks
+            .spawn(state.shutdown.clone().run_until_cancelled_owned(worker));
     }
 }
 

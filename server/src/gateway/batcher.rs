@@ -37,11 +37,19 @@ impl IngestBatcher {
     }
 
     /// Returns whether the caller must start a worker.
-    fn enqueue(&self, company_id: Uuid, events: Vec<IncomingEvent>, reply: Reply) -> ApiResult<bool> {
+    fn enqueue(
+        &self,
+        company_id: Uuid,
+        events: Vec<IncomingEvent>,
+        reply: Reply,
+    ) -> ApiResult<bool> {
         let mut queues = self.lock_queues();
         let queue = queues.entry(company_id).or_default();
         if queue.event_count + events.len() > MAX_QUEUED_EVENTS_PER_COMPANY {
-            return Err(ApiError::new(ErrorCode::Unavailable, "too many events are waiting; retry the request"));
+            return Err(ApiError::new(
+                ErrorCode::Unavailable,
+                "too many events are waiting; retry the request",
+            ));
         }
         queue.event_count += events.len();
         queue.requests.push_back((events, reply));
@@ -62,8 +70,9 @@ impl IngestBatcher {
             return None;
         }
         let (mut requests, mut replies, mut event_count) = (Vec::new(), Vec::new(), 0);
-        while let Some((events, reply)) =
-            queue.requests.pop_front_if(|(events, _)| event_count + events.len() <= MAX_EVENTS)
+        while let Some((events, reply)) = queue
+            .requests
+            .pop_front_if(|(events, _)| event_count + events.len() <= MAX_EVENTS)
         {
             event_count += events.len();
             requests.push(events);
@@ -85,7 +94,9 @@ pub async fn submit_events(
     if state.ingest_batcher.enqueue(company_id, events, reply)? {
         state.tasks.spawn(run_worker(state.clone(), company_id));
     }
-    response.await.map_err(|_| anyhow::anyhow!("the ingestion task ended without a result"))?
+    response
+        .await
+        .map_err(|_| anyhow::anyhow!("the ingestion task ended without a result"))?
 }
 
 async fn run_worker(state: AppState, company_id: Uuid) {

@@ -15,11 +15,15 @@ impl DecodedFields {
 
     /// Ignores the letter case of `path`.
     pub fn get(&self, path: &str) -> Option<&str> {
-        self.iter().find(|(candidate, _)| candidate.eq_ignore_ascii_case(path)).map(|(_, value)| value)
+        self.iter()
+            .find(|(candidate, _)| candidate.eq_ignore_ascii_case(path))
+            .map(|(_, value)| value)
     }
 
     pub fn iter(&self) -> impl Iterator<Item = (&str, &str)> {
-        self.0.iter().map(|(path, value)| (path.as_str(), value.as_str()))
+        self.0
+            .iter()
+            .map(|(path, value)| (path.as_str(), value.as_str()))
     }
 
     fn collect(&mut self, path: &str, value: &Value) {
@@ -27,9 +31,19 @@ impl DecodedFields {
         if path.contains('\0') || path.chars().count() > MAX_TEXT_LENGTH as usize {
             return;
         }
-        let join = |key: &str| if path.is_empty() { key.to_owned() } else { format!("{path}.{key}") };
+        let join = |key: &str| {
+            if path.is_empty() {
+                key.to_owned()
+            } else {
+                format!("{path}.{key}")
+            }
+        };
         let text = match value {
-            Value::Object(members) => return members.iter().for_each(|(key, value)| self.collect(&join(key), value)),
+            Value::Object(members) => {
+                return members
+                    .iter()
+                    .for_each(|(key, value)| self.collect(&join(key), value));
+            }
             Value::Array(items) => {
                 return items
                     .iter()

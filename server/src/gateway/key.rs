@@ -43,12 +43,20 @@ impl FromRequestParts<AppState> for Gateway {
             record_rejection(state, row.company_id, parts.uri.path(), &error.body.message).await;
             return Err(error);
         }
-        Ok(Self { company_id: row.company_id, key_created_at: row.key_created_at, last_event_at: row.last_event_at })
+        Ok(Self {
+            company_id: row.company_id,
+            key_created_at: row.key_created_at,
+            last_event_at: row.last_event_at,
+        })
     }
 }
 
 /// Creates the company's key, which ends its previous one, and returns it. Only its hash is stored.
-pub async fn replace_key(pool: &PgPool, company_id: Uuid, now: DateTime<Utc>) -> sqlx::Result<String> {
+pub async fn replace_key(
+    pool: &PgPool,
+    company_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<String> {
     let key = format!("{KEY_PREFIX}{}", hex::encode(rand::random::<[u8; 32]>()));
     sqlx::query!(
         "INSERT INTO gateways (company_id, key_hash, key_created_at) VALUES ($1, $2, $3)

@@ -47,7 +47,9 @@ pub async fn list_devices(
     )
     .fetch_all(pool)
     .await?;
-    Ok(page.build_page(devices, |device| (device.last_seen_at, device.hardware_id.clone())))
+    Ok(page.build_page(devices, |device| {
+        (device.last_seen_at, device.hardware_id.clone())
+    }))
 }
 
 /// Returns whether the device was in quarantine.
@@ -74,9 +76,12 @@ pub(super) async fn quarantine_events(
         return Ok(());
     }
     // Serializes the company's writers, whose inserts and evictions would otherwise deadlock.
-    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtextextended('quarantine:' || $1::uuid, 0))", company_id)
-        .execute(&mut *connection)
-        .await?;
+    sqlx::query!(
+        "SELECT FROM pg_advisory_xact_lock(hashtextextended('quarantine:' || $1::uuid, 0))",
+        company_id
+    )
+    .execute(&mut *connection)
+    .await?;
 
     let keys = collect_column(events, |event| event.hardware_key.clone());
     // A repeated event is not inserted, so it changes neither the count nor the time of its device.
@@ -109,7 +114,11 @@ pub(super) async fn quarantine_events(
     enforce_limits(connection, company_id, &keys).await
 }
 
-async fn enforce_limits(connection: &mut PgConnection, company_id: Uuid, keys: &[String]) -> sqlx::Result<()> {
+async fn enforce_limits(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    keys: &[String],
+) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM quarantined_events WHERE company_id = $1 AND hardware_key = ANY($2) AND id IN (
              SELECT id FROM (

@@ -9,9 +9,12 @@ const RETENTION: TimeDelta = TimeDelta::days(30);
 /// permanent.
 pub async fn delete_expired_events(state: &AppState) -> sqlx::Result<()> {
     let cutoff = state.clock.now() - RETENTION;
-    sqlx::query!("DELETE FROM trap_events WHERE kind <> 'activation' AND received_at < $1", cutoff)
-        .execute(&state.pool)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM trap_events WHERE kind <> 'activation' AND received_at < $1",
+        cutoff
+    )
+    .execute(&state.pool)
+    .await?;
 
     // Rows that ingestion holds are skipped, so that this job never deadlocks with it.
     sqlx::query!(
@@ -30,7 +33,9 @@ pub async fn delete_expired_events(state: &AppState) -> sqlx::Result<()> {
     .fetch_all(&state.pool)
     .await?;
     for company_id in company_ids {
-        state.live.publish_all(company_id, LiveResource::QuarantinedDevices);
+        state
+            .live
+            .publish_all(company_id, LiveResource::QuarantinedDevices);
     }
     Ok(())
 }

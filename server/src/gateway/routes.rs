@@ -40,13 +40,18 @@ async fn create_gateway_key(
     Owner(user): Owner,
 ) -> ApiResult<(StatusCode, Json<GatewayKey>)> {
     let key = replace_key(&state.pool, user.company_id, state.clock.now()).await?;
-    state.live.publish_all(user.company_id, LiveResource::Gateway);
+    state
+        .live
+        .publish_all(user.company_id, LiveResource::Gateway);
     Ok((StatusCode::CREATED, Json(GatewayKey { key })))
 }
 
 /// Returns when the key was created, the last event arrived, and a request was last rejected.
 #[utoipa::path(get, path = "/company/gateway", tag = "gateway", responses((status = 200, body = GatewayStatus)))]
-async fn get_gateway_status(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Json<GatewayStatus>> {
+async fn get_gateway_status(
+    State(state): State<AppState>,
+    user: CurrentUser,
+) -> ApiResult<Json<GatewayStatus>> {
     Ok(Json(load_status(&state.pool, user.company_id).await?))
 }
 
@@ -58,7 +63,9 @@ async fn list_quarantined_devices(
     user: CurrentUser,
     page: PageRequest<DeviceKey>,
 ) -> ApiResult<Json<Page<QuarantinedDevice>>> {
-    Ok(Json(list_devices(&state.pool, user.company_id, &page).await?))
+    Ok(Json(
+        list_devices(&state.pool, user.company_id, &page).await?,
+    ))
 }
 
 /// Removes a device from the quarantine until its next event.
@@ -70,10 +77,18 @@ async fn dismiss_quarantined_device(
     Path(hardware_id): Path<String>,
 ) -> ApiResult<StatusCode> {
     let mut connection = state.pool.acquire().await?;
-    if !delete_quarantined_device(&mut connection, user.company_id, &normalize_hardware_id(&hardware_id)).await? {
+    if !delete_quarantined_device(
+        &mut connection,
+        user.company_id,
+        &normalize_hardware_id(&hardware_id),
+    )
+    .await?
+    {
         return Err(ApiError::not_found("quarantined device", hardware_id));
     }
-    state.live.publish_all(user.company_id, LiveResource::QuarantinedDevices);
+    state
+        .live
+        .publish_all(user.company_id, LiveResource::QuarantinedDevices);
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -85,5 +100,7 @@ async fn list_uplink_fields(
     user: CurrentUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Page<UplinkField>>> {
-    Ok(Json(Page::complete(load_uplink_fields(&state.pool, user.company_id, id).await?)))
+    Ok(Json(Page::complete(
+        load_uplink_fields(&state.pool, user.company_id, id).await?,
+    )))
 }

@@ -52,7 +52,10 @@ pub async fn load_status(pool: &PgPool, company_id: Uuid) -> sqlx::Result<Gatewa
 /// Heartbeats are announced only when they are the first events with the current key.
 pub async fn record_event(state: &AppState, gateway: &Gateway, has_only_heartbeats: bool) {
     let now = state.clock.now();
-    if gateway.last_event_at.is_some_and(|last_event_at| now - last_event_at < LAST_EVENT_RESOLUTION) {
+    if gateway
+        .last_event_at
+        .is_some_and(|last_event_at| now - last_event_at < LAST_EVENT_RESOLUTION)
+    {
         return;
     }
     let update = sqlx::query!(
@@ -65,7 +68,9 @@ pub async fn record_event(state: &AppState, gateway: &Gateway, has_only_heartbea
         tracing::warn!(%error, "cannot record the gateway's last event");
     }
     if !has_only_heartbeats || gateway.last_event_at < Some(gateway.key_created_at) {
-        state.live.publish_all(gateway.company_id, LiveResource::Gateway);
+        state
+            .live
+            .publish_all(gateway.company_id, LiveResource::Gateway);
     }
 }
 
@@ -73,10 +78,17 @@ pub async fn record_rejection(state: &AppState, company_id: Uuid, endpoint: &str
     let rejection = GatewayRejection {
         at: state.clock.now(),
         endpoint: endpoint.to_owned(),
-        message: message.chars().filter(|&c| c != '\0').take(MAX_REJECTION_LENGTH).collect(),
+        message: message
+            .chars()
+            .filter(|&c| c != '\0')
+            .take(MAX_REJECTION_LENGTH)
+            .collect(),
     };
-    let update =
-        sqlx::query!("UPDATE gateways SET last_rejection = $2 WHERE company_id = $1", company_id, Json(rejection) as _);
+    let update = sqlx::query!(
+        "UPDATE gateways SET last_rejection = $2 WHERE company_id = $1",
+        company_id,
+        Json(rejection) as _
+    );
     if let Err(error) = update.execute(&state.pool).await {
         tracing::warn!(%error, "cannot record the gateway's last rejection");
     }

@@ -24,11 +24,19 @@ pub struct UplinkField {
     sample_values: Vec<String>,
 }
 
-pub async fn load_uplink_fields(pool: &PgPool, company_id: Uuid, type_id: Uuid) -> ApiResult<Vec<UplinkField>> {
-    sqlx::query!("SELECT id FROM trap_types WHERE company_id = $1 AND id = $2", company_id, type_id)
-        .fetch_optional(pool)
-        .await?
-        .ok_or_else(|| ApiError::not_found("trap type", type_id))?;
+pub async fn load_uplink_fields(
+    pool: &PgPool,
+    company_id: Uuid,
+    type_id: Uuid,
+) -> ApiResult<Vec<UplinkField>> {
+    sqlx::query!(
+        "SELECT id FROM trap_types WHERE company_id = $1 AND id = $2",
+        company_id,
+        type_id
+    )
+    .fetch_optional(pool)
+    .await?
+    .ok_or_else(|| ApiError::not_found("trap type", type_id))?;
 
     let payloads = sqlx::query_scalar!(
         r#"SELECT e.decoded AS "decoded!"
@@ -53,7 +61,10 @@ pub async fn load_uplink_fields(pool: &PgPool, company_id: Uuid, type_id: Uuid) 
         for (path, value) in fields.iter() {
             let values = values_by_path.entry(path.to_owned()).or_default();
             let is_new = !values.iter().any(|known| known == value);
-            if is_new && values.len() < MAX_SAMPLE_VALUES && value.chars().count() <= MAX_TEXT_LENGTH as usize {
+            if is_new
+                && values.len() < MAX_SAMPLE_VALUES
+                && value.chars().count() <= MAX_TEXT_LENGTH as usize
+            {
                 values.push(value.to_owned());
             }
         }
@@ -61,6 +72,9 @@ pub async fn load_uplink_fields(pool: &PgPool, company_id: Uuid, type_id: Uuid) 
     Ok(values_by_path
         .into_iter()
         .take(MAX_FIELDS)
-        .map(|(path, sample_values)| UplinkField { path, sample_values })
+        .map(|(path, sample_values)| UplinkField {
+            path,
+            sample_values,
+        })
         .collect())
 }

@@ -64,7 +64,10 @@ async fn post_chirpstack_event(
     Query(params): Query<ChirpstackParams>,
     request: Request,
 ) -> ApiResult<Json<EventResults>> {
-    handle_request(&state, &gateway, request, |body| chirpstack::parse_request(params.event.as_deref(), body)).await
+    handle_request(&state, &gateway, request, |body| {
+        chirpstack::parse_request(params.event.as_deref(), body)
+    })
+    .await
 }
 
 async fn handle_request(
@@ -74,7 +77,9 @@ async fn handle_request(
     parse: impl FnOnce(&[u8]) -> ApiResult<ParsedEvents>,
 ) -> ApiResult<Json<EventResults>> {
     let uri = request.uri().clone();
-    let parsed = read_body(request, MAX_BODY_BYTES).await.and_then(|body| parse(&body));
+    let parsed = read_body(request, MAX_BODY_BYTES)
+        .await
+        .and_then(|body| parse(&body));
     let rejection = describe_rejection(&parsed);
     let results = match parsed {
         Ok(events) => ingest_valid_events(state, gateway, events).await,
@@ -89,14 +94,20 @@ async fn handle_request(
 fn describe_rejection(parsed: &ApiResult<ParsedEvents>) -> Option<String> {
     match parsed {
         Err(error) => Some(error.to_string()),
-        Ok(events) => events
-            .iter()
-            .enumerate()
-            .find_map(|(index, event)| event.as_ref().err().map(|error| format!("event at index {index}: {error}"))),
+        Ok(events) => events.iter().enumerate().find_map(|(index, event)| {
+            event
+                .as_ref()
+                .err()
+                .map(|error| format!("event at index {index}: {error}"))
+        }),
     }
 }
 
-async fn ingest_valid_events(state: &AppState, gateway: &Gateway, parsed: ParsedEvents) -> ApiResult<Vec<EventResult>> {
+async fn ingest_valid_events(
+    state: &AppState,
+    gateway: &Gateway,
+    parsed: ParsedEvents,
+) -> ApiResult<Vec<EventResult>> {
     let (mut results, mut events, mut result_indexes) = (Vec::new(), Vec::new(), Vec::new());
     for (index, element) in parsed.into_iter().enumerate() {
         let message = match element {
@@ -107,13 +118,18 @@ async fn ingest_valid_events(state: &AppState, gateway: &Gateway, parsed: Parsed
             }
             Err(error) => Some(error.to_string()),
         };
-        results.push(EventResult { status: EventStatus::Invalid, message });
+        results.push(EventResult {
+            status: EventStatus::Invalid,
+            message,
+        });
     }
     if events.is_empty() {
         return Ok(results);
     }
 
-    let has_only_heartbeats = events.iter().all(|event| event.kind == EventKind::Heartbeat);
+    let has_only_heartbeats = events
+        .iter()
+        .all(|event| event.kind == EventKind::Heartbeat);
     let statuses = submit_events(state, gateway.company_id, events).await?;
     record_event(state, gateway, has_only_heartbeats).await;
     for (index, status) in result_indexes.into_iter().zip(statuses) {

@@ -6,4 +6,6 @@ pub mod validation;
 
 pub use extract::{Json, Path, Query};
 pub use pagination::{IdsParams, Page, PageParams, PageRequest};
-pub use validation::{FieldErrorCode, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH, Validator, deserialize_patch};
+pub use validation::{
+    FieldErrorCode, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH, Validator, deserialize_patch,
+};

@@ -25,11 +25,17 @@ pub struct Page<T> {
 impl<T> Page<T> {
     /// A list that has no further page.
     pub fn complete(items: Vec<T>) -> Self {
-        Self { items, next_cursor: None }
+        Self {
+            items,
+            next_cursor: None,
+        }
     }
 
     pub fn map<U>(self, convert: impl FnMut(T) -> U) -> Page<U> {
-        Page { items: self.items.into_iter().map(convert).collect(), next_cursor: self.next_cursor }
+        Page {
+            items: self.items.into_iter().map(convert).collect(),
+            next_cursor: self.next_cursor,
+        }
     }
 }
 
@@ -71,11 +77,19 @@ impl<Key: DeserializeOwned, S: Sync> FromRequestParts<S> for PageRequest<Key> {
     async fn from_request_parts(parts: &mut Parts, state: &S) -> ApiResult<Self> {
         let Query(params) = Query::<PageParams>::from_request_parts(parts, state).await?;
         let mut validator = Validator::default();
-        let limit = validator.check_range("limit", params.limit.unwrap_or(DEFAULT_LIMIT), 1..=MAX_LIMIT);
+        let limit = validator.check_range(
+            "limit",
+            params.limit.unwrap_or(DEFAULT_LIMIT),
+            1..=MAX_LIMIT,
+        );
         let cursor = params.cursor.filter(|cursor| !cursor.is_empty());
         let after = cursor.as_deref().and_then(decode_cursor);
         if cursor.is_some() && after.is_none() {
-            validator.reject("cursor", FieldErrorCode::Invalid, "must be a nextCursor of this list");
+            validator.reject(
+                "cursor",
+                FieldErrorCode::Invalid,
+                "must be a nextCursor of this list",
+            );
         }
         validator.finish()?;
         Ok(Self { after, limit })
@@ -96,14 +110,22 @@ pub struct IdsParams {
 impl IdsParams {
     /// Returns `None` when the list is not filtered by ID.
     pub fn parse(&self) -> ApiResult<Option<Vec<Uuid>>> {
-        let Some(list) = &self.ids else { return Ok(None) };
+        let Some(list) = &self.ids else {
+            return Ok(None);
+        };
         let ids = list
             .split(',')
             .map(str::trim)
             .filter(|id| !id.is_empty())
             .map(Uuid::parse_str)
             .collect::<Result<Vec<_>, _>>()
-            .map_err(|_| ApiError::invalid_field("ids", FieldErrorCode::Invalid, "must be comma-separated UUIDs"))?;
+            .map_err(|_| {
+                ApiError::invalid_field(
+                    "ids",
+                    FieldErrorCode::Invalid,
+                    "must be comma-separated UUIDs",
+                )
+            })?;
         Validator::check_item_count("ids", ids.len(), 0..=MAX_IDS as u32)?;
         Ok(Some(ids))
     }

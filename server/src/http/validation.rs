@@ -40,7 +40,12 @@ pub struct FieldError {
 
 impl FieldError {
     pub fn new(code: FieldErrorCode, message: String) -> Self {
-        Self { code, message, min: None, max: None }
+        Self {
+            code,
+            message,
+            min: None,
+            max: None,
+        }
     }
 }
 
@@ -54,19 +59,27 @@ pub struct Validator {
 impl Validator {
     /// `message` continues the field's name: "must be positive".
     pub fn reject(&mut self, field: &str, code: FieldErrorCode, message: &str) -> &mut FieldError {
-        self.errors.entry(field.to_owned()).or_insert_with(|| FieldError::new(code, format!("{field} {message}")))
+        self.errors
+            .entry(field.to_owned())
+            .or_insert_with(|| FieldError::new(code, format!("{field} {message}")))
     }
 
     /// Returns the trimmed text, which must not be blank.
     pub fn require_text(&mut self, field: &str, value: &str, max_length: u32) -> String {
-        self.check_text(field, Some(value), max_length).unwrap_or_else(|| {
-            self.reject(field, FieldErrorCode::Required, "is required");
-            String::new()
-        })
+        self.check_text(field, Some(value), max_length)
+            .unwrap_or_else(|| {
+                self.reject(field, FieldErrorCode::Required, "is required");
+                String::new()
+            })
     }
 
     /// Returns the trimmed text, or `None` if it is absent or blank.
-    pub fn check_text(&mut self, field: &str, value: Option<&str>, max_length: u32) -> Option<String> {
+    pub fn check_text(
+        &mut self,
+        field: &str,
+        value: Option<&str>,
+        max_length: u32,
+    ) -> Option<String> {
         let text = value.map(str::trim).filter(|text| !text.is_empty())?;
         if text.contains('\0') {
             self.reject(field, FieldErrorCode::Invalid, "must not contain U+0000");
@@ -85,12 +98,16 @@ impl Validator {
         current: Option<String>,
         max_length: u32,
     ) -> Option<String> {
-        patch.map_or(current, |value| self.check_text(field, value.as_deref(), max_length))
+        patch.map_or(current, |value| {
+            self.check_text(field, value.as_deref(), max_length)
+        })
     }
 
     /// Returns the address trimmed and in lower case.
     pub fn require_email(&mut self, field: &str, value: &str) -> String {
-        let address = self.require_text(field, value, MAX_TEXT_LENGTH).to_lowercase();
+        let address = self
+            .require_text(field, value, MAX_TEXT_LENGTH)
+            .to_lowercase();
         if address.parse::<lettre::Address>().is_err() {
             self.reject(field, FieldErrorCode::Invalid, "must be an e-mail address");
         }
@@ -111,15 +128,23 @@ impl Validator {
     }
 
     /// Checks the length of an array. Returns early, so that an oversized array is not validated item by item.
-    pub fn check_item_count(field: &str, item_count: usize, range: RangeInclusive<u32>) -> ApiResult<()> {
+    pub fn check_item_count(
+        field: &str,
+        item_count: usize,
+        range: RangeInclusive<u32>,
+    ) -> ApiResult<()> {
         let (min, max) = range.into_inner();
         let mut validator = Self::default();
         if item_count < min as usize {
             let message = format!("must have at least {min} items");
-            validator.reject(field, FieldErrorCode::TooShort, &message).min = Some(min.into());
+            validator
+                .reject(field, FieldErrorCode::TooShort, &message)
+                .min = Some(min.into());
         } else if item_count > max as usize {
             let message = format!("must have at most {max} items, but has {item_count}");
-            validator.reject(field, FieldErrorCode::TooLong, &message).max = Some(max.into());
+            validator
+                .reject(field, FieldErrorCode::TooLong, &message)
+                .max = Some(max.into());
         }
         validator.finish()
     }
@@ -128,7 +153,11 @@ impl Validator {
         if self.errors.is_empty() {
             return Ok(());
         }
-        let messages: Vec<_> = self.errors.values().map(|error| error.message.as_str()).collect();
+        let messages: Vec<_> = self
+            .errors
+            .values()
+            .map(|error| error.message.as_str())
+            .collect();
         let mut error = ApiError::new(ErrorCode::Invalid, messages.join("; "));
         error.body.field_errors = self.errors;
         Err(error)

@@ -16,11 +16,18 @@ const CLEANUP_CRON: &str = "0 17 * * * *";
 
 /// Starts the scheduler, which runs until shutdown.
 pub async fn start(state: &AppState) -> anyhow::Result<()> {
-    let signal_check = build_job(state, "signal check", &state.config.signal_check_cron, run_signal_check)
-        .context("SIGNAL_CHECK_CRON is invalid: expected six fields, such as `0 */5 * * * *`")?;
+    let signal_check = build_job(
+        state,
+        "signal check",
+        &state.config.signal_check_cron,
+        run_signal_check,
+    )
+    .context("SIGNAL_CHECK_CRON is invalid: expected six fields, such as `0 */5 * * * *`")?;
     let mut scheduler = JobScheduler::new().await?;
     scheduler.add(signal_check).await?;
-    scheduler.add(build_job(state, "cleanup", CLEANUP_CRON, run_cleanup)?).await?;
+    scheduler
+        .add(build_job(state, "cleanup", CLEANUP_CRON, run_cleanup)?)
+        .await?;
     scheduler.start().await?;
 
     let shutdown = state.shutdown.clone();

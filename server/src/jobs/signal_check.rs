@@ -18,10 +18,11 @@ const CHUNK_SIZE: usize = 1_000;
 /// Returns the number of alerts raised, which is 0 while another check is running on any instance.
 pub async fn check_signals(state: &AppState) -> sqlx::Result<usize> {
     let mut lock = state.pool.begin().await?;
-    let is_locked =
-        sqlx::query_scalar!(r#"SELECT pg_try_advisory_xact_lock(hashtext('signal_check')) AS "is_locked!""#)
-            .fetch_one(&mut *lock)
-            .await?;
+    let is_locked = sqlx::query_scalar!(
+        r#"SELECT pg_try_advisory_xact_lock(hashtext('signal_check')) AS "is_locked!""#
+    )
+    .fetch_one(&mut *lock)
+    .await?;
     if !is_locked {
         return Ok(0);
     }
@@ -63,9 +64,12 @@ async fn raise_alerts(
 ) -> sqlx::Result<usize> {
     let mut transaction = state.pool.begin().await?;
     // The rule is applied again under the row locks, so a trap that has reported meanwhile raises no alert.
-    sqlx::query!("SELECT FROM traps WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE", trap_ids)
-        .execute(&mut *transaction)
-        .await?;
+    sqlx::query!(
+        "SELECT FROM traps WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE",
+        trap_ids
+    )
+    .execute(&mut *transaction)
+    .await?;
     let notifications = sqlx::query!(
         r#"WITH lost AS (
                UPDATE traps t SET signal_lost_at = $2
@@ -126,7 +130,10 @@ mod tests {
     fn chunks_hold_whole_companies() {
         let companies = [600, 400, 1, 2_500, 3].map(|trap_count| vec![Uuid::nil(); trap_count]);
 
-        let chunk_sizes: Vec<_> = pack_chunks(companies.to_vec()).iter().map(Vec::len).collect();
+        let chunk_sizes: Vec<_> = pack_chunks(companies.to_vec())
+            .iter()
+            .map(Vec::len)
+            .collect();
 
         assert_eq!(chunk_sizes, [1_000, 1, 2_500, 3]);
     }

@@ -31,13 +31,21 @@ fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
 
 impl LiveHub {
     /// Announces that rows of `resource` changed. Call it after the commit. Without IDs it does nothing.
-    pub fn publish(&self, company_id: Uuid, resource: LiveResource, ids: impl IntoIterator<Item = Uuid>) {
+    pub fn publish(
+        &self,
+        company_id: Uuid,
+        resource: LiveResource,
+        ids: impl IntoIterator<Item = Uuid>,
+    ) {
         let mut ids = ids.into_iter().peekable();
         if ids.peek().is_none() {
             return;
         }
         let mut outgoing = lock(&self.outgoing);
-        let change = outgoing.changes.entry((company_id, resource)).or_insert_with(|| Some(BTreeSet::new()));
+        let change = outgoing
+            .changes
+            .entry((company_id, resource))
+            .or_insert_with(|| Some(BTreeSet::new()));
         if let Some(changed_ids) = change {
             changed_ids.extend(ids);
         }
@@ -47,7 +55,9 @@ impl LiveHub {
 
     /// Announces that any row of `resource` may have changed. Call it after the commit.
     pub fn publish_all(&self, company_id: Uuid, resource: LiveResource) {
-        lock(&self.outgoing).changes.insert((company_id, resource), None);
+        lock(&self.outgoing)
+            .changes
+            .insert((company_id, resource), None);
         self.outgoing_changed.notify_one();
     }
 
@@ -64,23 +74,41 @@ impl LiveHub {
     /// Session checks come first, so that a revoked socket closes before it hears of later changes.
     pub(super) fn take_outgoing(&self) -> Vec<(Uuid, Signal)> {
         let outgoing = std::mem::take(&mut *lock(&self.outgoing));
-        let session_checks = outgoing.session_company_ids.into_iter().map(|id| (id, Signal::SessionsChanged));
-        let changes = outgoing.changes.into_iter().map(|((company_id, resource), ids)| {
-            (company_id, Signal::Changed { resource, ids: ids.map(Vec::from_iter) })
-        });
+        let session_checks = outgoing
+            .session_company_ids
+            .into_iter()
+            .map(|id| (id, Signal::SessionsChanged));
+        let changes = outgoing
+            .changes
+            .into_iter()
+            .map(|((company_id, resource), ids)| {
+                (
+                    company_id,
+                    Signal::Changed {
+                        resource,
+                        ids: ids.map(Vec::from_iter),
+                    },
+                )
+            });
         session_checks.chain(changes).collect()
     }
 
     pub(super) fn subscribe(&self, company_id: Uuid) -> broadcast::Receiver<Signal> {
         let mut subscribers = lock(&self.subscribers);
         subscribers.retain(|_, sender| sender.receiver_count() > 0);
-        subscribers.entry(company_id).or_insert_with(|| broadcast::Sender::new(SIGNAL_BUFFER_SIZE)).subscribe()
+        subscribers
+            .entry(company_id)
+            .or_insert_with(|| broadcast::Sender::new(SIGNAL_BUFFER_SIZE))
+            .subscribe()
     }
 
     /// Hands `signal` to the company's sockets on this instance.
     pub(super) fn dispatch(&self, company_id: Uuid, signal: Signal) {
         let mut subscribers = lock(&self.subscribers);
-        if subscribers.get(&company_id).is_some_and(|sender| sender.send(signal).is_err()) {
+        if subscribers
+            .get(&company_id)
+            .is_some_and(|sender| sender.send(signal).is_err())
+        {
             subscribers.remove(&company_id);
         }
     }
@@ -97,20 +125,36 @@ mod tests {
     fn publish_ids(batches: &[std::ops::Range<u128>]) -> Vec<Signal> {
         let hub = LiveHub::default();
         for batch in batches {
-            hub.publish(Uuid::nil(), LiveResource::Traps, batch.clone().map(Uuid::from_u128));
+            hub.publish(
+                Uuid::nil(),
+                LiveResource::Traps,
+                batch.clone().map(Uuid::from_u128),
+            );
         }
-        hub.take_outgoing().into_iter().map(|(_, signal)| signal).collect()
+        hub.take_outgoing()
+            .into_iter()
+            .map(|(_, signal)| signal)
+            .collect()
     }
 
     #[test]
     fn changes_of_a_resource_are_merged() {
         let ids = Some((0..3).map(Uuid::from_u128).collect());
-        assert_eq!(publish_ids(&[0..2, 1..3]), [Signal::Changed { resource: LiveResource::Traps, ids }]);
+        assert_eq!(
+            publish_ids(&[0..2, 1..3]),
+            [Signal::Changed {
+                resource: LiveResource::Traps,
+                ids
+            }]
+        );
     }
 
     #[test]
     fn more_than_100_ids_become_the_whole_resource() {
-        let expected = Signal::Changed { resource: LiveResource::Traps, ids: None };
+        let expected = Signal::Changed {
+            resource: LiveResource::Traps,
+            ids: None,
+        };
         assert_eq!(publish_ids(&[0..100, 100..101, 101..102]), [expected]);
     }
 }

@@ -17,8 +17,18 @@ const RETRY_DELAY: Duration = Duration::from_millis(500);
 /// Starts sending and receiving signals, until shutdown.
 pub async fn start(state: &AppState) -> sqlx::Result<()> {
     let listener = listen(state).await?;
-    state.tasks.spawn(state.shutdown.clone().run_until_cancelled_owned(receive_signals(state.clone(), listener)));
-    state.tasks.spawn(state.shutdown.clone().run_until_cancelled_owned(send_signals(state.clone())));
+    state.tasks.spawn(
+        state
+            .shutdown
+            .clone()
+            .run_until_cancelled_owned(receive_signals(state.clone(), listener)),
+    );
+    state.tasks.spawn(
+        state
+            .shutdown
+            .clone()
+            .run_until_cancelled_owned(send_signals(state.clone())),
+    );
     Ok(())
 }
 
@@ -26,11 +36,17 @@ async fn send_signals(state: AppState) {
     loop {
         state.live.wait_for_outgoing().await;
         let signals = state.live.take_outgoing();
-        let payloads: Vec<_> = signals.iter().map(|signal| serde_json::json!(signal).to_string()).collect();
-        while let Err(error) =
-            sqlx::query!("SELECT FROM unnest($2::text[]) payload, pg_notify($1, payload)", CHANNEL, &payloads)
-                .execute(&state.pool)
-                .await
+        let payloads: Vec<_> = signals
+            .iter()
+            .map(|signal| serde_json::json!(signal).to_string())
+            .collect();
+        while let Err(error) = sqlx::query!(
+            "SELECT FROM unnest($2::text[]) payload, pg_notify($1, payload)",
+            CHANNEL,
+            &payloads
+        )
+        .execute(&state.pool)
+        .await
         {
             tracing::warn!(%error, "cannot send live updates");
             sleep(RETRY_DELAY).await;

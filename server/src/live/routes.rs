@@ -22,11 +22,21 @@ async fn open_live_socket(
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let upgrade = upgrade.map_err(|rejection| {
-        ApiError::new(ErrorCode::Invalid, format!("/live requires a WebSocket upgrade: {}", rejection.body_text()))
+        ApiError::new(
+            ErrorCode::Invalid,
+            format!(
+                "/live requires a WebSocket upgrade: {}",
+                rejection.body_text()
+            ),
+        )
     })?;
     Ok(upgrade
         .read_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
-        .on_upgrade(move |socket| state.tasks.track_future(serve_socket(state.clone(), socket))))
+        .on_upgrade(move |socket| {
+            state
+                .tasks
+                .track_future(serve_socket(state.clone(), socket))
+        }))
 }

@@ -44,20 +44,33 @@ pub async fn serve_socket(state: AppState, mut socket: WebSocket) {
     };
     let (code, reason) = match cause {
         CloseCause::Disconnected => return,
-        CloseCause::Unauthenticated => {
-            (UNAUTHENTICATED_CLOSE_CODE, "the session token is missing, invalid or has ended")
-        }
+        CloseCause::Unauthenticated => (
+            UNAUTHENTICATED_CLOSE_CODE,
+            "the session token is missing, invalid or has ended",
+        ),
         CloseCause::Unavailable => (close_code::AGAIN, "the database is unavailable"),
         CloseCause::Shutdown => (close_code::AWAY, "the server is shutting down"),
     };
     // The socket is dropped whether or not the frame arrives.
-    let _ = send_frame(&mut socket, Message::Close(Some(CloseFrame { code, reason: reason.into() }))).await;
+    let _ = send_frame(
+        &mut socket,
+        Message::Close(Some(CloseFrame {
+            code,
+            reason: reason.into(),
+        })),
+    )
+    .await;
 }
 
-async fn forward_signals(state: &AppState, socket: &mut WebSocket) -> Result<Infallible, CloseCause> {
-    let first_message =
-        timeout(AUTHENTICATION_TIMEOUT, receive_text(socket)).await.or(Err(CloseCause::Unauthenticated))??;
-    let Credentials { token } = serde_json::from_str(&first_message).or(Err(CloseCause::Unauthenticated))?;
+async fn forward_signals(
+    state: &AppState,
+    socket: &mut WebSocket,
+) -> Result<Infallible, CloseCause> {
+    let first_message = timeout(AUTHENTICATION_TIMEOUT, receive_text(socket))
+        .await
+        .or(Err(CloseCause::Unauthenticated))??;
+    let Credentials { token } =
+        serde_json::from_str(&first_message).or(Err(CloseCause::Unauthenticated))?;
     let mut signals = state.live.subscribe(find_company(state, &token).await?);
     send_message(socket, &LiveMessage::Ready).await?;
 
@@ -88,12 +101,21 @@ async fn handle_signal(
     signal: Signal,
 ) -> Result<(), CloseCause> {
     match signal {
-        Signal::Changed { resource, ids } => send_message(socket, &LiveMessage::Changed { resource, ids }).await,
+        Signal::Changed { resource, ids } => {
+            send_message(socket, &LiveMessage::Changed { resource, ids }).await
+        }
         Signal::SessionsChanged => check_session(state, token).await,
         Signal::Interrupted => {
             check_session(state, token).await?;
             for resource in LiveResource::ALL {
-                send_message(socket, &LiveMessage::Changed { resource, ids: None }).await?;
+                send_message(
+                    socket,
+                    &LiveMessage::Changed {
+                        resource,
+                        ids: None,
+                    },
+                )
+                .await?;
             }
             Ok(())
         }
@@ -103,7 +125,9 @@ async fn handle_signal(
 async fn find_company(state: &AppState, token: &str) -> Result<Uuid, CloseCause> {
     match authenticate(state, token).await {
         Ok(user) => Ok(user.company_id),
-        Err(error) if error.body.code == ErrorCode::Unauthenticated => Err(CloseCause::Unauthenticated),
+        Err(error) if error.body.code == ErrorCode::Unauthenticated => {
+            Err(CloseCause::Unauthenticated)
+        }
         Err(_) => Err(CloseCause::Unavailable),
     }
 }
@@ -126,7 +150,11 @@ async fn receive_text(socket: &mut WebSocket) -> Result<String, CloseCause> {
 }
 
 async fn send_message(socket: &mut WebSocket, message: &LiveMessage) -> Result<(), CloseCause> {
-    send_frame(socket, Message::text(serde_json::json!(message).to_string())).await
+    send_frame(
+        socket,
+        Message::text(serde_json::json!(message).to_string()),
+    )
+    .await
 }
 
 /// A client that stops reading counts as disconnected after [`SEND_TIMEOUT`].

@@ -28,7 +28,13 @@ pub struct NewLogEntry {
 }
 
 impl NewLogEntry {
-    pub fn new(company_id: Uuid, at: DateTime<Utc>, ref_id: Uuid, details: LogDetails, title: String) -> Self {
+    pub fn new(
+        company_id: Uuid,
+        at: DateTime<Utc>,
+        ref_id: Uuid,
+        details: LogDetails,
+        title: String,
+    ) -> Self {
         Self {
             company_id,
             at,
@@ -49,7 +55,12 @@ impl NewLogEntry {
     }
 
     /// An entry that refers to `trap`, titled with its label and `predicate`: "T-01 activated".
-    pub fn for_trap(trap: &TrapSnapshot, at: DateTime<Utc>, details: LogDetails, predicate: &str) -> Self {
+    pub fn for_trap(
+        trap: &TrapSnapshot,
+        at: DateTime<Utc>,
+        details: LogDetails,
+        predicate: &str,
+    ) -> Self {
         Self {
             trap_id: Some(trap.id),
             trap_label: Some(trap.label.clone()),
@@ -57,7 +68,13 @@ impl NewLogEntry {
             customer_name: Some(trap.customer_name.clone()),
             site_id: trap.site_id,
             site_name: trap.site_name.clone(),
-            ..Self::new(trap.company_id, at, trap.id, details, format!("{} {predicate}", trap.label))
+            ..Self::new(
+                trap.company_id,
+                at,
+                trap.id,
+                details,
+                format!("{} {predicate}", trap.label),
+            )
         }
     }
 
@@ -66,11 +83,18 @@ impl NewLogEntry {
     }
 
     pub fn with_detail(self, detail: impl Into<Option<String>>) -> Self {
-        Self { detail: detail.into(), ..self }
+        Self {
+            detail: detail.into(),
+            ..self
+        }
     }
 
     pub fn with_user(self, user: &CurrentUser) -> Self {
-        Self { user_id: Some(user.id), user_name: Some(user.name.clone()), ..self }
+        Self {
+            user_id: Some(user.id),
+            user_name: Some(user.name.clone()),
+            ..self
+        }
     }
 }
 

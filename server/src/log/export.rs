@@ -29,7 +29,9 @@ pub async fn stream_csv(pool: PgPool, filter: LogFilter) -> anyhow::Result<Body>
         Ok(Some((chunk, (pool, filter, next_key))))
     })
     .inspect_err(|error| tracing::warn!("log export aborted: {error:#}"));
-    Ok(Body::from_stream(stream::iter([Ok(HEADER.into()), Ok(first_chunk)]).chain(later_chunks)))
+    Ok(Body::from_stream(
+        stream::iter([Ok(HEADER.into()), Ok(first_chunk)]).chain(later_chunks),
+    ))
 }
 
 /// Returns the rows of one batch, and its last key if another batch may follow.
@@ -39,8 +41,13 @@ async fn read_chunk(
     before: Option<LogKey>,
 ) -> anyhow::Result<(Vec<u8>, Option<LogKey>)> {
     let entries = list_entries(pool, filter, before, BATCH_SIZE as i64).await?;
-    let next_key = entries.get(BATCH_SIZE - 1).map(|entry| (entry.at, entry.id));
-    let mut writer = WriterBuilder::new().has_headers(false).terminator(Terminator::CRLF).from_writer(Vec::new());
+    let next_key = entries
+        .get(BATCH_SIZE - 1)
+        .map(|entry| (entry.at, entry.id));
+    let mut writer = WriterBuilder::new()
+        .has_headers(false)
+        .terminator(Terminator::CRLF)
+        .from_writer(Vec::new());
     for entry in entries {
         write_row(&mut writer, entry, filter.time_zone)?;
     }
@@ -48,7 +55,10 @@ async fn read_chunk(
 }
 
 fn write_row(writer: &mut csv::Writer<Vec<u8>>, entry: LogEntry, time_zone: Tz) -> csv::Result<()> {
-    let format_time = |time: DateTime<Utc>| time.with_timezone(&time_zone).to_rfc3339_opts(SecondsFormat::Secs, false);
+    let format_time = |time: DateTime<Utc>| {
+        time.with_timezone(&time_zone)
+            .to_rfc3339_opts(SecondsFormat::Secs, false)
+    };
     writer.serialize((
         format_time(entry.at),
         entry.kind,
@@ -63,7 +73,11 @@ fn write_row(writer: &mut csv::Writer<Vec<u8>>, entry: LogEntry, time_zone: Tz) 
 }
 
 fn escape_formula(cell: String) -> String {
-    if cell.starts_with(FORMULA_PREFIXES) { format!("'{cell}") } else { cell }
+    if cell.starts_with(FORMULA_PREFIXES) {
+        format!("'{cell}")
+    } else {
+        cell
+    }
 }
 
 #[cfg(test)]

@@ -48,26 +48,59 @@ impl LogParams {
         let start = parse_bound("from", self.from.as_deref(), time_zone)?.map(|range| range.start);
         let end = parse_bound("to", self.to.as_deref(), time_zone)?.map(|range| range.end);
         if start.zip(end).is_some_and(|(start, end)| end <= start) {
-            return Err(ApiError::invalid_field("to", FieldErrorCode::OutOfRange, "must not be before from"));
+            return Err(ApiError::invalid_field(
+                "to",
+                FieldErrorCode::OutOfRange,
+                "must not be before from",
+            ));
         }
         let kinds = parse_kinds(&self.kind.unwrap_or_default())?;
-        let Self { customer_id, site_id, trap_id, .. } = self;
-        Ok(LogFilter { company_id, customer_id, site_id, trap_id, kinds, start, end, time_zone })
+        let Self {
+            customer_id,
+            site_id,
+            trap_id,
+            ..
+        } = self;
+        Ok(LogFilter {
+            company_id,
+            customer_id,
+            site_id,
+            trap_id,
+            kinds,
+            start,
+            end,
+            time_zone,
+        })
     }
 }
 
 fn parse_bound(field: &str, text: Option<&str>, time_zone: Tz) -> ApiResult<Option<TimeRange>> {
-    let Some(text) = text.filter(|text| !text.trim().is_empty()) else { return Ok(None) };
+    let Some(text) = text.filter(|text| !text.trim().is_empty()) else {
+        return Ok(None);
+    };
     TimeRange::parse(text, time_zone).map(Some).ok_or_else(|| {
-        ApiError::invalid_field(field, FieldErrorCode::Invalid, "must be YYYY-MM-DD or an RFC 3339 time with an offset")
+        ApiError::invalid_field(
+            field,
+            FieldErrorCode::Invalid,
+            "must be YYYY-MM-DD or an RFC 3339 time with an offset",
+        )
     })
 }
 
 fn parse_kinds(list: &str) -> ApiResult<Vec<LogKind>> {
     let mut kinds = Vec::new();
-    for name in list.to_lowercase().split(',').map(str::trim).filter(|name| !name.is_empty()) {
+    for name in list
+        .to_lowercase()
+        .split(',')
+        .map(str::trim)
+        .filter(|name| !name.is_empty())
+    {
         let kind = LogKind::deserialize(StrDeserializer::<Error>::new(name)).map_err(|error| {
-            ApiError::invalid_field("kind", FieldErrorCode::Invalid, &format!("is invalid: {error}"))
+            ApiError::invalid_field(
+                "kind",
+                FieldErrorCode::Invalid,
+                &format!("is invalid: {error}"),
+            )
         })?;
         if !kinds.contains(&kind) {
             kinds.push(kind);

@@ -34,7 +34,12 @@ pub async fn list_entries(
                  WHERE e.kind = 'notification' AND company_id = e.company_id AND id = e.ref_id) AS email_status
          FROM (SELECT * FROM (",
     );
-    let mut query = PageQuery { builder, filter, before, limit };
+    let mut query = PageQuery {
+        builder,
+        filter,
+        before,
+        limit,
+    };
     query.push_branches();
     query
         .builder
@@ -42,7 +47,12 @@ pub async fn list_entries(
         .push_bind(limit)
         .push(") e ORDER BY at DESC, id DESC");
     // An unnamed statement is planned with its values, so the rarer of two filters chooses the index.
-    query.builder.build_query_as().persistent(false).fetch_all(pool).await
+    query
+        .builder
+        .build_query_as()
+        .persistent(false)
+        .fetch_all(pool)
+        .await
 }
 
 impl PageQuery<'_> {
@@ -84,7 +94,10 @@ impl PageQuery<'_> {
             .push(" AND ");
         self.push_owner_conditions();
         if !self.filter.kinds.is_empty() {
-            self.builder.push(" AND s.kind = ANY(").push_bind(self.filter.kinds.clone()).push(")");
+            self.builder
+                .push(" AND s.kind = ANY(")
+                .push_bind(self.filter.kinds.clone())
+                .push(")");
         }
         if let Some(site_id) = self.filter.site_id {
             self.builder.push(" AND s.site_id = ").push_bind(site_id);
@@ -93,16 +106,22 @@ impl PageQuery<'_> {
     }
 
     fn push_owner_conditions(&mut self) {
-        self.builder.push("e.company_id = ").push_bind(self.filter.company_id);
+        self.builder
+            .push("e.company_id = ")
+            .push_bind(self.filter.company_id);
         if let Some(customer_id) = self.filter.customer_id {
-            self.builder.push(" AND e.customer_id = ").push_bind(customer_id);
+            self.builder
+                .push(" AND e.customer_id = ")
+                .push_bind(customer_id);
         }
     }
 
     /// Ends a branch with the time range, cursor, order and limit, on the columns of the table `alias`.
     fn push_keyset(&mut self, alias: &'static str) {
         if let Some(start) = self.filter.start {
-            self.builder.push(format!(" AND {alias}.at >= ")).push_bind(start);
+            self.builder
+                .push(format!(" AND {alias}.at >= "))
+                .push_bind(start);
         }
         // With two upper bounds, an index scan may start at the higher one and skip every earlier page.
         let end_key = self.filter.end.map(|end| (end, Uuid::nil()));
@@ -114,6 +133,9 @@ impl PageQuery<'_> {
                 .push_bind(id)
                 .push(")");
         }
-        self.builder.push(format!(" ORDER BY {alias}.at DESC, {alias}.id DESC LIMIT ")).push_bind(self.limit).push(")");
+        self.builder
+            .push(format!(" ORDER BY {alias}.at DESC, {alias}.id DESC LIMIT "))
+            .push_bind(self.limit)
+            .push(")");
     }
 }

@@ -13,7 +13,9 @@ use crate::http::{Json, Page, PageParams, PageRequest, Query};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_log_entries)).routes(routes!(export_log))
+    OpenApiRouter::new()
+        .routes(routes!(list_log_entries))
+        .routes(routes!(export_log))
 }
 
 /// Lists the entries that match every filter, newest first.
@@ -43,7 +45,13 @@ async fn export_log(
 ) -> ApiResult<impl IntoResponse> {
     let headers = [
         (header::CONTENT_TYPE, "text/csv; charset=utf-8"),
-        (header::CONTENT_DISPOSITION, "attachment; filename=\"trapward-log.csv\""),
+        (
+            header::CONTENT_DISPOSITION,
+            "attachment; filename=\"trapward-log.csv\"",
+        ),
     ];
-    Ok((headers, stream_csv(state.pool.clone(), params.parse(user.company_id)?).await?))
+    Ok((
+        headers,
+        stream_csv(state.pool.clone(), params.parse(user.company_id)?).await?,
+    ))
 }

@@ -12,7 +12,9 @@ pub async fn append_visit_entries(
     entries: &[NewLogEntry],
     recorded_at: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    let Some(first_entry) = entries.first() else { return Ok(()) };
+    let Some(first_entry) = entries.first() else {
+        return Ok(());
+    };
     append_entries(connection, entries, recorded_at).await?;
     sqlx::query!(
         "INSERT INTO log_entry_subjects (subject_id, at, id, site_id, kind)

@@ -51,22 +51,43 @@ pub async fn confirm_notification(
         )
         .execute(&mut *connection)
         .await?;
-        append_entries(connection, &[build_log_entry(&notification, user, now)], now).await?;
+        append_entries(
+            connection,
+            &[build_log_entry(&notification, user, now)],
+            now,
+        )
+        .await?;
     } else if notification.confirmation_client_id.as_deref() != Some(client_id) {
-        let mut error = ApiError::new(ErrorCode::AlreadyConfirmed, format!("notification {id} is already confirmed"));
+        let mut error = ApiError::new(
+            ErrorCode::AlreadyConfirmed,
+            format!("notification {id} is already confirmed"),
+        );
         error.body.confirmed_by_name = notification.confirmed_by_name;
         return Err(error);
     }
     Ok(notification)
 }
 
-fn build_log_entry(notification: &Notification, user: &CurrentUser, now: DateTime<Utc>) -> NewLogEntry {
+fn build_log_entry(
+    notification: &Notification,
+    user: &CurrentUser,
+    now: DateTime<Utc>,
+) -> NewLogEntry {
     let predicate = match notification.kind {
         NotificationKind::Activation => "alert confirmed",
         NotificationKind::SignalLost => "signal alert confirmed",
     };
-    NewLogEntry::for_trap(&notification.to_trap_snapshot(), now, LogDetails::NotificationConfirmed, predicate)
-        .with_ref_id(notification.id)
-        .with_detail(format!("By {}, after {}", user.name, format_duration(now - notification.created_at)))
-        .with_user(user)
+    NewLogEntry::for_trap(
+        &notification.to_trap_snapshot(),
+        now,
+        LogDetails::NotificationConfirmed,
+        predicate,
+    )
+    .with_ref_id(notification.id)
+    .with_detail(format!(
+        "By {}, after {}",
+        user.name,
+        format_duration(now - notification.created_at)
+    ))
+    .with_user(user)
 }

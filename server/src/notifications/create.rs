@@ -71,8 +71,16 @@ pub async fn create_notifications(
 pub fn announce_notifications(state: &AppState, notifications: &[NewNotification]) {
     for rows in notifications.chunk_by(|a, b| a.trap.company_id == b.trap.company_id) {
         let company_id = rows[0].trap.company_id;
-        state.live.publish(company_id, LiveResource::Notifications, rows.iter().map(|row| row.id));
-        state.live.publish(company_id, LiveResource::Traps, rows.iter().map(|row| row.trap.id));
+        state.live.publish(
+            company_id,
+            LiveResource::Notifications,
+            rows.iter().map(|row| row.id),
+        );
+        state.live.publish(
+            company_id,
+            LiveResource::Traps,
+            rows.iter().map(|row| row.trap.id),
+        );
         state.live.publish_all(company_id, LiveResource::Log);
         state.delivery.wake_workers();
     }
@@ -87,15 +95,28 @@ async fn enqueue_deliveries(
     let get_group_key = |row: &NewNotification| (row.trap.company_id, row.group_index);
     let mut ids_by_key = BTreeMap::<_, Vec<Uuid>>::new();
     for row in notifications {
-        ids_by_key.entry(get_group_key(row)).or_default().push(row.id);
+        ids_by_key
+            .entry(get_group_key(row))
+            .or_default()
+            .push(row.id);
     }
     let (keys, groups): (Vec<_>, Vec<_>) = ids_by_key
         .into_iter()
-        .map(|(key, notification_ids)| (key, AlertGroup { company_id: key.0, notification_ids }))
+        .map(|(key, notification_ids)| {
+            (
+                key,
+                AlertGroup {
+                    company_id: key.0,
+                    notification_ids,
+                },
+            )
+        })
         .unzip();
     let statuses = enqueue_alerts(connection, &groups, now).await?;
     let status_by_key: BTreeMap<_, _> = keys.into_iter().zip(statuses).collect();
-    Ok(collect_column(notifications, |row| status_by_key[&get_group_key(row)]))
+    Ok(collect_column(notifications, |row| {
+        status_by_key[&get_group_key(row)]
+    }))
 }
 
 fn build_log_entry(notification: &NewNotification) -> NewLogEntry {
@@ -103,8 +124,16 @@ fn build_log_entry(notification: &NewNotification) -> NewLogEntry {
         NotificationKind::Activation => "activated",
         NotificationKind::SignalLost => "lost signal",
     };
-    let details = LogDetails::Notification { notification_kind: notification.kind, counter: notification.counter };
-    NewLogEntry::for_trap(&notification.trap, notification.occurred_at, details, predicate)
-        .with_ref_id(notification.id)
-        .with_detail(notification.detail.clone())
+    let details = LogDetails::Notification {
+        notification_kind: notification.kind,
+        counter: notification.counter,
+    };
+    NewLogEntry::for_trap(
+        &notification.trap,
+        notification.occurred_at,
+        details,
+        predicate,
+    )
+    .with_ref_id(notification.id)
+    .with_detail(notification.detail.clone())
 }

@@ -36,7 +36,10 @@ pub async fn list_notifications(
     page: &PageRequest<Uuid>,
 ) -> sqlx::Result<Page<Notification>> {
     let mut query = QueryBuilder::new("SELECT * FROM notifications WHERE company_id = ");
-    query.push_bind(company_id).push(" AND id < ").push_bind(page.after.unwrap_or(Uuid::max()));
+    query
+        .push_bind(company_id)
+        .push(" AND id < ")
+        .push_bind(page.after.unwrap_or(Uuid::max()));
     if filter.status == StatusFilter::Open {
         query.push(" AND confirmed_at IS NULL");
     }
@@ -46,7 +49,9 @@ pub async fn list_notifications(
     if let Some(ids) = ids {
         query.push(" AND id = ANY(").push_bind(ids).push(")");
     }
-    query.push(" ORDER BY id DESC LIMIT ").push_bind(page.get_fetch_limit());
+    query
+        .push(" ORDER BY id DESC LIMIT ")
+        .push_bind(page.get_fetch_limit());
     let notifications: Vec<Notification> = query.build_query_as().fetch_all(pool).await?;
     Ok(page.build_page(notifications, |notification| notification.id))
 }

@@ -9,7 +9,9 @@ use super::queries::NotificationFilter;
 use super::{confirm, queries};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
-use crate::http::{IdsParams, Json, MAX_TEXT_LENGTH, Page, PageParams, PageRequest, Path, Query, Validator};
+use crate::http::{
+    IdsParams, Json, MAX_TEXT_LENGTH, Page, PageParams, PageRequest, Path, Query, Validator,
+};
 use crate::live::LiveResource;
 use crate::state::AppState;
 
@@ -20,7 +22,9 @@ struct ConfirmRequest {
 }
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_notifications)).routes(routes!(confirm_notification))
+    OpenApiRouter::new()
+        .routes(routes!(list_notifications))
+        .routes(routes!(confirm_notification))
 }
 
 /// Lists notifications, newest first.
@@ -33,7 +37,10 @@ async fn list_notifications(
     Query(ids): Query<IdsParams>,
     Query(filter): Query<NotificationFilter>,
 ) -> ApiResult<Json<Page<Notification>>> {
-    Ok(Json(queries::list_notifications(&state.pool, user.company_id, &filter, ids.parse()?, &page).await?))
+    Ok(Json(
+        queries::list_notifications(&state.pool, user.company_id, &filter, ids.parse()?, &page)
+            .await?,
+    ))
 }
 
 /// Confirms a notification. 409 `already_confirmed`, with `confirmedByName`, when another `clientId` came first.
@@ -51,11 +58,16 @@ async fn confirm_notification(
 
     let mut transaction = state.pool.begin().await?;
     let notification =
-        confirm::confirm_notification(&mut transaction, &user, id, &client_id, state.clock.now()).await?;
+        confirm::confirm_notification(&mut transaction, &user, id, &client_id, state.clock.now())
+            .await?;
     transaction.commit().await?;
 
-    state.live.publish(user.company_id, LiveResource::Notifications, [id]);
-    state.live.publish(user.company_id, LiveResource::Traps, [notification.trap_id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Notifications, [id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Traps, [notification.trap_id]);
     state.live.publish_all(user.company_id, LiveResource::Log);
     Ok(Json(notification))
 }

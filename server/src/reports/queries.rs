@@ -9,26 +9,42 @@ use super::records::{Activation, AssignedTrap, ReportRecords, TrapResult, VisitR
 use super::scope::ReportScope;
 use crate::database::collect_column;
 
-pub async fn get_company_name(connection: &mut PgConnection, company_id: Uuid) -> sqlx::Result<String> {
-    sqlx::query_scalar!("SELECT name FROM companies WHERE id = $1", company_id).fetch_one(connection).await
+pub async fn get_company_name(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+) -> sqlx::Result<String> {
+    sqlx::query_scalar!("SELECT name FROM companies WHERE id = $1", company_id)
+        .fetch_one(connection)
+        .await
 }
 
 /// The caller has checked that the scope's customer belongs to the user's company.
-pub async fn load_records(connection: &mut PgConnection, scope: &ReportScope) -> sqlx::Result<ReportRecords> {
+pub async fn load_records(
+    connection: &mut PgConnection,
+    scope: &ReportScope,
+) -> sqlx::Result<ReportRecords> {
     let traps = list_assigned_traps(connection, scope).await?;
     let trap_ids = collect_column(&traps, |trap| trap.trap_id);
     let visits = list_visits(connection, scope).await?;
     Ok(ReportRecords {
         activations: list_activations(connection, scope, &trap_ids).await?,
         outages: list_outages(connection, scope).await?,
-        trap_results: list_trap_results(connection, scope, &collect_column(&visits, |visit| visit.id)).await?,
+        trap_results: list_trap_results(
+            connection,
+            scope,
+            &collect_column(&visits, |visit| visit.id),
+        )
+        .await?,
         emptying_times: list_emptying_times(connection, scope, &trap_ids).await?,
         traps,
         visits,
     })
 }
 
-async fn list_assigned_traps(connection: &mut PgConnection, scope: &ReportScope) -> sqlx::Result<Vec<AssignedTrap>> {
+async fn list_assigned_traps(
+    connection: &mut PgConnection,
+    scope: &ReportScope,
+) -> sqlx::Result<Vec<AssignedTrap>> {
     sqlx::query_as!(
         AssignedTrap,
         r#"SELECT a.trap_id AS "trap_id!", a.label AS "label!", trap_type.name AS type_name, s.name AS "site_name?",
@@ -85,7 +101,10 @@ async fn list_activations(
 }
 
 /// An outage that was never restored lasts only while its trap stands silent at the customer.
-async fn list_outages(connection: &mut PgConnection, scope: &ReportScope) -> sqlx::Result<Vec<ReportOutage>> {
+async fn list_outages(
+    connection: &mut PgConnection,
+    scope: &ReportScope,
+) -> sqlx::Result<Vec<ReportOutage>> {
     sqlx::query_as!(
         ReportOutage,
         "SELECT trap_label, occurred_at AS lost_at, signal_restored_at AS restored_at
@@ -106,7 +125,10 @@ async fn list_outages(connection: &mut PgConnection, scope: &ReportScope) -> sql
     .await
 }
 
-async fn list_visits(connection: &mut PgConnection, scope: &ReportScope) -> sqlx::Result<Vec<VisitRecord>> {
+async fn list_visits(
+    connection: &mut PgConnection,
+    scope: &ReportScope,
+) -> sqlx::Result<Vec<VisitRecord>> {
     sqlx::query_as!(
         VisitRecord,
         "SELECT id, at, user_name, note FROM visits v
@@ -159,5 +181,8 @@ async fn list_emptying_times(
     )
     .fetch_all(connection)
     .await?;
-    Ok(rows.into_iter().map(|row| (row.trap_id, row.times)).collect())
+    Ok(rows
+        .into_iter()
+        .map(|row| (row.trap_id, row.times))
+        .collect())
 }

@@ -65,6 +65,7 @@ pub struct TrapResult {
 
 impl TrapResult {
     pub fn has_finding(&self) -> bool {
-        self.finding.is_some_and(|finding| finding != Finding::NoActivity)
+        self.finding
+            .is_some_and(|finding| finding != Finding::NoActivity)
     }
 }

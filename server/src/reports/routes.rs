@@ -33,7 +33,10 @@ async fn get_customer_report(
 ) -> ApiResult<Json<CustomerReport>> {
     let scope = params.parse(id)?;
     // One snapshot, so that the totals and the tables agree.
-    let mut transaction = state.pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?;
+    let mut transaction = state
+        .pool
+        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+        .await?;
     let customer = require_customer(&mut transaction, user.company_id, id).await?;
     let site = match scope.site_id {
         Some(site_id) => Some(require_site(&mut transaction, &customer, site_id).await?),
@@ -42,11 +45,23 @@ async fn get_customer_report(
     let company_name = queries::get_company_name(&mut transaction, user.company_id).await?;
     let records = queries::load_records(&mut transaction, &scope).await?;
     transaction.commit().await?;
-    Ok(Json(assemble_report(company_name, customer, site, &scope, records)))
+    Ok(Json(assemble_report(
+        company_name,
+        customer,
+        site,
+        &scope,
+        records,
+    )))
 }
 
-async fn require_site(connection: &mut PgConnection, customer: &Customer, site_id: Uuid) -> ApiResult<Site> {
+async fn require_site(
+    connection: &mut PgConnection,
+    customer: &Customer,
+    site_id: Uuid,
+) -> ApiResult<Site> {
     let site = find_site(connection, customer.company_id, site_id).await?;
     site.filter(|site| site.customer_id == customer.id)
-        .ok_or_else(|| ApiError::not_found("site", site_id).with_field("siteId", FieldErrorCode::NotFound))
+        .ok_or_else(|| {
+            ApiError::not_found("site", site_id).with_field("siteId", FieldErrorCode::NotFound)
+        })
 }

@@ -42,11 +42,24 @@ impl ReportParams {
         let first_day = parse_day("from", &self.from)?;
         let last_day = parse_day("to", &self.to)?;
         if !(first_day..first_day + Months::new(12 * MAX_PERIOD_YEARS)).contains(&last_day) {
-            let message = format!("must not be before from, and must be less than {MAX_PERIOD_YEARS} years after it");
-            return Err(ApiError::invalid_field("to", FieldErrorCode::OutOfRange, &message));
+            let message = format!(
+                "must not be before from, and must be less than {MAX_PERIOD_YEARS} years after it"
+            );
+            return Err(ApiError::invalid_field(
+                "to",
+                FieldErrorCode::OutOfRange,
+                &message,
+            ));
         }
         let range = TimeRange::from_days(first_day, last_day, time_zone);
-        Ok(ReportScope { customer_id, site_id: self.site_id, first_day, last_day, time_zone, range })
+        Ok(ReportScope {
+            customer_id,
+            site_id: self.site_id,
+            first_day,
+            last_day,
+            time_zone,
+            range,
+        })
     }
 }
 
@@ -57,11 +70,25 @@ impl ReportScope {
         (0..)
             .map(move |index| first_month + Months::new(index))
             .take_while(|month| *month <= self.last_day)
-            .map(|month| (month, TimeRange::from_days(month, month + Months::new(1) - Days::new(1), self.time_zone)))
+            .map(|month| {
+                (
+                    month,
+                    TimeRange::from_days(
+                        month,
+                        month + Months::new(1) - Days::new(1),
+                        self.time_zone,
+                    ),
+                )
+            })
     }
 }
 
 fn parse_day(field: &str, text: &str) -> ApiResult<NaiveDate> {
-    parse_date(text)
-        .ok_or_else(|| ApiError::invalid_field(field, FieldErrorCode::Invalid, "must be a date as YYYY-MM-DD"))
+    parse_date(text).ok_or_else(|| {
+        ApiError::invalid_field(
+            field,
+            FieldErrorCode::Invalid,
+            "must be a date as YYYY-MM-DD",
+        )
+    })
 }

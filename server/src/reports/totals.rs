@@ -12,16 +12,26 @@ pub fn sum_catches<'a>(results: impl IntoIterator<Item = &'a TrapResult>) -> i64
 
 /// Omits the consumables that were not changed.
 pub fn list_consumable_uses(results: &[TrapResult]) -> Vec<ConsumableUse> {
-    [ConsumableKind::Bait, ConsumableKind::Battery, ConsumableKind::Gas]
-        .into_iter()
-        .map(|kind| ConsumableUse { kind, change_count: filter_changes(results, kind).count() })
-        .filter(|consumable| consumable.change_count > 0)
-        .collect()
+    [
+        ConsumableKind::Bait,
+        ConsumableKind::Battery,
+        ConsumableKind::Gas,
+    ]
+    .into_iter()
+    .map(|kind| ConsumableUse {
+        kind,
+        change_count: filter_changes(results, kind).count(),
+    })
+    .filter(|consumable| consumable.change_count > 0)
+    .collect()
 }
 
 /// Most used first.
 pub fn list_bait_uses(results: &[TrapResult]) -> Vec<BaitUse> {
-    let mut baits: Vec<_> = group_by_name(filter_changes(results, ConsumableKind::Bait), |result| &result.bait_product)
+    let mut baits: Vec<_> =
+        group_by_name(filter_changes(results, ConsumableKind::Bait), |result| {
+            &result.bait_product
+        })
         .map(|changes| {
             let amount_grams: f64 = changes.iter().map(|change| change.bait_amount_grams).sum();
             BaitUse {
@@ -40,14 +50,22 @@ pub fn list_bait_uses(results: &[TrapResult]) -> Vec<BaitUse> {
 pub fn list_species_counts(results: &[TrapResult]) -> Vec<SpeciesCount> {
     let catches = results.iter().filter(|result| result.catch_count > 0);
     let mut counts: Vec<_> = group_by_name(catches, |result| &result.species)
-        .map(|catches| SpeciesCount { species: catches[0].species.clone(), catch_count: sum_catches(catches) })
+        .map(|catches| SpeciesCount {
+            species: catches[0].species.clone(),
+            catch_count: sum_catches(catches),
+        })
         .collect();
     counts.sort_by_key(|count| std::cmp::Reverse(count.catch_count));
     counts
 }
 
-fn filter_changes(results: &[TrapResult], kind: ConsumableKind) -> impl Iterator<Item = &TrapResult> {
-    results.iter().filter(move |result| result.actions.contains(&kind.into()))
+fn filter_changes(
+    results: &[TrapResult],
+    kind: ConsumableKind,
+) -> impl Iterator<Item = &TrapResult> {
+    results
+        .iter()
+        .filter(move |result| result.actions.contains(&kind.into()))
 }
 
 /// Names are typed freely, so letter case and repeated spaces do not separate groups.
@@ -57,8 +75,14 @@ fn group_by_name<'a>(
 ) -> impl Iterator<Item = Vec<&'a TrapResult>> {
     let mut groups = BTreeMap::<Vec<String>, Vec<&TrapResult>>::new();
     for result in results {
-        let words = get_name(result).as_deref().unwrap_or_default().split_whitespace();
-        groups.entry(words.map(str::to_lowercase).collect()).or_default().push(result);
+        let words = get_name(result)
+            .as_deref()
+            .unwrap_or_default()
+            .split_whitespace();
+        groups
+            .entry(words.map(str::to_lowercase).collect())
+            .or_default()
+            .push(result);
     }
     groups.into_values()
 }

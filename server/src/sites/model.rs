@@ -44,8 +44,16 @@ impl CreateSiteRequest {
         let request = Self {
             customer_id: self.customer_id,
             name: validator.require_text("name", &self.name, MAX_TEXT_LENGTH),
-            address_text: validator.check_text("addressText", self.address_text.as_deref(), MAX_TEXT_LENGTH),
-            access_notes: validator.check_text("accessNotes", self.access_notes.as_deref(), MAX_NOTE_LENGTH),
+            address_text: validator.check_text(
+                "addressText",
+                self.address_text.as_deref(),
+                MAX_TEXT_LENGTH,
+            ),
+            access_notes: validator.check_text(
+                "accessNotes",
+                self.access_notes.as_deref(),
+                MAX_NOTE_LENGTH,
+            ),
         };
         validator.finish().map(|()| request)
     }

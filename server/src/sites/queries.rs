@@ -34,7 +34,11 @@ pub async fn list_sites(
 }
 
 /// Returns a deleted site too, because its records stay readable.
-pub async fn find_site(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> sqlx::Result<Option<Site>> {
+pub async fn find_site(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<Option<Site>> {
     sqlx::query_as!(
         Site,
         r#"SELECT id, customer_id, name, address_text, access_notes, deleted_at IS NOT NULL AS "deleted!"
@@ -47,7 +51,11 @@ pub async fn find_site(connection: &mut PgConnection, company_id: Uuid, id: Uuid
 }
 
 /// Returns a site that is not deleted, and locks it until the transaction ends.
-pub async fn lock_site(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<Site> {
+pub async fn lock_site(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<Site> {
     sqlx::query_as!(
         Site,
         r#"SELECT id, customer_id, name, address_text, access_notes, false AS "deleted!"
@@ -87,7 +95,11 @@ pub async fn save_site(
 }
 
 /// Marks the site as deleted and leaves its traps without a site. Returns the IDs of those traps.
-pub async fn delete_site(connection: &mut PgConnection, site: &Site, now: DateTime<Utc>) -> sqlx::Result<Vec<Uuid>> {
+pub async fn delete_site(
+    connection: &mut PgConnection,
+    site: &Site,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "WITH site AS (UPDATE sites SET deleted_at = $3 WHERE id = $2)
          UPDATE traps SET site_id = NULL, assigned_at = $3

@@ -17,7 +17,9 @@ use crate::state::AppState;
 use crate::traps::snapshot::load_snapshots;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_sites, create_site)).routes(routes!(update_site, delete_site))
+    OpenApiRouter::new()
+        .routes(routes!(list_sites, create_site))
+        .routes(routes!(update_site, delete_site))
 }
 
 /// Lists sites by name.
@@ -34,8 +36,17 @@ async fn list_sites(
 ) -> ApiResult<Json<Page<Site>>> {
     let ids = ids.parse()?;
     let mut connection = state.pool.acquire().await?;
-    let sites = queries::list_sites(&mut connection, user.company_id, &params, ids.as_deref(), &page).await?;
-    Ok(Json(page.build_page(sites, |site| (site.name.clone(), site.id))))
+    let sites = queries::list_sites(
+        &mut connection,
+        user.company_id,
+        &params,
+        ids.as_deref(),
+        &page,
+    )
+    .await?;
+    Ok(Json(
+        page.build_page(sites, |site| (site.name.clone(), site.id)),
+    ))
 }
 
 #[utoipa::path(
@@ -49,14 +60,21 @@ async fn create_site(
     let fields = request.validate()?;
     let mut transaction = state.pool.begin().await?;
     if !lock_customer(&mut transaction, user.company_id, fields.customer_id).await? {
-        return Err(
-            ApiError::not_found("customer", fields.customer_id).with_field("customerId", FieldErrorCode::NotFound)
-        );
+        return Err(ApiError::not_found("customer", fields.customer_id)
+            .with_field("customerId", FieldErrorCode::NotFound));
     }
-    let site =
-        queries::save_site(&mut transaction, user.company_id, Uuid::now_v7(), &fields, state.clock.now()).await?;
+    let site = queries::save_site(
+        &mut transaction,
+        user.company_id,
+        Uuid::now_v7(),
+        &fields,
+        state.clock.now(),
+    )
+    .await?;
     transaction.commit().await?;
-    state.live.publish(user.company_id, LiveResource::Sites, [site.id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Sites, [site.id]);
     Ok((StatusCode::CREATED, Json(site)))
 }
 
@@ -73,15 +91,28 @@ async fn update_site(
     let mut transaction = state.pool.begin().await?;
     let current = queries::lock_site(&mut transaction, user.company_id, id).await?;
     let fields = request.merge_with(current).validate()?;
-    let site = queries::save_site(&mut transaction, user.company_id, id, &fields, state.clock.now()).await?;
+    let site = queries::save_site(
+        &mut transaction,
+        user.company_id,
+        id,
+        &fields,
+        state.clock.now(),
+    )
+    .await?;
     transaction.commit().await?;
-    state.live.publish(user.company_id, LiveResource::Sites, [id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Sites, [id]);
     Ok(Json(site))
 }
 
 /// Hides a site. Its traps stay with the customer, without a site, and its log entries remain.
 #[utoipa::path(delete, path = "/sites/{id}", tag = "sites", params(("id" = Uuid, Path)), responses((status = 204)))]
-async fn delete_site(State(state): State<AppState>, user: CurrentUser, Path(id): Path<Uuid>) -> ApiResult<StatusCode> {
+async fn delete_site(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let site = queries::lock_site(&mut transaction, user.company_id, id).await?;
@@ -95,8 +126,12 @@ async fn delete_site(State(state): State<AppState>, user: CurrentUser, Path(id):
     append_entries(&mut transaction, &entries, now).await?;
     transaction.commit().await?;
 
-    state.live.publish(user.company_id, LiveResource::Sites, [id]);
-    state.live.publish(user.company_id, LiveResource::Traps, trap_ids);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Sites, [id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Traps, trap_ids);
     state.live.publish_all(user.company_id, LiveResource::Log);
     Ok(StatusCode::NO_CONTENT)
 }

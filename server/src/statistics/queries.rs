@@ -8,7 +8,11 @@ use crate::database::collect_column;
 
 const MOST_ACTIVE_TRAP_COUNT: i64 = 5;
 
-pub async fn has_trap(connection: &mut PgConnection, company_id: Uuid, trap_id: Uuid) -> sqlx::Result<bool> {
+pub async fn has_trap(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    trap_id: Uuid,
+) -> sqlx::Result<bool> {
     sqlx::query_scalar!(
         r#"SELECT EXISTS (SELECT FROM traps WHERE company_id = $1 AND id = $2 AND deleted_at IS NULL) AS "exists!""#,
         company_id,
@@ -19,10 +23,16 @@ pub async fn has_trap(connection: &mut PgConnection, company_id: Uuid, trap_id: 
 }
 
 /// Returns every trap that has ever stood at the customer.
-pub async fn list_assigned_trap_ids(connection: &mut PgConnection, customer_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(r#"SELECT DISTINCT trap_id AS "id!" FROM trap_assignments WHERE customer_id = $1"#, customer_id)
-        .fetch_all(connection)
-        .await
+pub async fn list_assigned_trap_ids(
+    connection: &mut PgConnection,
+    customer_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"SELECT DISTINCT trap_id AS "id!" FROM trap_assignments WHERE customer_id = $1"#,
+        customer_id
+    )
+    .fetch_all(connection)
+    .await
 }
 
 /// With `customer_id`, counts only the activations received while a trap belonged to that customer.

@@ -13,7 +13,9 @@ use crate::http::{Json, Path, Query};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(get_trap_statistics)).routes(routes!(get_customer_statistics))
+    OpenApiRouter::new()
+        .routes(routes!(get_trap_statistics))
+        .routes(routes!(get_customer_statistics))
 }
 
 #[utoipa::path(
@@ -26,12 +28,17 @@ async fn get_trap_statistics(
     Path(id): Path<Uuid>,
     Query(params): Query<StatisticsParams>,
 ) -> ApiResult<Json<TrapStatistics>> {
-    let weeks = list_recent_weeks(state.clock.now(), parse_time_zone(params.time_zone.as_deref())?);
+    let weeks = list_recent_weeks(
+        state.clock.now(),
+        parse_time_zone(params.time_zone.as_deref())?,
+    );
     let mut connection = state.pool.acquire().await?;
     if !queries::has_trap(&mut connection, user.company_id, id).await? {
         return Err(ApiError::not_found("trap", id));
     }
-    Ok(Json(TrapStatistics { weeks: queries::count_weekly_activations(&mut connection, &[id], None, &weeks).await? }))
+    Ok(Json(TrapStatistics {
+        weeks: queries::count_weekly_activations(&mut connection, &[id], None, &weeks).await?,
+    }))
 }
 
 #[utoipa::path(
@@ -44,12 +51,17 @@ async fn get_customer_statistics(
     Path(id): Path<Uuid>,
     Query(params): Query<StatisticsParams>,
 ) -> ApiResult<Json<CustomerStatistics>> {
-    let weeks = list_recent_weeks(state.clock.now(), parse_time_zone(params.time_zone.as_deref())?);
+    let weeks = list_recent_weeks(
+        state.clock.now(),
+        parse_time_zone(params.time_zone.as_deref())?,
+    );
     let mut connection = state.pool.acquire().await?;
     require_customer(&mut connection, user.company_id, id).await?;
     let trap_ids = queries::list_assigned_trap_ids(&mut connection, id).await?;
     Ok(Json(CustomerStatistics {
-        weeks: queries::count_weekly_activations(&mut connection, &trap_ids, Some(id), &weeks).await?,
-        most_active_traps: queries::list_most_active_traps(&mut connection, id, weeks[0].start).await?,
+        weeks: queries::count_weekly_activations(&mut connection, &trap_ids, Some(id), &weeks)
+            .await?,
+        most_active_traps: queries::list_most_active_traps(&mut connection, id, weeks[0].start)
+            .await?,
     }))
 }

@@ -12,10 +12,17 @@ pub struct Week {
 
 /// Returns the current week and those before it, oldest first.
 pub fn list_recent_weeks(now: DateTime<Utc>, time_zone: Tz) -> Vec<Week> {
-    let current_monday = now.with_timezone(&time_zone).date_naive().week(Weekday::Mon).first_day();
+    let current_monday = now
+        .with_timezone(&time_zone)
+        .date_naive()
+        .week(Weekday::Mon)
+        .first_day();
     (0..WEEK_COUNT)
         .rev()
         .map(|age_weeks| current_monday - Days::new(7 * age_weeks))
-        .map(|monday| Week { monday, start: get_day_start(monday, time_zone) })
+        .map(|monday| Week {
+            monday,
+            start: get_day_start(monday, time_zone),
+        })
         .collect()
 }

@@ -113,10 +113,18 @@ impl UpdateTrapTypeRequest {
             name: self.name.unwrap_or_else(|| current.name.clone()),
             icon: self.icon.unwrap_or(current.icon),
             requires_emptying: self.requires_emptying.unwrap_or(current.requires_emptying),
-            consumables: self.consumables.unwrap_or_else(|| current.consumables.to_vec()),
-            inspection_interval_days: self.inspection_interval_days.unwrap_or(current.inspection_interval_days),
-            signal_timeout_min: self.signal_timeout_min.unwrap_or(current.signal_timeout_min),
-            uplink_mapping: self.uplink_mapping.unwrap_or_else(|| current.uplink_mapping.as_deref().cloned()),
+            consumables: self
+                .consumables
+                .unwrap_or_else(|| current.consumables.to_vec()),
+            inspection_interval_days: self
+                .inspection_interval_days
+                .unwrap_or(current.inspection_interval_days),
+            signal_timeout_min: self
+                .signal_timeout_min
+                .unwrap_or(current.signal_timeout_min),
+            uplink_mapping: self
+                .uplink_mapping
+                .unwrap_or_else(|| current.uplink_mapping.as_deref().cloned()),
         }
     }
 }

@@ -30,16 +30,30 @@ pub async fn list_trap_types(
     .await
 }
 
-pub async fn require_trap_type(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<TrapType> {
+pub async fn require_trap_type(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<TrapType> {
     let mut trap_types = list_trap_types(connection, company_id, Some(&[id]), None, None).await?;
-    trap_types.pop().ok_or_else(|| ApiError::not_found("trap type", id))
+    trap_types
+        .pop()
+        .ok_or_else(|| ApiError::not_found("trap type", id))
 }
 
 /// Returns the type, and locks it until the transaction ends.
-pub async fn lock_trap_type(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<TrapType> {
-    sqlx::query!("SELECT id FROM trap_types WHERE company_id = $1 AND id = $2 FOR NO KEY UPDATE", company_id, id)
-        .fetch_optional(&mut *connection)
-        .await?;
+pub async fn lock_trap_type(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<TrapType> {
+    sqlx::query!(
+        "SELECT id FROM trap_types WHERE company_id = $1 AND id = $2 FOR NO KEY UPDATE",
+        company_id,
+        id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
     require_trap_type(connection, company_id, id).await
 }
 
@@ -78,7 +92,11 @@ pub async fn save_trap_type(
     Ok(())
 }
 
-pub async fn list_trap_ids(connection: &mut PgConnection, company_id: Uuid, type_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
+pub async fn list_trap_ids(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    type_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "SELECT id FROM traps WHERE company_id = $1 AND type_id = $2 AND deleted_at IS NULL",
         company_id,

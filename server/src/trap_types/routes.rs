@@ -15,7 +15,9 @@ use crate::state::AppState;
 use crate::traps::uplink_state::clear_counter_baselines;
 
 pub fn routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_trap_types, create_trap_type)).routes(routes!(update_trap_type))
+    OpenApiRouter::new()
+        .routes(routes!(list_trap_types, create_trap_type))
+        .routes(routes!(update_trap_type))
 }
 
 /// Lists trap types in order of creation, archived ones included.
@@ -32,8 +34,14 @@ async fn list_trap_types(
     let ids = ids.parse()?;
     let limit = Some(page.get_fetch_limit());
     let mut connection = state.pool.acquire().await?;
-    let trap_types =
-        queries::list_trap_types(&mut connection, user.company_id, ids.as_deref(), page.after, limit).await?;
+    let trap_types = queries::list_trap_types(
+        &mut connection,
+        user.company_id,
+        ids.as_deref(),
+        page.after,
+        limit,
+    )
+    .await?;
     Ok(Json(page.build_page(trap_types, |trap_type| trap_type.id)))
 }
 
@@ -50,11 +58,23 @@ async fn create_trap_type(
     let fields = validate_trap_type(request)?;
     let id = Uuid::now_v7();
     let mut connection = state.pool.acquire().await?;
-    queries::save_trap_type(&mut connection, user.company_id, id, &fields, false, state.clock.now())
-        .await
-        .map_err(|error| map_save_error(error, &fields.name))?;
-    state.live.publish(user.company_id, LiveResource::TrapTypes, [id]);
-    Ok((StatusCode::CREATED, Json(queries::require_trap_type(&mut connection, user.company_id, id).await?)))
+    queries::save_trap_type(
+        &mut connection,
+        user.company_id,
+        id,
+        &fields,
+        false,
+        state.clock.now(),
+    )
+    .await
+    .map_err(|error| map_save_error(error, &fields.name))?;
+    state
+        .live
+        .publish(user.company_id, LiveResource::TrapTypes, [id]);
+    Ok((
+        StatusCode::CREATED,
+        Json(queries::require_trap_type(&mut connection, user.company_id, id).await?),
+    ))
 }
 
 /// Owner only. A changed `uplinkMapping` clears the counter baselines of the type's traps.
@@ -72,9 +92,16 @@ async fn update_trap_type(
     let current = queries::lock_trap_type(&mut transaction, user.company_id, id).await?;
     let archived = request.archived.unwrap_or(current.archived);
     let fields = validate_trap_type(request.merge_with(&current))?;
-    queries::save_trap_type(&mut transaction, user.company_id, id, &fields, archived, state.clock.now())
-        .await
-        .map_err(|error| map_save_error(error, &fields.name))?;
+    queries::save_trap_type(
+        &mut transaction,
+        user.company_id,
+        id,
+        &fields,
+        archived,
+        state.clock.now(),
+    )
+    .await
+    .map_err(|error| map_save_error(error, &fields.name))?;
     if fields.uplink_mapping.as_ref() != current.uplink_mapping.as_deref() {
         clear_counter_baselines(&mut transaction, user.company_id, id).await?;
     }
@@ -82,9 +109,13 @@ async fn update_trap_type(
     let trap_ids = queries::list_trap_ids(&mut transaction, user.company_id, id).await?;
     transaction.commit().await?;
 
-    state.live.publish(user.company_id, LiveResource::TrapTypes, [id]);
+    state
+        .live
+        .publish(user.company_id, LiveResource::TrapTypes, [id]);
     // A trap's service status derives from its type.
-    state.live.publish(user.company_id, LiveResource::Traps, trap_ids);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Traps, trap_ids);
     Ok(Json(trap_type))
 }
 
@@ -92,6 +123,9 @@ fn map_save_error(error: sqlx::Error, name: &str) -> ApiError {
     if !violates_constraint(&error, "trap_types_name_key") {
         return error.into();
     }
-    ApiError::new(ErrorCode::NameTaken, format!("another trap type has the name {name:?}"))
-        .with_field("name", FieldErrorCode::Taken)
+    ApiError::new(
+        ErrorCode::NameTaken,
+        format!("another trap type has the name {name:?}"),
+    )
+    .with_field("name", FieldErrorCode::Taken)
 }

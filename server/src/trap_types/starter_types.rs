@@ -25,18 +25,49 @@ pub async fn create_starter_types(
 fn list_starter_types() -> Vec<CreateTrapTypeRequest> {
     use TrapTypeIcon as Icon;
 
-    let battery = ConsumableRule { kind: Battery, interval_days: None, activation_capacity: None };
-    let bait = |interval_days| ConsumableRule { kind: Bait, interval_days: Some(interval_days), ..battery };
-    let limit =
-        |kind: ConsumableKind, capacity| ConsumableRule { kind, activation_capacity: Some(capacity), ..battery };
+    let battery = ConsumableRule {
+        kind: Battery,
+        interval_days: None,
+        activation_capacity: None,
+    };
+    let bait = |interval_days| ConsumableRule {
+        kind: Bait,
+        interval_days: Some(interval_days),
+        ..battery
+    };
+    let limit = |kind: ConsumableKind, capacity| ConsumableRule {
+        kind,
+        activation_capacity: Some(capacity),
+        ..battery
+    };
 
     // Name, icon, whether it requires emptying, consumables.
     let reporting_types = [
         ("Snap trap", Icon::Snap, true, vec![bait(30), battery]),
-        ("CO₂ self-resetting trap", Icon::Gas, false, vec![bait(180), battery, limit(Gas, 24)]),
-        ("CO₂ single-catch trap", Icon::Gas, true, vec![battery, limit(Gas, 1)]),
-        ("Electric trap", Icon::Electric, true, vec![bait(30), limit(Battery, 50)]),
-        ("Multi-catch trap", Icon::MultiCatch, true, vec![bait(30), battery]),
+        (
+            "CO₂ self-resetting trap",
+            Icon::Gas,
+            false,
+            vec![bait(180), battery, limit(Gas, 24)],
+        ),
+        (
+            "CO₂ single-catch trap",
+            Icon::Gas,
+            true,
+            vec![battery, limit(Gas, 1)],
+        ),
+        (
+            "Electric trap",
+            Icon::Electric,
+            true,
+            vec![bait(30), limit(Battery, 50)],
+        ),
+        (
+            "Multi-catch trap",
+            Icon::MultiCatch,
+            true,
+            vec![bait(30), battery],
+        ),
         ("Live-catch cage", Icon::Cage, true, vec![bait(7), battery]),
         ("Sewer trap", Icon::Sewer, false, vec![battery]),
     ];
@@ -47,17 +78,23 @@ fn list_starter_types() -> Vec<CreateTrapTypeRequest> {
     ];
 
     let reporting_types = reporting_types.into_iter().map(|row| (row, None));
-    let inspected_types = inspected_types.into_iter().map(|row| (row, Some(INSPECTION_INTERVAL_DAYS)));
+    let inspected_types = inspected_types
+        .into_iter()
+        .map(|row| (row, Some(INSPECTION_INTERVAL_DAYS)));
     reporting_types
         .chain(inspected_types)
-        .map(|((name, icon, requires_emptying, consumables), inspection_interval_days)| CreateTrapTypeRequest {
-            name: name.to_owned(),
-            icon,
-            requires_emptying,
-            consumables,
-            inspection_interval_days,
-            signal_timeout_min: None,
-            uplink_mapping: None,
-        })
+        .map(
+            |((name, icon, requires_emptying, consumables), inspection_interval_days)| {
+                CreateTrapTypeRequest {
+                    name: name.to_owned(),
+                    icon,
+                    requires_emptying,
+                    consumables,
+                    inspection_interval_days,
+                    signal_timeout_min: None,
+                    uplink_mapping: None,
+                }
+            },
+        )
         .collect()
 }

@@ -22,36 +22,70 @@ pub fn validate_trap_type(request: CreateTrapTypeRequest) -> ApiResult<CreateTra
         validator.check_range("signalTimeoutMin", minutes, SIGNAL_TIMEOUT_MIN);
     }
     let name = validator.require_text("name", &request.name, MAX_TEXT_LENGTH);
-    let uplink_mapping = request.uplink_mapping.map(|mapping| check_mapping(&mut validator, &mapping)).transpose()?;
+    let uplink_mapping = request
+        .uplink_mapping
+        .map(|mapping| check_mapping(&mut validator, &mapping))
+        .transpose()?;
     validator.finish()?;
-    Ok(CreateTrapTypeRequest { name, uplink_mapping, ..request })
+    Ok(CreateTrapTypeRequest {
+        name,
+        uplink_mapping,
+        ..request
+    })
 }
 
 fn check_consumables(validator: &mut Validator, rules: &[ConsumableRule]) {
     for (index, rule) in rules.iter().enumerate() {
         let path = format!("consumables[{index}]");
-        if rules[..index].iter().any(|earlier| earlier.kind == rule.kind) {
-            validator.reject(&format!("{path}.kind"), FieldErrorCode::Duplicate, "is already listed");
+        if rules[..index]
+            .iter()
+            .any(|earlier| earlier.kind == rule.kind)
+        {
+            validator.reject(
+                &format!("{path}.kind"),
+                FieldErrorCode::Duplicate,
+                "is already listed",
+            );
         }
         if let Some(days) = rule.interval_days {
             validator.check_range(&format!("{path}.intervalDays"), days, INTERVAL_DAYS);
         }
         if let Some(capacity) = rule.activation_capacity {
-            validator.check_range(&format!("{path}.activationCapacity"), capacity, ACTIVATION_CAPACITY);
+            validator.check_range(
+                &format!("{path}.activationCapacity"),
+                capacity,
+                ACTIVATION_CAPACITY,
+            );
         }
     }
 }
 
 fn check_mapping(validator: &mut Validator, mapping: &UplinkMapping) -> ApiResult<UplinkMapping> {
     let mut checked = UplinkMapping {
-        state_field: check_path(validator, "uplinkMapping.stateField", mapping.state_field.as_deref()),
-        counter_field: check_path(validator, "uplinkMapping.counterField", mapping.counter_field.as_deref()),
-        battery_pct_field: check_path(validator, "uplinkMapping.batteryPctField", mapping.battery_pct_field.as_deref()),
+        state_field: check_path(
+            validator,
+            "uplinkMapping.stateField",
+            mapping.state_field.as_deref(),
+        ),
+        counter_field: check_path(
+            validator,
+            "uplinkMapping.counterField",
+            mapping.counter_field.as_deref(),
+        ),
+        battery_pct_field: check_path(
+            validator,
+            "uplinkMapping.batteryPctField",
+            mapping.battery_pct_field.as_deref(),
+        ),
         ..UplinkMapping::default()
     };
     match (&checked.state_field, &checked.counter_field) {
         (None, None) => {
-            validator.reject("uplinkMapping.stateField", FieldErrorCode::Required, "or counterField is required");
+            validator.reject(
+                "uplinkMapping.stateField",
+                FieldErrorCode::Required,
+                "or counterField is required",
+            );
         }
         (Some(_), Some(_)) => {
             validator.reject(
@@ -60,23 +94,36 @@ fn check_mapping(validator: &mut Validator, mapping: &UplinkMapping) -> ApiResul
                 "cannot be combined with stateField",
             );
         }
-        (Some(_), None) => (checked.triggered_values, checked.armed_values) = check_state_values(validator, mapping)?,
+        (Some(_), None) => {
+            (checked.triggered_values, checked.armed_values) =
+                check_state_values(validator, mapping)?
+        }
         (None, Some(_)) => {}
     }
     Ok(checked)
 }
 
 /// Returns the triggered values and the armed values.
-fn check_state_values(validator: &mut Validator, mapping: &UplinkMapping) -> ApiResult<(Vec<String>, Vec<String>)> {
+fn check_state_values(
+    validator: &mut Validator,
+    mapping: &UplinkMapping,
+) -> ApiResult<(Vec<String>, Vec<String>)> {
     const TRIGGERED_FIELD: &str = "uplinkMapping.triggeredValues";
     const ARMED_FIELD: &str = "uplinkMapping.armedValues";
 
     let triggered_values = check_values(validator, TRIGGERED_FIELD, &mapping.triggered_values)?;
     let armed_values = check_values(validator, ARMED_FIELD, &mapping.armed_values)?;
     if triggered_values.is_empty() {
-        validator.reject(TRIGGERED_FIELD, FieldErrorCode::Required, "is required with stateField");
+        validator.reject(
+            TRIGGERED_FIELD,
+            FieldErrorCode::Required,
+            "is required with stateField",
+        );
     }
-    if let Some(value) = armed_values.iter().find(|value| contains_value(&triggered_values, value)) {
+    if let Some(value) = armed_values
+        .iter()
+        .find(|value| contains_value(&triggered_values, value))
+    {
         let message = format!("must not contain {value:?}, which is in triggeredValues");
         validator.reject(ARMED_FIELD, FieldErrorCode::Duplicate, &message);
     }
@@ -84,10 +131,17 @@ fn check_state_values(validator: &mut Validator, mapping: &UplinkMapping) -> Api
 }
 
 /// Returns the trimmed values, without blank and repeated ones.
-fn check_values(validator: &mut Validator, field: &str, values: &[String]) -> ApiResult<Vec<String>> {
+fn check_values(
+    validator: &mut Validator,
+    field: &str,
+    values: &[String],
+) -> ApiResult<Vec<String>> {
     Validator::check_item_count(field, values.len(), STATE_VALUE_COUNT)?;
     let mut distinct_values = Vec::new();
-    for value in values.iter().filter_map(|value| validator.check_text(field, Some(value), MAX_TEXT_LENGTH)) {
+    for value in values
+        .iter()
+        .filter_map(|value| validator.check_text(field, Some(value), MAX_TEXT_LENGTH))
+    {
         if !contains_value(&distinct_values, &value) {
             distinct_values.push(value);
         }
@@ -96,14 +150,20 @@ fn check_values(validator: &mut Validator, field: &str, values: &[String]) -> Ap
 }
 
 fn contains_value(values: &[String], value: &str) -> bool {
-    values.iter().any(|candidate| candidate.to_lowercase() == value.to_lowercase())
+    values
+        .iter()
+        .any(|candidate| candidate.to_lowercase() == value.to_lowercase())
 }
 
 fn check_path(validator: &mut Validator, field: &str, path: Option<&str>) -> Option<String> {
     let path = validator.check_text(field, path, MAX_TEXT_LENGTH)?;
     let segments: Vec<_> = path.split('.').map(str::trim).collect();
     if segments.contains(&"") {
-        validator.reject(field, FieldErrorCode::Invalid, "must be a dotted path without empty segments");
+        validator.reject(
+            field,
+            FieldErrorCode::Invalid,
+            "must be a dotted path without empty segments",
+        );
     }
     Some(segments.join("."))
 }

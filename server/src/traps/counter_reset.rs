@@ -33,18 +33,37 @@ pub async fn reset_counter(
     let reason = validator.require_text("reason", &request.reason, MAX_TEXT_LENGTH);
     validator.finish()?;
 
-    let previous_value = lock_row(connection, user.company_id, trap_id).await?.counter;
+    let previous_value = lock_row(connection, user.company_id, trap_id)
+        .await?
+        .counter;
     if !register_client_id(connection, user.company_id, &client_id, trap_id).await? {
         return Ok(());
     }
-    sqlx::query!("UPDATE traps SET counter = 0, counter_since = $2 WHERE id = $1", trap_id, now)
-        .execute(&mut *connection)
-        .await?;
+    sqlx::query!(
+        "UPDATE traps SET counter = 0, counter_since = $2 WHERE id = $1",
+        trap_id,
+        now
+    )
+    .execute(&mut *connection)
+    .await?;
 
     let trap = load_snapshot(connection, trap_id).await?;
-    let details = LogDetails::CounterReset { previous_value, reason: reason.clone() };
-    let entry = NewLogEntry::for_trap(&trap, now, details, &format!("counter reset from {previous_value}"));
-    Ok(append_entries(connection, &[entry.with_detail(reason).with_user(user)], now).await?)
+    let details = LogDetails::CounterReset {
+        previous_value,
+        reason: reason.clone(),
+    };
+    let entry = NewLogEntry::for_trap(
+        &trap,
+        now,
+        details,
+        &format!("counter reset from {previous_value}"),
+    );
+    Ok(append_entries(
+        connection,
+        &[entry.with_detail(reason).with_user(user)],
+        now,
+    )
+    .await?)
 }
 
 /// Returns whether `client_id` is new.
@@ -70,7 +89,11 @@ async fn register_client_id(
     .fetch_one(connection)
     .await?;
     if registered_trap_id != trap_id {
-        return Err(ApiError::invalid_field("clientId", FieldErrorCode::Duplicate, "was used to reset another trap"));
+        return Err(ApiError::invalid_field(
+            "clientId",
+            FieldErrorCode::Duplicate,
+            "was used to reset another trap",
+        ));
     }
     Ok(insertion.rows_affected() == 1)
 }

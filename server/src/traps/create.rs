@@ -25,10 +25,27 @@ pub async fn create_trap(
     let type_name = check_references(connection, user.company_id, &fields).await?;
     let mut changed = ChangedTraps::default();
     if let Some(hardware_key) = fields.get_hardware_key() {
-        let holder_id = lock_trap_and_holder(connection, user.company_id, None, Some(&hardware_key)).await?;
-        changed = claim_hardware_id(connection, user, &hardware_key, holder_id, move_hardware_id, now).await?;
+        let holder_id =
+            lock_trap_and_holder(connection, user.company_id, None, Some(&hardware_key)).await?;
+        changed = claim_hardware_id(
+            connection,
+            user,
+            &hardware_key,
+            holder_id,
+            move_hardware_id,
+            now,
+        )
+        .await?;
     }
-    let id = insert_traps(connection, user, &[fields], &type_name, |_| "label".to_owned(), now).await?[0];
+    let id = insert_traps(
+        connection,
+        user,
+        &[fields],
+        &type_name,
+        |_| "label".to_owned(),
+        now,
+    )
+    .await?[0];
     changed.trap_ids.push(id);
     Ok((id, changed))
 }
@@ -41,13 +58,28 @@ pub async fn create_trap_batch(
     now: DateTime<Utc>,
 ) -> ApiResult<Vec<Uuid>> {
     let type_name = check_references(connection, user.company_id, &traps[0]).await?;
-    insert_traps(connection, user, traps, &type_name, |index| format!("labels[{index}]"), now).await
+    insert_traps(
+        connection,
+        user,
+        traps,
+        &type_name,
+        |index| format!("labels[{index}]"),
+        now,
+    )
+    .await
 }
 
 /// Returns the name of the trap's type.
-async fn check_references(connection: &mut PgConnection, company_id: Uuid, fields: &TrapFields) -> ApiResult<String> {
+async fn check_references(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    fields: &TrapFields,
+) -> ApiResult<String> {
     lock_customer(connection, company_id, fields.customer_id).await?;
-    check_site_customer(lock_site(connection, company_id, fields.site_id).await?, fields.customer_id)?;
+    check_site_customer(
+        lock_site(connection, company_id, fields.site_id).await?,
+        fields.customer_id,
+    )?;
     require_active_type(connection, company_id, fields.type_id).await
 }
 

@@ -6,7 +6,10 @@ use uuid::Uuid;
 
 /// Recomputes the pending activation, the need for emptying and the reported level of the traps that the
 /// visit marks as emptied. Call it in the transaction that inserts or voids the visit, after that change.
-pub async fn reconcile_emptied_traps(connection: &mut PgConnection, visit_id: Uuid) -> sqlx::Result<()> {
+pub async fn reconcile_emptied_traps(
+    connection: &mut PgConnection,
+    visit_id: Uuid,
+) -> sqlx::Result<()> {
     // A separate statement, so that the update sees every activation committed before the locks were granted.
     let trap_ids = sqlx::query_scalar!(
         "SELECT id FROM traps

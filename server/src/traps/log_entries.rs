@@ -7,13 +7,22 @@ use super::snapshot::TrapSnapshot;
 use crate::log::NewLogEntry;
 use crate::log::model::LogDetails;
 
-pub fn describe_creation(trap: &TrapSnapshot, fields: &TrapFields, type_name: &str, at: DateTime<Utc>) -> NewLogEntry {
+pub fn describe_creation(
+    trap: &TrapSnapshot,
+    fields: &TrapFields,
+    type_name: &str,
+    at: DateTime<Utc>,
+) -> NewLogEntry {
     let facts = [
         Some(type_name.to_owned()),
-        fields.hardware_id.as_ref().map(|id| format!("hardware ID {id}")),
+        fields
+            .hardware_id
+            .as_ref()
+            .map(|id| format!("hardware ID {id}")),
         fields.position.map(|position| format!("at {position}")),
     ];
-    NewLogEntry::for_trap(trap, at, LogDetails::TrapCreated, "added").with_detail(join_present(facts, ", "))
+    NewLogEntry::for_trap(trap, at, LogDetails::TrapCreated, "added")
+        .with_detail(join_present(facts, ", "))
 }
 
 pub struct TrapVersion {
@@ -36,21 +45,31 @@ pub fn describe_update(
     let changes = [
         (old.label != new.label).then(|| format!("Renamed from {}", old.label)),
         new_type_name.map(|name| describe_value("Type", Some(name))),
-        (old.hardware_id != new.hardware_id).then(|| describe_value("Hardware ID", new.hardware_id.as_deref())),
-        (old.site_id != new.site_id).then(|| describe_value("Site", after.snapshot.site_name.as_deref())),
-        (old.location_note != new.location_note).then(|| describe_value("Location", new.location_note.as_deref())),
+        (old.hardware_id != new.hardware_id)
+            .then(|| describe_value("Hardware ID", new.hardware_id.as_deref())),
+        (old.site_id != new.site_id)
+            .then(|| describe_value("Site", after.snapshot.site_name.as_deref())),
+        (old.location_note != new.location_note)
+            .then(|| describe_value("Location", new.location_note.as_deref())),
     ];
     let detail = join_present(changes, "; ");
 
-    let build_entry = |trap, predicate| NewLogEntry::for_trap(trap, at, LogDetails::TrapUpdated, predicate);
+    let build_entry =
+        |trap, predicate| NewLogEntry::for_trap(trap, at, LogDetails::TrapUpdated, predicate);
     let mut entries = Vec::new();
     if old.customer_id != new.customer_id {
         entries.push(build_entry(&before.snapshot, "moved to another customer"));
-        entries.push(build_entry(&after.snapshot, "moved from another customer").with_detail(detail));
+        entries
+            .push(build_entry(&after.snapshot, "moved from another customer").with_detail(detail));
     } else if detail.is_some() {
         entries.push(build_entry(&after.snapshot, "edited").with_detail(detail));
     }
-    entries.extend(describe_position_change(&after.snapshot, old.position, new.position, at));
+    entries.extend(describe_position_change(
+        &after.snapshot,
+        old.position,
+        new.position,
+        at,
+    ));
     entries
 }
 
@@ -61,14 +80,23 @@ fn describe_position_change(
     at: DateTime<Utc>,
 ) -> Option<NewLogEntry> {
     let (predicate, detail) = match (from, to) {
-        (Some(from), Some(to)) if from != to => {
-            (format!("moved {}", format_distance(from.measure_meters_to(to))), format!("From {from} to {to}"))
-        }
+        (Some(from), Some(to)) if from != to => (
+            format!("moved {}", format_distance(from.measure_meters_to(to))),
+            format!("From {from} to {to}"),
+        ),
         (None, Some(to)) => ("placed".to_owned(), format!("At {to}")),
         (Some(from), None) => ("taken off the map".to_owned(), format!("Was at {from}")),
         _ => return None,
     };
-    Some(NewLogEntry::for_trap(trap, at, LogDetails::PositionChanged { from, to }, &predicate).with_detail(detail))
+    Some(
+        NewLogEntry::for_trap(
+            trap,
+            at,
+            LogDetails::PositionChanged { from, to },
+            &predicate,
+        )
+        .with_detail(detail),
+    )
 }
 
 fn format_distance(meters: f64) -> String {
@@ -79,7 +107,10 @@ fn format_distance(meters: f64) -> String {
     }
 }
 
-fn join_present(parts: impl IntoIterator<Item = Option<String>>, separator: &str) -> Option<String> {
+fn join_present(
+    parts: impl IntoIterator<Item = Option<String>>,
+    separator: &str,
+) -> Option<String> {
     let parts: Vec<_> = parts.into_iter().flatten().collect();
     (!parts.is_empty()).then(|| parts.join(separator))
 }

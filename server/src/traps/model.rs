@@ -19,14 +19,18 @@ pub struct Position {
 
 impl Position {
     pub fn from_coordinates(lat: Option<f64>, lng: Option<f64>) -> Option<Self> {
-        Some(Self { lat: lat?, lng: lng? })
+        Some(Self {
+            lat: lat?,
+            lng: lng?,
+        })
     }
 
     /// The great-circle distance, by the haversine formula.
     pub fn measure_meters_to(self, other: Self) -> f64 {
         let haversine = |degrees: f64| (degrees.to_radians() / 2.0).sin().powi(2);
         let lat_factor = self.lat.to_radians().cos() * other.lat.to_radians().cos();
-        let angle_haversine = haversine(other.lat - self.lat) + lat_factor * haversine(other.lng - self.lng);
+        let angle_haversine =
+            haversine(other.lat - self.lat) + lat_factor * haversine(other.lng - self.lng);
         2.0 * EARTH_RADIUS_METERS * angle_haversine.sqrt().min(1.0).asin()
     }
 }
@@ -130,7 +134,9 @@ pub struct TrapFields {
 
 impl TrapFields {
     pub fn get_hardware_key(&self) -> Option<String> {
-        self.hardware_id.as_deref().map(super::hardware_id::normalize_hardware_id)
+        self.hardware_id
+            .as_deref()
+            .map(super::hardware_id::normalize_hardware_id)
     }
 
     /// Monitoring starts at placement, so that a mistyped hardware ID raises an alert.

@@ -92,7 +92,11 @@ pub async fn list_keys(
 }
 
 /// Returns the company's traps among `ids`, deleted ones included, in label order.
-pub async fn load_rows(connection: &mut PgConnection, company_id: Uuid, ids: &[Uuid]) -> sqlx::Result<Vec<TrapRow>> {
+pub async fn load_rows(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<TrapRow>> {
     sqlx::query_as!(
         TrapRow,
         r#"SELECT t.id, t.company_id, t.customer_id, t.site_id, t.type_id, t.label, t.hardware_id, t.lat, t.lng,
@@ -111,9 +115,14 @@ pub async fn load_rows(connection: &mut PgConnection, company_id: Uuid, ids: &[U
 }
 
 /// Returns the trap, or 404 if it is unknown, deleted or another company's.
-pub async fn require_row(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<TrapRow> {
+pub async fn require_row(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<TrapRow> {
     let row = load_rows(connection, company_id, &[id]).await?.pop();
-    row.filter(|row| row.deleted_at.is_none()).ok_or_else(|| ApiError::not_found("trap", id))
+    row.filter(|row| row.deleted_at.is_none())
+        .ok_or_else(|| ApiError::not_found("trap", id))
 }
 
 /// Locks the trap `id` and the holder of `hardware_key`, in ID order like ingestion. Returns that holder if it is
@@ -133,10 +142,16 @@ pub async fn lock_trap_and_holder(
     )
     .fetch_all(connection)
     .await?;
-    Ok(locked_ids.into_iter().find(|&locked_id| Some(locked_id) != id))
+    Ok(locked_ids
+        .into_iter()
+        .find(|&locked_id| Some(locked_id) != id))
 }
 
-pub async fn lock_row(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<TrapRow> {
+pub async fn lock_row(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<TrapRow> {
     lock_trap_and_holder(connection, company_id, Some(id), None).await?;
     require_row(connection, company_id, id).await
 }

@@ -11,7 +11,11 @@ fn reject_reference(resource: &str, field: &str, id: Uuid) -> ApiError {
     ApiError::not_found(resource, id).with_field(field, FieldErrorCode::NotFound)
 }
 
-pub async fn lock_customer(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<()> {
+pub async fn lock_customer(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
     sqlx::query!(
         "SELECT id FROM customers WHERE company_id = $1 AND id = $2 AND deleted_at IS NULL FOR SHARE",
         company_id,
@@ -53,14 +57,25 @@ pub fn check_site_customer(site_customer_id: Option<Uuid>, customer_id: Uuid) ->
 }
 
 /// Returns the name of a type that a trap may be given.
-pub async fn require_active_type(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<String> {
-    let trap_type =
-        sqlx::query!("SELECT name, archived FROM trap_types WHERE company_id = $1 AND id = $2", company_id, id)
-            .fetch_optional(connection)
-            .await?
-            .ok_or_else(|| reject_reference("trap type", "typeId", id))?;
+pub async fn require_active_type(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<String> {
+    let trap_type = sqlx::query!(
+        "SELECT name, archived FROM trap_types WHERE company_id = $1 AND id = $2",
+        company_id,
+        id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| reject_reference("trap type", "typeId", id))?;
     if trap_type.archived {
-        return Err(ApiError::invalid_field("typeId", FieldErrorCode::Invalid, "must not be an archived type"));
+        return Err(ApiError::invalid_field(
+            "typeId",
+            FieldErrorCode::Invalid,
+            "must not be an archived type",
+        ));
     }
     Ok(trap_type.name)
 }

@@ -72,7 +72,11 @@ pub struct UpdateTrapRequest {
 
 impl From<Position> for UpdateTrapRequest {
     fn from(position: Position) -> Self {
-        Self { lat: Some(Some(position.lat)), lng: Some(Some(position.lng)), ..Self::default() }
+        Self {
+            lat: Some(Some(position.lat)),
+            lng: Some(Some(position.lng)),
+            ..Self::default()
+        }
     }
 }
 
@@ -83,8 +87,12 @@ impl UpdateTrapRequest {
             customer_id: self.customer_id,
             site_id: self.site_id,
             type_id: self.type_id,
-            label: self.label.map(|label| validator.require_text("label", &label, MAX_TEXT_LENGTH)),
-            hardware_id: self.hardware_id.map(|id| check_hardware_id(&mut validator, "hardwareId", id.as_deref())),
+            label: self
+                .label
+                .map(|label| validator.require_text("label", &label, MAX_TEXT_LENGTH)),
+            hardware_id: self
+                .hardware_id
+                .map(|id| check_hardware_id(&mut validator, "hardwareId", id.as_deref())),
             position: check_position(&mut validator, self.lat, self.lng),
             location_note: self
                 .location_note
@@ -101,8 +109,12 @@ fn check_position(
     lat: Option<Option<f64>>,
     lng: Option<Option<f64>>,
 ) -> Option<Option<Position>> {
-    let checked_lat = lat.flatten().map(|lat| validator.check_range("lat", lat, -90.0..=90.0));
-    let checked_lng = lng.flatten().map(|lng| validator.check_range("lng", lng, -180.0..=180.0));
+    let checked_lat = lat
+        .flatten()
+        .map(|lat| validator.check_range("lat", lat, -90.0..=90.0));
+    let checked_lng = lng
+        .flatten()
+        .map(|lng| validator.check_range("lng", lng, -180.0..=180.0));
     match (lat, lng) {
         (None, None) => return None,
         (Some(Some(_)), Some(Some(_))) | (Some(None), Some(None)) => {}
@@ -132,7 +144,9 @@ pub struct TrapPatch {
 impl TrapPatch {
     pub fn apply_to(self, current: TrapFields) -> TrapFields {
         let customer_id = self.customer_id.unwrap_or(current.customer_id);
-        let retained_site_id = current.site_id.filter(|_| customer_id == current.customer_id);
+        let retained_site_id = current
+            .site_id
+            .filter(|_| customer_id == current.customer_id);
         TrapFields {
             customer_id,
             site_id: self.site_id.unwrap_or(retained_site_id),
@@ -165,7 +179,11 @@ impl CreateTrapBatchRequest {
             let field = format!("labels[{index}]");
             let label = validator.require_text(&field, label, MAX_TEXT_LENGTH);
             if !seen_labels.insert(label.to_lowercase()) {
-                validator.reject(&field, FieldErrorCode::Duplicate, "repeats an earlier label");
+                validator.reject(
+                    &field,
+                    FieldErrorCode::Duplicate,
+                    "repeats an earlier label",
+                );
             }
             traps.push(TrapFields {
                 customer_id: self.customer_id,

@@ -19,7 +19,11 @@ pub async fn load_traps(
     let rows = load_rows(connection, company_id, ids).await?;
     let facts: Vec<_> = rows.iter().map(collect_service_facts).collect();
     let statuses = load_service_statuses(connection, company_id, &facts, now).await?;
-    Ok(rows.into_iter().zip(statuses).map(|(row, status)| build_trap(row, status)).collect())
+    Ok(rows
+        .into_iter()
+        .zip(statuses)
+        .map(|(row, status)| build_trap(row, status))
+        .collect())
 }
 
 pub async fn require_trap(
@@ -29,7 +33,8 @@ pub async fn require_trap(
     now: DateTime<Utc>,
 ) -> ApiResult<Trap> {
     let trap = load_traps(connection, company_id, &[id], now).await?.pop();
-    trap.filter(|trap| !trap.deleted).ok_or_else(|| ApiError::not_found("trap", id))
+    trap.filter(|trap| !trap.deleted)
+        .ok_or_else(|| ApiError::not_found("trap", id))
 }
 
 fn derive_state(row: &TrapRow) -> TrapState {
@@ -56,10 +61,17 @@ fn derive_detection_problem(row: &TrapRow) -> Option<DetectionProblem> {
     if row.uplink_paths.is_empty() {
         return None;
     }
-    let Some(mapped_path) = row.uplink_mapping.as_ref().and_then(|mapping| mapping.get_detection_field()) else {
+    let Some(mapped_path) = row
+        .uplink_mapping
+        .as_ref()
+        .and_then(|mapping| mapping.get_detection_field())
+    else {
         return Some(DetectionProblem::NoMapping);
     };
-    let has_appeared = row.uplink_paths.iter().any(|path| path.eq_ignore_ascii_case(mapped_path));
+    let has_appeared = row
+        .uplink_paths
+        .iter()
+        .any(|path| path.eq_ignore_ascii_case(mapped_path));
     (!has_appeared).then_some(DetectionProblem::FieldMissing)
 }
 

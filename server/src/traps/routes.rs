@@ -39,10 +39,26 @@ async fn list_traps(
 ) -> ApiResult<Json<Page<Trap>>> {
     let ids = ids.parse()?;
     let mut connection = state.pool.acquire().await?;
-    let keys = list_keys(&mut connection, user.company_id, &filter, ids.as_deref(), &page).await?;
+    let keys = list_keys(
+        &mut connection,
+        user.company_id,
+        &filter,
+        ids.as_deref(),
+        &page,
+    )
+    .await?;
     let page = page.build_page(keys, Clone::clone).map(|(_, id)| id);
-    let items = load_traps(&mut connection, user.company_id, &page.items, state.clock.now()).await?;
-    Ok(Json(Page { items, next_cursor: page.next_cursor }))
+    let items = load_traps(
+        &mut connection,
+        user.company_id,
+        &page.items,
+        state.clock.now(),
+    )
+    .await?;
+    Ok(Json(Page {
+        items,
+        next_cursor: page.next_cursor,
+    }))
 }
 
 /// Creates a trap. 409: `label_taken`, or `hardware_id_taken` with `conflictingTrapId`.
@@ -56,7 +72,8 @@ async fn create_trap(
     let fields = request.validate()?;
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
-    let (id, changed) = create::create_trap(&mut transaction, &user, fields, move_hardware_id, now).await?;
+    let (id, changed) =
+        create::create_trap(&mut transaction, &user, fields, move_hardware_id, now).await?;
     let trap = require_trap(&mut transaction, user.company_id, id, now).await?;
     transaction.commit().await?;
     announce_changes(&state, &user, changed);
@@ -83,9 +100,15 @@ async fn create_trap_batch(
 /// Returns a trap that is not deleted.
 #[utoipa::path(get, path = "/traps/{id}", tag = "traps", params(("id" = Uuid, Path)),
     responses((status = 200, body = Trap)))]
-async fn get_trap(State(state): State<AppState>, user: CurrentUser, Path(id): Path<Uuid>) -> ApiResult<Json<Trap>> {
+async fn get_trap(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Trap>> {
     let mut connection = state.pool.acquire().await?;
-    Ok(Json(require_trap(&mut connection, user.company_id, id, state.clock.now()).await?))
+    Ok(Json(
+        require_trap(&mut connection, user.company_id, id, state.clock.now()).await?,
+    ))
 }
 
 /// Edits a trap. 409: `label_taken`, or `hardware_id_taken` with `conflictingTrapId`.
@@ -121,7 +144,11 @@ async fn set_trap_position(
 
 /// Hides a trap and frees its label and hardware ID. Its log entries stay.
 #[utoipa::path(delete, path = "/traps/{id}", tag = "traps", params(("id" = Uuid, Path)), responses((status = 204)))]
-async fn delete_trap(State(state): State<AppState>, user: CurrentUser, Path(id): Path<Uuid>) -> ApiResult<StatusCode> {
+async fn delete_trap(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
     update::delete_trap(&mut transaction, &user, id, state.clock.now()).await?;
     transaction.commit().await?;
@@ -162,9 +189,13 @@ async fn list_trap_events(
 }
 
 fn announce_changes(state: &AppState, user: &CurrentUser, changed: ChangedTraps) {
-    state.live.publish(user.company_id, LiveResource::Traps, changed.trap_ids);
+    state
+        .live
+        .publish(user.company_id, LiveResource::Traps, changed.trap_ids);
     state.live.publish_all(user.company_id, LiveResource::Log);
     if changed.quarantine_changed {
-        state.live.publish_all(user.company_id, LiveResource::QuarantinedDevices);
+        state
+            .live
+            .publish_all(user.company_id, LiveResource::QuarantinedDevices);
     }
 }

@@ -15,7 +15,10 @@ pub struct TrapSnapshot {
 }
 
 /// Returns the traps among `trap_ids`, deleted ones included, in label order. The caller checks `company_id`.
-pub async fn load_snapshots(connection: &mut PgConnection, trap_ids: &[Uuid]) -> sqlx::Result<Vec<TrapSnapshot>> {
+pub async fn load_snapshots(
+    connection: &mut PgConnection,
+    trap_ids: &[Uuid],
+) -> sqlx::Result<Vec<TrapSnapshot>> {
     sqlx::query_as!(
         TrapSnapshot,
         r#"SELECT t.id, t.company_id, t.label, t.customer_id, c.name AS customer_name,
@@ -31,6 +34,12 @@ pub async fn load_snapshots(connection: &mut PgConnection, trap_ids: &[Uuid]) ->
     .await
 }
 
-pub async fn load_snapshot(connection: &mut PgConnection, trap_id: Uuid) -> sqlx::Result<TrapSnapshot> {
-    load_snapshots(connection, &[trap_id]).await?.pop().ok_or(sqlx::Error::RowNotFound)
+pub async fn load_snapshot(
+    connection: &mut PgConnection,
+    trap_id: Uuid,
+) -> sqlx::Result<TrapSnapshot> {
+    load_snapshots(connection, &[trap_id])
+        .await?
+        .pop()
+        .ok_or(sqlx::Error::RowNotFound)
 }

@@ -26,7 +26,10 @@ pub struct ChangedTraps {
 
 impl From<Vec<Uuid>> for ChangedTraps {
     fn from(trap_ids: Vec<Uuid>) -> Self {
-        Self { trap_ids, quarantine_changed: false }
+        Self {
+            trap_ids,
+            quarantine_changed: false,
+        }
     }
 }
 
@@ -41,16 +44,31 @@ pub async fn update_trap(
         lock_customer(connection, user.company_id, customer_id).await?;
     }
     let site_customer_id = lock_site(connection, user.company_id, patch.site_id.flatten()).await?;
-    let hardware_key = patch.hardware_id.clone().flatten().as_deref().map(normalize_hardware_id);
-    let holder_id = lock_trap_and_holder(connection, user.company_id, Some(id), hardware_key.as_deref()).await?;
+    let hardware_key = patch
+        .hardware_id
+        .clone()
+        .flatten()
+        .as_deref()
+        .map(normalize_hardware_id);
+    let holder_id = lock_trap_and_holder(
+        connection,
+        user.company_id,
+        Some(id),
+        hardware_key.as_deref(),
+    )
+    .await?;
 
-    let old = require_row(connection, user.company_id, id).await?.to_fields();
+    let old = require_row(connection, user.company_id, id)
+        .await?
+        .to_fields();
     let move_hardware_id = patch.move_hardware_id;
     let new = patch.apply_to(old.clone());
     check_site_customer(site_customer_id, new.customer_id)?;
 
     let mut changed = match hardware_key {
-        Some(key) => claim_hardware_id(connection, user, &key, holder_id, move_hardware_id, now).await?,
+        Some(key) => {
+            claim_hardware_id(connection, user, &key, holder_id, move_hardware_id, now).await?
+        }
         None => ChangedTraps::default(),
     };
     save_fields(connection, user, id, old, new, now).await?;
@@ -65,9 +83,12 @@ pub async fn delete_trap(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     lock_row(connection, user.company_id, id).await?;
-    sqlx::query!("UPDATE traps SET deleted_at = $2 WHERE id = $1", id, now).execute(&mut *connection).await?;
+    sqlx::query!("UPDATE traps SET deleted_at = $2 WHERE id = $1", id, now)
+        .execute(&mut *connection)
+        .await?;
     let trap = load_snapshot(connection, id).await?;
-    let entry = NewLogEntry::for_trap(&trap, now, LogDetails::TrapDeleted, "deleted").with_user(user);
+    let entry =
+        NewLogEntry::for_trap(&trap, now, LogDetails::TrapDeleted, "deleted").with_user(user);
     Ok(append_entries(connection, &[entry], now).await?)
 }
 
@@ -84,13 +105,19 @@ pub async fn claim_hardware_id(
         if !move_hardware_id {
             return Err(reject_taken_hardware_id(Some(holder_id)));
         }
-        let old = require_row(connection, user.company_id, holder_id).await?.to_fields();
-        let new = TrapFields { hardware_id: None, ..old.clone() };
+        let old = require_row(connection, user.company_id, holder_id)
+            .await?
+            .to_fields();
+        let new = TrapFields {
+            hardware_id: None,
+            ..old.clone()
+        };
         save_fields(connection, user, holder_id, old, new, now).await?;
     }
     Ok(ChangedTraps {
         trap_ids: holder_id.into_iter().collect(),
-        quarantine_changed: delete_quarantined_device(connection, user.company_id, hardware_key).await?,
+        quarantine_changed: delete_quarantined_device(connection, user.company_id, hardware_key)
+            .await?,
     })
 }
 
@@ -110,7 +137,10 @@ async fn save_fields(
     if old.get_hardware_key() != new.get_hardware_key() {
         clear_device_state(connection, id).await?;
     }
-    let before = TrapVersion { fields: old, snapshot: load_snapshot(connection, id).await? };
+    let before = TrapVersion {
+        fields: old,
+        snapshot: load_snapshot(connection, id).await?,
+    };
     sqlx::query!(
         "UPDATE traps SET
              customer_id = $2, site_id = $3, type_id = $4, label = $5, hardware_id = $6, hardware_key = $7,
@@ -136,9 +166,15 @@ async fn save_fields(
     .await
     .map_err(map_conflict)?;
 
-    let after = TrapVersion { fields: new, snapshot: load_snapshot(connection, id).await? };
+    let after = TrapVersion {
+        fields: new,
+        snapshot: load_snapshot(connection, id).await?,
+    };
     let entries = describe_update(&before, &after, new_type_name.as_deref(), now);
-    let entries: Vec<_> = entries.into_iter().map(|entry| entry.with_user(user)).collect();
+    let entries: Vec<_> = entries
+        .into_iter()
+        .map(|entry| entry.with_user(user))
+        .collect();
     Ok(append_entries(connection, &entries, now).await?)
 }
 
@@ -168,13 +204,19 @@ pub fn map_conflict(error: sqlx::Error) -> ApiError {
 }
 
 pub fn reject_taken_label(fields: impl IntoIterator<Item = String>) -> ApiError {
-    let error = ApiError::new(ErrorCode::LabelTaken, "another trap of this customer has this label");
-    fields.into_iter().fold(error, |error, field| error.with_field(&field, FieldErrorCode::Taken))
+    let error = ApiError::new(
+        ErrorCode::LabelTaken,
+        "another trap of this customer has this label",
+    );
+    fields.into_iter().fold(error, |error, field| {
+        error.with_field(&field, FieldErrorCode::Taken)
+    })
 }
 
 fn reject_taken_hardware_id(holder_id: Option<Uuid>) -> ApiError {
     let message = "another trap has this hardwareId; set moveHardwareId to take it over";
-    let mut error = ApiError::new(ErrorCode::HardwareIdTaken, message).with_field("hardwareId", FieldErrorCode::Taken);
+    let mut error = ApiError::new(ErrorCode::HardwareIdTaken, message)
+        .with_field("hardwareId", FieldErrorCode::Taken);
     error.body.conflicting_trap_id = holder_id;
     error
 }

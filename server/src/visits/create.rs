@@ -31,9 +31,12 @@ pub async fn create_visit(
     visit: &NewVisit,
     now: DateTime<Utc>,
 ) -> ApiResult<CreateOutcome> {
-    let customer = find_customer(connection, user.company_id, visit.customer_id).await?.ok_or_else(|| {
-        ApiError::not_found("customer", visit.customer_id).with_field("customerId", FieldErrorCode::NotFound)
-    })?;
+    let customer = find_customer(connection, user.company_id, visit.customer_id)
+        .await?
+        .ok_or_else(|| {
+            ApiError::not_found("customer", visit.customer_id)
+                .with_field("customerId", FieldErrorCode::NotFound)
+        })?;
     let Some(id) = insert_visit(connection, user, visit, &customer.name, now).await? else {
         // A second statement, because the conflicting insert cannot see a row that committed while it waited.
         let id = sqlx::query_scalar!(
@@ -43,17 +46,29 @@ pub async fn create_visit(
         )
         .fetch_one(&mut *connection)
         .await?;
-        return require_visit(connection, user.company_id, id).await.map(CreateOutcome::Repeated);
+        return require_visit(connection, user.company_id, id)
+            .await
+            .map(CreateOutcome::Repeated);
     };
 
     let inserted_trap_ids = insert_visit_traps(connection, id, &visit.traps).await?;
-    if let Some(index) = visit.traps.iter().position(|trap| !inserted_trap_ids.contains(&trap.trap_id)) {
+    if let Some(index) = visit
+        .traps
+        .iter()
+        .position(|trap| !inserted_trap_ids.contains(&trap.trap_id))
+    {
         let error = ApiError::not_found("trap", visit.traps[index].trap_id);
         return Err(error.with_field(&format!("traps[{index}].trapId"), FieldErrorCode::NotFound));
     }
     let action_ids = insert_service_actions(connection, id, visit).await?;
     let created = require_visit(connection, user.company_id, id).await?;
-    append_visit_entries(connection, id, &build_visit_entries(&created, &action_ids, user), now).await?;
+    append_visit_entries(
+        connection,
+        id,
+        &build_visit_entries(&created, &action_ids, user),
+        now,
+    )
+    .await?;
     // Last, because it takes the row locks that ingestion waits for.
     reconcile_emptied_traps(connection, id).await?;
     Ok(CreateOutcome::Created(created))
@@ -136,7 +151,11 @@ async fn insert_service_actions(
     let rows: Vec<_> = visit
         .traps
         .iter()
-        .flat_map(|trap| trap.actions.iter().map(|&action| ((trap.trap_id, action), Uuid::now_v7())))
+        .flat_map(|trap| {
+            trap.actions
+                .iter()
+                .map(|&action| ((trap.trap_id, action), Uuid::now_v7()))
+        })
         .collect();
     sqlx::query!(
         "INSERT INTO service_actions (visit_id, at, id, trap_id, action)

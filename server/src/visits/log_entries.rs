@@ -14,22 +14,38 @@ use crate::log::model::LogDetails;
 pub type ServiceActionIds = HashMap<(Uuid, ServiceActionKind), Uuid>;
 
 /// Returns the entries oldest first. Newest first, they read: the note, each trap in label order, the visit.
-pub fn build_visit_entries(visit: &Visit, action_ids: &ServiceActionIds, user: &CurrentUser) -> Vec<NewLogEntry> {
+pub fn build_visit_entries(
+    visit: &Visit,
+    action_ids: &ServiceActionIds,
+    user: &CurrentUser,
+) -> Vec<NewLogEntry> {
     let mut entries = Vec::new();
     if let Some(note) = &visit.header.note {
-        entries.push(build_entry(visit, LogDetails::Note, "Note", user).with_detail(quote_note(note)));
+        entries
+            .push(build_entry(visit, LogDetails::Note, "Note", user).with_detail(quote_note(note)));
     }
     for trap in &visit.traps {
         for &action in &trap.actions {
             let (predicate, detail) = describe_action(trap, action);
-            let entry = build_trap_entry(visit, trap, LogDetails::Service { action }, predicate, user);
-            entries.push(entry.with_ref_id(action_ids[&(trap.trap_id, action)]).with_detail(detail));
+            let entry =
+                build_trap_entry(visit, trap, LogDetails::Service { action }, predicate, user);
+            entries.push(
+                entry
+                    .with_ref_id(action_ids[&(trap.trap_id, action)])
+                    .with_detail(detail),
+            );
         }
         if let Some(note) = &trap.note {
-            entries.push(build_trap_entry(visit, trap, LogDetails::Note, "note", user).with_detail(quote_note(note)));
+            entries.push(
+                build_trap_entry(visit, trap, LogDetails::Note, "note", user)
+                    .with_detail(quote_note(note)),
+            );
         }
     }
-    entries.push(build_entry(visit, LogDetails::Visit, "Visit", user).with_detail(describe_trap_count(visit)));
+    entries.push(
+        build_entry(visit, LogDetails::Visit, "Visit", user)
+            .with_detail(describe_trap_count(visit)),
+    );
     entries.reverse();
     entries
 }
@@ -41,7 +57,10 @@ pub fn build_void_entry(visit: &Visit, user: &CurrentUser, now: DateTime<Utc>) -
 
 /// An entry about the whole visit. It names a site only if every trap stood there.
 fn build_entry(visit: &Visit, details: LogDetails, title: &str, user: &CurrentUser) -> NewLogEntry {
-    let site_source = visit.traps.first().filter(|first| visit.traps.iter().all(|trap| trap.site_id == first.site_id));
+    let site_source = visit
+        .traps
+        .first()
+        .filter(|first| visit.traps.iter().all(|trap| trap.site_id == first.site_id));
     NewLogEntry {
         site_id: site_source.and_then(|trap| trap.site_id),
         site_name: site_source.and_then(|trap| trap.site_name.clone()),
@@ -61,11 +80,21 @@ fn build_trap_entry(
         trap_label: Some(trap.trap_label.clone()),
         site_id: trap.site_id,
         site_name: trap.site_name.clone(),
-        ..build_customer_entry(visit, details, format!("{} {predicate}", trap.trap_label), user)
+        ..build_customer_entry(
+            visit,
+            details,
+            format!("{} {predicate}", trap.trap_label),
+            user,
+        )
     }
 }
 
-fn build_customer_entry(visit: &Visit, details: LogDetails, title: String, user: &CurrentUser) -> NewLogEntry {
+fn build_customer_entry(
+    visit: &Visit,
+    details: LogDetails,
+    title: String,
+    user: &CurrentUser,
+) -> NewLogEntry {
     let header = &visit.header;
     NewLogEntry {
         customer_id: Some(header.customer_id),
@@ -90,23 +119,35 @@ fn describe_trap_count(visit: &Visit) -> String {
 /// Returns the title's predicate and the detail.
 fn describe_action(trap: &VisitTrap, action: ServiceActionKind) -> (&'static str, Option<String>) {
     match action {
-        ServiceActionKind::Inspection => {
-            ("inspected", trap.finding.map(|finding| describe_finding(finding).to_owned()))
-        }
+        ServiceActionKind::Inspection => (
+            "inspected",
+            trap.finding
+                .map(|finding| describe_finding(finding).to_owned()),
+        ),
         ServiceActionKind::BaitChanged => {
             let amount = trap.bait_amount_grams.map(|grams| format!("{grams} g"));
-            ("bait changed", join_details([trap.bait_product.clone(), amount]))
+            (
+                "bait changed",
+                join_details([trap.bait_product.clone(), amount]),
+            )
         }
         ServiceActionKind::BatteryChanged => ("battery changed", None),
         ServiceActionKind::GasChanged => ("gas canister changed", None),
-        ServiceActionKind::Emptied => {
-            ("emptied", join_details([trap.catch_count.map(describe_catch_count), trap.species.clone()]))
-        }
+        ServiceActionKind::Emptied => (
+            "emptied",
+            join_details([
+                trap.catch_count.map(describe_catch_count),
+                trap.species.clone(),
+            ]),
+        ),
     }
 }
 
 fn join_details(details: [Option<String>; 2]) -> Option<String> {
-    details.into_iter().flatten().reduce(|first, second| format!("{first}, {second}"))
+    details
+        .into_iter()
+        .flatten()
+        .reduce(|first, second| format!("{first}, {second}"))
 }
 
 fn describe_catch_count(catch_count: i32) -> String {

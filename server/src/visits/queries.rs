@@ -42,21 +42,43 @@ pub async fn list_visits(
 
     let mut traps_by_visit_id = HashMap::<Uuid, Vec<VisitTrap>>::new();
     for trap in list_visit_traps(connection, &collect_column(&headers, |header| header.id)).await? {
-        traps_by_visit_id.entry(trap.visit_id).or_default().push(trap);
+        traps_by_visit_id
+            .entry(trap.visit_id)
+            .or_default()
+            .push(trap);
     }
     let visits = headers.into_iter().map(|header| {
         let traps = traps_by_visit_id.remove(&header.id).unwrap_or_default();
-        Visit { header, trap_ids: collect_column(&traps, |trap| trap.trap_id), traps }
+        Visit {
+            header,
+            trap_ids: collect_column(&traps, |trap| trap.trap_id),
+            traps,
+        }
     });
     Ok(visits.collect())
 }
 
-pub async fn require_visit(connection: &mut PgConnection, company_id: Uuid, id: Uuid) -> ApiResult<Visit> {
-    let mut visits = list_visits(connection, company_id, &VisitListParams::default(), Some(&[id]), None, 1).await?;
+pub async fn require_visit(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<Visit> {
+    let mut visits = list_visits(
+        connection,
+        company_id,
+        &VisitListParams::default(),
+        Some(&[id]),
+        None,
+        1,
+    )
+    .await?;
     visits.pop().ok_or_else(|| ApiError::not_found("visit", id))
 }
 
-async fn list_visit_traps(connection: &mut PgConnection, visit_ids: &[Uuid]) -> sqlx::Result<Vec<VisitTrap>> {
+async fn list_visit_traps(
+    connection: &mut PgConnection,
+    visit_ids: &[Uuid],
+) -> sqlx::Result<Vec<VisitTrap>> {
     sqlx::query_as!(
         VisitTrap,
         r#"SELECT visit_id, site_id, trap_id, trap_label, type_name, site_name, location_note, note,

@@ -10,7 +10,9 @@ use super::validation::validate_visit;
 use super::void;
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
-use crate::http::{IdsParams, Json, MAX_TEXT_LENGTH, Page, PageParams, PageRequest, Path, Query, Validator};
+use crate::http::{
+    IdsParams, Json, MAX_TEXT_LENGTH, Page, PageParams, PageRequest, Path, Query, Validator,
+};
 use crate::live::LiveResource;
 use crate::state::AppState;
 
@@ -36,9 +38,18 @@ async fn list_visits(
     let ids = ids.parse()?;
     let limit = page.get_fetch_limit();
     let mut connection = state.pool.acquire().await?;
-    let visits =
-        queries::list_visits(&mut connection, user.company_id, &params, ids.as_deref(), page.after, limit).await?;
-    Ok(Json(page.build_page(visits, |visit| (visit.header.at, visit.header.id))))
+    let visits = queries::list_visits(
+        &mut connection,
+        user.company_id,
+        &params,
+        ids.as_deref(),
+        page.after,
+        limit,
+    )
+    .await?;
+    Ok(Json(page.build_page(visits, |visit| {
+        (visit.header.at, visit.header.id)
+    })))
 }
 
 /// Records a visit, once per `clientId`.
@@ -71,8 +82,14 @@ async fn create_visit(
 #[utoipa::path(
     get, path = "/visits/{id}", tag = "visits", params(("id" = Uuid, Path)), responses((status = 200, body = Visit))
 )]
-async fn get_visit(State(state): State<AppState>, user: CurrentUser, Path(id): Path<Uuid>) -> ApiResult<Json<Visit>> {
-    queries::require_visit(&mut *state.pool.acquire().await?, user.company_id, id).await.map(Json)
+async fn get_visit(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Visit>> {
+    queries::require_visit(&mut *state.pool.acquire().await?, user.company_id, id)
+        .await
+        .map(Json)
 }
 
 /// Voids a visit, as its author or the owner. It stays visible and no longer counts.
@@ -99,7 +116,13 @@ async fn void_visit(
 
 fn announce_visit(state: &AppState, visit: &Visit) {
     let company_id = visit.header.company_id;
-    state.live.publish(company_id, LiveResource::Visits, [visit.header.id]);
-    state.live.publish(company_id, LiveResource::Traps, visit.trap_ids.iter().copied());
+    state
+        .live
+        .publish(company_id, LiveResource::Visits, [visit.header.id]);
+    state.live.publish(
+        company_id,
+        LiveResource::Traps,
+        visit.trap_ids.iter().copied(),
+    );
     state.live.publish_all(company_id, LiveResource::Log);
 }

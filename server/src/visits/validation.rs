@@ -32,7 +32,11 @@ pub fn validate_visit(request: CreateVisitRequest, now: DateTime<Utc>) -> ApiRes
     for (index, trap) in request.traps.into_iter().enumerate() {
         let path = format!("traps[{index}]");
         if !trap_ids.insert(trap.trap_id) {
-            validator.reject(&format!("{path}.trapId"), FieldErrorCode::Duplicate, "is already listed");
+            validator.reject(
+                &format!("{path}.trapId"),
+                FieldErrorCode::Duplicate,
+                "is already listed",
+            );
         }
         let trap = check_trap(&mut validator, &path, trap);
         check_required_actions(&mut validator, &path, &trap);
@@ -46,25 +50,45 @@ pub fn validate_visit(request: CreateVisitRequest, now: DateTime<Utc>) -> ApiRes
         note: validator.check_text("note", request.note.as_deref(), MAX_NOTE_LENGTH),
         traps,
     };
-    if visit.note.is_none() && visit.traps.iter().all(|trap| trap.actions.is_empty() && trap.note.is_none()) {
-        validator.reject("note", FieldErrorCode::Required, "is required when no trap has an action or a note");
+    if visit.note.is_none()
+        && visit
+            .traps
+            .iter()
+            .all(|trap| trap.actions.is_empty() && trap.note.is_none())
+    {
+        validator.reject(
+            "note",
+            FieldErrorCode::Required,
+            "is required when no trap has an action or a note",
+        );
     }
     validator.finish().map(|()| visit)
 }
 
 fn check_time(validator: &mut Validator, text: &str, now: DateTime<Utc>) -> DateTime<Utc> {
     let Some(at) = parse_instant(text) else {
-        validator.reject("at", FieldErrorCode::Invalid, "must be an RFC 3339 time with an offset, from 1970 on");
+        validator.reject(
+            "at",
+            FieldErrorCode::Invalid,
+            "must be an RFC 3339 time with an offset, from 1970 on",
+        );
         return now;
     };
     if at > now + MAX_CLOCK_DRIFT {
-        let message = format!("must be at most {} minutes after the server time {now}", MAX_CLOCK_DRIFT.num_minutes());
+        let message = format!(
+            "must be at most {} minutes after the server time {now}",
+            MAX_CLOCK_DRIFT.num_minutes()
+        );
         validator.reject("at", FieldErrorCode::InFuture, &message);
     }
     truncate_to_microseconds(at).min(now)
 }
 
-fn check_trap(validator: &mut Validator, path: &str, mut trap: VisitTrapRequest) -> VisitTrapRequest {
+fn check_trap(
+    validator: &mut Validator,
+    path: &str,
+    mut trap: VisitTrapRequest,
+) -> VisitTrapRequest {
     trap.actions.sort_unstable();
     trap.actions.dedup();
     if let Some(count) = trap.catch_count {
@@ -74,8 +98,16 @@ fn check_trap(validator: &mut Validator, path: &str, mut trap: VisitTrapRequest)
         validator.check_range(&format!("{path}.baitAmountGrams"), grams, BAIT_AMOUNT_GRAMS);
     }
     VisitTrapRequest {
-        note: validator.check_text(&format!("{path}.note"), trap.note.as_deref(), MAX_NOTE_LENGTH),
-        species: validator.check_text(&format!("{path}.species"), trap.species.as_deref(), MAX_TEXT_LENGTH),
+        note: validator.check_text(
+            &format!("{path}.note"),
+            trap.note.as_deref(),
+            MAX_NOTE_LENGTH,
+        ),
+        species: validator.check_text(
+            &format!("{path}.species"),
+            trap.species.as_deref(),
+            MAX_TEXT_LENGTH,
+        ),
         bait_product: validator.check_text(
             &format!("{path}.baitProduct"),
             trap.bait_product.as_deref(),
@@ -88,11 +120,31 @@ fn check_trap(validator: &mut Validator, path: &str, mut trap: VisitTrapRequest)
 /// A value without its action would reach reports with no log entry to account for it.
 fn check_required_actions(validator: &mut Validator, path: &str, trap: &VisitTrapRequest) {
     let fields = [
-        ("finding", trap.finding.is_some(), ServiceActionKind::Inspection),
-        ("catchCount", trap.catch_count.is_some(), ServiceActionKind::Emptied),
-        ("species", trap.species.is_some(), ServiceActionKind::Emptied),
-        ("baitProduct", trap.bait_product.is_some(), ServiceActionKind::BaitChanged),
-        ("baitAmountGrams", trap.bait_amount_grams.is_some(), ServiceActionKind::BaitChanged),
+        (
+            "finding",
+            trap.finding.is_some(),
+            ServiceActionKind::Inspection,
+        ),
+        (
+            "catchCount",
+            trap.catch_count.is_some(),
+            ServiceActionKind::Emptied,
+        ),
+        (
+            "species",
+            trap.species.is_some(),
+            ServiceActionKind::Emptied,
+        ),
+        (
+            "baitProduct",
+            trap.bait_product.is_some(),
+            ServiceActionKind::BaitChanged,
+        ),
+        (
+            "baitAmountGrams",
+            trap.bait_amount_grams.is_some(),
+            ServiceActionKind::BaitChanged,
+        ),
     ];
     for (name, is_set, action) in fields {
         if is_set && !trap.actions.contains(&action) {

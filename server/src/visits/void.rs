@@ -21,7 +21,10 @@ pub async fn void_visit(
 ) -> ApiResult<Visit> {
     let mut visit = require_visit(connection, user.company_id, id).await?;
     if user.role != Role::Owner && visit.header.user_id != user.id {
-        return Err(ApiError::new(ErrorCode::OwnerOnly, format!("only its author or the owner can void visit {id}")));
+        return Err(ApiError::new(
+            ErrorCode::OwnerOnly,
+            format!("only its author or the owner can void visit {id}"),
+        ));
     }
     let voided_id = sqlx::query_scalar!(
         "WITH visit AS (
@@ -41,7 +44,10 @@ pub async fn void_visit(
     .fetch_optional(&mut *connection)
     .await?;
     if voided_id.is_none() {
-        return Err(ApiError::new(ErrorCode::AlreadyVoided, format!("visit {id} is already void")));
+        return Err(ApiError::new(
+            ErrorCode::AlreadyVoided,
+            format!("visit {id} is already void"),
+        ));
     }
 
     visit.header.voided_at = Some(now);

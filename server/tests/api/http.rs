@@ -20,31 +20,55 @@ async fn routing_errors_have_the_error_body(pool: PgPool) {
     let owner = TestApp::new(pool).create_owner().await;
 
     owner.get("/unknown").await.expect_error(404, "not_found");
-    owner.get("/traps/not-a-uuid").await.expect_error(404, "not_found");
-    owner.delete("/traps").await.expect_error(405, "method_not_allowed");
+    owner
+        .get("/traps/not-a-uuid")
+        .await
+        .expect_error(404, "not_found");
+    owner
+        .delete("/traps")
+        .await
+        .expect_error(405, "method_not_allowed");
     owner.get("/live").await.expect_error(422, "invalid");
 }
 
 #[sqlx::test]
 async fn malformed_body_is_invalid(pool: PgPool) {
     let owner = TestApp::new(pool).create_owner().await;
-    for body in ["", "{", "null", r#"{"name":"A"} extra"#, &"[".repeat(100_000)] {
-        owner.send(Method::POST, "/customers", body.to_owned()).await.expect_error(422, "invalid");
+    for body in [
+        "",
+        "{",
+        "null",
+        r#"{"name":"A"} extra"#,
+        &"[".repeat(100_000),
+    ] {
+        owner
+            .send(Method::POST, "/customers", body.to_owned())
+            .await
+            .expect_error(422, "invalid");
     }
 }
 
 #[sqlx::test]
 async fn byte_order_mark_is_ignored(pool: PgPool) {
     let owner = TestApp::new(pool).create_owner().await;
-    owner.send(Method::POST, "/customers", "\u{feff}{\"name\":\"A\"}").await.expect_status(201);
+    owner
+        .send(Method::POST, "/customers", "\u{feff}{\"name\":\"A\"}")
+        .await
+        .expect_status(201);
 }
 
 #[sqlx::test]
 async fn oversized_body_is_refused_with_the_limit(pool: PgPool) {
     let owner = TestApp::new(pool).create_owner().await;
-    let error = owner.post("/customers", json!({ "name": "x".repeat(1_000_000) })).await.expect_error(413, "too_large");
+    let error = owner
+        .post("/customers", json!({ "name": "x".repeat(1_000_000) }))
+        .await
+        .expect_error(413, "too_large");
 
-    assert_eq!(error["message"], "the request body exceeds the limit of 1 MB");
+    assert_eq!(
+        error["message"],
+        "the request body exceeds the limit of 1 MB"
+    );
 }
 
 #[sqlx::test]
@@ -52,7 +76,10 @@ async fn missing_nested_field_is_named_by_its_path(pool: PgPool) {
     let owner = TestApp::new(pool).create_owner().await;
     let request = json!({ "name": "Tunnel", "requiresEmptying": true, "consumables": [{ "kind": "bait" }, {}] });
 
-    owner.post("/trap-types", request).await.expect_field_error("consumables[1].kind", "required");
+    owner
+        .post("/trap-types", request)
+        .await
+        .expect_field_error("consumables[1].kind", "required");
 }
 
 #[sqlx::test]
@@ -67,6 +94,9 @@ async fn invalid_query_parameter_is_named(pool: PgPool) {
         ("ids", "7", "invalid"),
         ("ids", &too_many_ids, "too_long"),
     ] {
-        owner.get(&format!("/traps?{parameter}={value}")).await.expect_field_error(parameter, expected_code);
+        owner
+            .get(&format!("/traps?{parameter}={value}"))
+            .await
+            .expect_field_error(parameter, expected_code);
     }
 }

@@ -109,20 +109,33 @@ pub async fn renew_invite(
 }
 
 /// Fails if `email` has an account, because a user belongs to one company.
-pub async fn reject_registered_address(connection: &mut PgConnection, company_id: Uuid, email: &str) -> ApiResult<()> {
+pub async fn reject_registered_address(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    email: &str,
+) -> ApiResult<()> {
     let error = match sqlx::query_scalar!("SELECT company_id FROM users WHERE email = $1", email)
         .fetch_optional(connection)
         .await?
     {
         None => return Ok(()),
-        Some(id) if id == company_id => ApiError::new(ErrorCode::AlreadyMember, "email belongs to a member"),
-        Some(_) => ApiError::new(ErrorCode::EmailTaken, "email has an account in another company"),
+        Some(id) if id == company_id => {
+            ApiError::new(ErrorCode::AlreadyMember, "email belongs to a member")
+        }
+        Some(_) => ApiError::new(
+            ErrorCode::EmailTaken,
+            "email has an account in another company",
+        ),
     };
     Err(error.with_field("email", FieldErrorCode::Taken))
 }
 
 /// Revoking an invite again changes nothing.
-pub async fn revoke_invite(executor: impl PgExecutor<'_>, company_id: Uuid, id: Uuid) -> ApiResult<()> {
+pub async fn revoke_invite(
+    executor: impl PgExecutor<'_>,
+    company_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
     sqlx::query_scalar!(
         "UPDATE invites SET status = 'revoked' WHERE company_id = $1 AND id = $2 AND status <> 'accepted' RETURNING id",
         company_id,
@@ -134,10 +147,16 @@ pub async fn revoke_invite(executor: impl PgExecutor<'_>, company_id: Uuid, id: 
     .ok_or_else(|| ApiError::not_found("open invite", id))
 }
 
-pub async fn revoke_pending_invites(executor: impl PgExecutor<'_>, company_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE invites SET status = 'revoked' WHERE company_id = $1 AND status = 'pending'", company_id)
-        .execute(executor)
-        .await?;
+pub async fn revoke_pending_invites(
+    executor: impl PgExecutor<'_>,
+    company_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invites SET status = 'revoked' WHERE company_id = $1 AND status = 'pending'",
+        company_id
+    )
+    .execute(executor)
+    .await?;
     Ok(())
 }
 
@@ -161,7 +180,9 @@ pub async fn accept_invite(
 
     let (code, reason) = match invite.status {
         InviteStatus::Pending => {
-            sqlx::query!("UPDATE invites SET status = 'accepted' WHERE id = $1", id).execute(connection).await?;
+            sqlx::query!("UPDATE invites SET status = 'accepted' WHERE id = $1", id)
+                .execute(connection)
+                .await?;
             return Ok(invite.company_id);
         }
         InviteStatus::Accepted => (ErrorCode::AlreadyMember, "was already accepted"),

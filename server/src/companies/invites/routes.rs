@@ -16,10 +16,16 @@ use crate::http::{Json, Page, PageParams, PageRequest, Path, Validator};
 use crate::live::LiveResource;
 use crate::state::AppState;
 
-const MAILS_PER_COMPANY: Throttle =
-    Throttle { scope: "invite mails per company", max_attempts: 100, window: TimeDelta::days(1) };
-const MAILS_PER_ADDRESS: Throttle =
-    Throttle { scope: "invite mails per address", max_attempts: 5, window: TimeDelta::hours(1) };
+const MAILS_PER_COMPANY: Throttle = Throttle {
+    scope: "invite mails per company",
+    max_attempts: 100,
+    window: TimeDelta::days(1),
+};
+const MAILS_PER_ADDRESS: Throttle = Throttle {
+    scope: "invite mails per address",
+    max_attempts: 5,
+    window: TimeDelta::hours(1),
+};
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -35,7 +41,8 @@ async fn list_invites(
     user: CurrentUser,
     page: PageRequest<Uuid>,
 ) -> ApiResult<Json<Page<Invite>>> {
-    let invites = queries::list_invites(&state.pool, user.company_id, &page, state.clock.now()).await?;
+    let invites =
+        queries::list_invites(&state.pool, user.company_id, &page, state.clock.now()).await?;
     Ok(Json(page.build_page(invites, |invite| invite.id)))
 }
 
@@ -52,7 +59,8 @@ async fn create_invite(
     validator.finish()?;
 
     let mut transaction = state.pool.begin().await?;
-    let invite = queries::insert_invite(&mut transaction, &owner, &email, state.clock.now()).await?;
+    let invite =
+        queries::insert_invite(&mut transaction, &owner, &email, state.clock.now()).await?;
     commit_with_mail(&state, transaction, &invite).await?;
     Ok((StatusCode::CREATED, Json(invite)))
 }
@@ -80,7 +88,9 @@ async fn revoke_invite(
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     queries::revoke_invite(&state.pool, owner.company_id, id).await?;
-    state.live.publish_all(owner.company_id, LiveResource::Invites);
+    state
+        .live
+        .publish_all(owner.company_id, LiveResource::Invites);
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -92,12 +102,18 @@ async fn commit_with_mail(
 ) -> ApiResult<()> {
     let now = state.clock.now();
     queries::reject_registered_address(&mut transaction, invite.company_id, &invite.email).await?;
-    MAILS_PER_COMPANY.count_attempt(&mut transaction, &invite.company_id.to_string(), now).await?;
-    MAILS_PER_ADDRESS.count_attempt(&mut transaction, &invite.email, now).await?;
+    MAILS_PER_COMPANY
+        .count_attempt(&mut transaction, &invite.company_id.to_string(), now)
+        .await?;
+    MAILS_PER_ADDRESS
+        .count_attempt(&mut transaction, &invite.email, now)
+        .await?;
     enqueue_invite(&mut transaction, invite.company_id, invite.id, now).await?;
     transaction.commit().await?;
 
     state.delivery.wake_workers();
-    state.live.publish_all(invite.company_id, LiveResource::Invites);
+    state
+        .live
+        .publish_all(invite.company_id, LiveResource::Invites);
     Ok(())
 }

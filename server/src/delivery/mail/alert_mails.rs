@@ -2,7 +2,9 @@ use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 
 use super::content::{Badge, Mail, Row, join_lines};
-use crate::delivery::alert::{Alert, TEST_ALERT_BODY, TEST_ALERT_TITLE, format_customers, format_summary_title};
+use crate::delivery::alert::{
+    Alert, TEST_ALERT_BODY, TEST_ALERT_TITLE, format_customers, format_summary_title,
+};
 use crate::notifications::model::NotificationKind;
 
 /// Keeps a summary under the 100 KB at which Gmail clips a message.
@@ -16,7 +18,11 @@ pub fn build_alert_mail(alerts: &[Alert], time_zone: Tz) -> Mail {
         [alert] => build_single_mail(alert, time_zone),
         [first, ..] => build_summary_mail(first.kind, alerts, time_zone),
     };
-    Mail { badge: alerts.first().map(|alert| build_badge(alert.kind)), footer: FOOTER, ..mail }
+    Mail {
+        badge: alerts.first().map(|alert| build_badge(alert.kind)),
+        footer: FOOTER,
+        ..mail
+    }
 }
 
 fn build_test_mail() -> Mail {
@@ -43,7 +49,9 @@ fn build_single_mail(alert: &Alert, time_zone: Tz) -> Mail {
         Some(Row::new("Trap", &trap.label)),
         Some(Row::new("Customer", &trap.customer_name)),
         trap.site_name.as_deref().map(|name| Row::new("Site", name)),
-        trap.location_note.as_deref().map(|note| Row::new("Location", note)),
+        trap.location_note
+            .as_deref()
+            .map(|note| Row::new("Location", note)),
         Some(Row::new("Time", &format_time(alert.occurred_at, time_zone))),
         Some(Row::new("Counter", &alert.counter.to_string())),
     ];
@@ -67,17 +75,30 @@ fn build_summary_mail(kind: NotificationKind, alerts: &[Alert], time_zone: Tz) -
     };
     let build_row = |alert: &Alert| {
         let time = format_time(alert.occurred_at, time_zone);
-        Row::new(&alert.trap.label, &format!("{} · {time} · Counter {}", alert.format_location(), alert.counter))
+        Row::new(
+            &alert.trap.label,
+            &format!(
+                "{} · {time} · Counter {}",
+                alert.format_location(),
+                alert.counter
+            ),
+        )
     };
     let instruction = match alerts.len().saturating_sub(MAX_SUMMARY_ROWS) {
         0 => "Open Trapward to confirm the alerts.".to_owned(),
-        omitted_count => format!("Open Trapward to see {omitted_count} more and to confirm the alerts."),
+        omitted_count => {
+            format!("Open Trapward to see {omitted_count} more and to confirm the alerts.")
+        }
     };
     Mail {
         subject: format!("{heading} at {}", format_customers(alerts)),
         heading,
         introduction: introduction.to_owned(),
-        rows: alerts.iter().take(MAX_SUMMARY_ROWS).map(build_row).collect(),
+        rows: alerts
+            .iter()
+            .take(MAX_SUMMARY_ROWS)
+            .map(build_row)
+            .collect(),
         instruction,
         ..Mail::default()
     }
@@ -85,11 +106,21 @@ fn build_summary_mail(kind: NotificationKind, alerts: &[Alert], time_zone: Tz) -
 
 fn build_badge(kind: NotificationKind) -> Badge {
     match kind {
-        NotificationKind::Activation => Badge { label: "Activated", text_color: "#b91c1c", fill_color: "#fee2e2" },
-        NotificationKind::SignalLost => Badge { label: "No signal", text_color: "#374151", fill_color: "#eceff3" },
+        NotificationKind::Activation => Badge {
+            label: "Activated",
+            text_color: "#b91c1c",
+            fill_color: "#fee2e2",
+        },
+        NotificationKind::SignalLost => Badge {
+            label: "No signal",
+            text_color: "#374151",
+            fill_color: "#eceff3",
+        },
     }
 }
 
 fn format_time(time: DateTime<Utc>, time_zone: Tz) -> String {
-    time.with_timezone(&time_zone).format("%a %-d %b %Y, %H:%M %Z").to_string()
+    time.with_timezone(&time_zone)
+        .format("%a %-d %b %Y, %H:%M %Z")
+        .to_string()
 }

@@ -27,13 +27,19 @@ pub struct Row {
 
 impl Row {
     pub fn new(label: &str, value: &str) -> Self {
-        Self { label: join_lines(label), value: join_lines(value) }
+        Self {
+            label: join_lines(label),
+            value: join_lines(value),
+        }
     }
 }
 
 /// Puts a user's text on one line, so that it cannot pass for a header or another row.
 pub fn join_lines(text: &str) -> String {
-    text.split(char::is_control).filter(|line| !line.is_empty()).collect::<Vec<_>>().join(" ")
+    text.split(char::is_control)
+        .filter(|line| !line.is_empty())
+        .collect::<Vec<_>>()
+        .join(" ")
 }
 
 #[derive(Template)]

@@ -28,10 +28,20 @@ pub struct PushToken {
 
 /// Tells the app which screen a tap opens.
 #[derive(Serialize)]
-#[serde(tag = "kind", rename_all = "snake_case", rename_all_fields = "camelCase")]
+#[serde(
+    tag = "kind",
+    rename_all = "snake_case",
+    rename_all_fields = "camelCase"
+)]
 pub enum PushData {
-    Activation { notification_id: Uuid, trap_id: Uuid },
-    SignalLost { notification_id: Uuid, trap_id: Uuid },
+    Activation {
+        notification_id: Uuid,
+        trap_id: Uuid,
+    },
+    SignalLost {
+        notification_id: Uuid,
+        trap_id: Uuid,
+    },
     Summary,
     Test,
 }
@@ -53,5 +63,11 @@ pub struct PushFailure {
 #[async_trait]
 pub trait PushSender: Send + Sync {
     /// An error means that the outcome is unknown for every token.
-    async fn send(&self, tokens: &[PushToken], title: &str, body: &str, data: &PushData) -> anyhow::Result<PushReport>;
+    async fn send(
+        &self,
+        tokens: &[PushToken],
+        title: &str,
+        body: &str,
+        data: &PushData,
+    ) -> anyhow::Result<PushReport>;
 }

@@ -17,7 +17,10 @@ const MAX_TITLE_BYTES: usize = 200;
 const MAX_BODY_BYTES: usize = 400;
 
 /// Adds the tokens that were reached to `delivery`, so that a retry does not alert their phones again.
-pub async fn send_queued_push(state: &AppState, delivery: &mut LeasedDelivery) -> anyhow::Result<Outcome> {
+pub async fn send_queued_push(
+    state: &AppState,
+    delivery: &mut LeasedDelivery,
+) -> anyhow::Result<Outcome> {
     let (Some(sender), Some(user_id)) = (&state.delivery.push_sender, delivery.user_id) else {
         return Ok(Outcome::Skipped);
     };
@@ -28,20 +31,39 @@ pub async fn send_queued_push(state: &AppState, delivery: &mut LeasedDelivery) -
     }
 
     let (title, body, data) = build_message(&load_alerts(&state.pool, delivery).await?);
-    let report =
-        sender.send(&tokens, &shorten_text(title, MAX_TITLE_BYTES), &shorten_text(body, MAX_BODY_BYTES), &data).await?;
+    let report = sender
+        .send(
+            &tokens,
+            &shorten_text(title, MAX_TITLE_BYTES),
+            &shorten_text(body, MAX_BODY_BYTES),
+            &data,
+        )
+        .await?;
 
     let mut sent_tokens: Vec<_> = tokens.into_iter().map(|token| token.token).collect();
     // A failure that names no token of this request could concern any of them.
-    if report.failures.iter().all(|failure| sent_tokens.contains(&failure.token)) {
-        sent_tokens.retain(|token| report.failures.iter().all(|failure| failure.token != *token));
+    if report
+        .failures
+        .iter()
+        .all(|failure| sent_tokens.contains(&failure.token))
+    {
+        sent_tokens.retain(|token| {
+            report
+                .failures
+                .iter()
+                .all(|failure| failure.token != *token)
+        });
         delivery.reached_tokens.extend(sent_tokens);
     }
     if !report.refused_tokens.is_empty() {
         delete_tokens(&state.pool, &report.refused_tokens).await?;
     }
     if let Some(failure) = report.failures.first() {
-        bail!("the relay reported {} failures, the first: {}", report.failures.len(), failure.error);
+        bail!(
+            "the relay reported {} failures, the first: {}",
+            report.failures.len(),
+            failure.error
+        );
     }
     Ok(Outcome::Sent)
 }
@@ -49,16 +71,30 @@ pub async fn send_queued_push(state: &AppState, delivery: &mut LeasedDelivery) -
 /// Returns the title, body and data.
 fn build_message(alerts: &[Alert]) -> (String, String, PushData) {
     match alerts {
-        [] => (TEST_ALERT_TITLE.to_owned(), TEST_ALERT_BODY.to_owned(), PushData::Test),
+        [] => (
+            TEST_ALERT_TITLE.to_owned(),
+            TEST_ALERT_BODY.to_owned(),
+            PushData::Test,
+        ),
         [alert] => {
             let (notification_id, trap_id) = (alert.id, alert.trap.id);
             let data = match alert.kind {
-                NotificationKind::Activation => PushData::Activation { notification_id, trap_id },
-                NotificationKind::SignalLost => PushData::SignalLost { notification_id, trap_id },
+                NotificationKind::Activation => PushData::Activation {
+                    notification_id,
+                    trap_id,
+                },
+                NotificationKind::SignalLost => PushData::SignalLost {
+                    notification_id,
+                    trap_id,
+                },
             };
             (alert.format_title(), alert.format_location(), data)
         }
-        [first, ..] => (format_summary_title(first.kind, alerts.len()), format_customers(alerts), PushData::Summary),
+        [first, ..] => (
+            format_summary_title(first.kind, alerts.len()),
+            format_customers(alerts),
+            PushData::Summary,
+        ),
     }
 }
 

@@ -14,8 +14,12 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 const ANDROID_CHANNEL_ID: &str = "alerts";
 /// How APNs and FCM word an unregistered token, in lower case. `BadDeviceToken` and
 /// `INVALID_ARGUMENT` are absent because a misconfigured relay returns them for every token.
-const UNREGISTERED_ERRORS: [&str; 4] =
-    ["unregistered", "notregistered", "registration-token-not-registered", "requested entity was not found"];
+const UNREGISTERED_ERRORS: [&str; 4] = [
+    "unregistered",
+    "notregistered",
+    "registration-token-not-registered",
+    "requested entity was not found",
+];
 
 pub struct RelayPushSender {
     client: Client,
@@ -89,17 +93,42 @@ impl RelayPushSender {
 
 #[async_trait]
 impl PushSender for RelayPushSender {
-    async fn send(&self, tokens: &[PushToken], title: &str, body: &str, data: &PushData) -> anyhow::Result<PushReport> {
+    async fn send(
+        &self,
+        tokens: &[PushToken],
+        title: &str,
+        body: &str,
+        data: &PushData,
+    ) -> anyhow::Result<PushReport> {
         let mut notifications = Vec::new();
         for platform in [PushPlatform::Ios, PushPlatform::Android] {
-            let platform_tokens: Vec<&str> =
-                tokens.iter().filter(|token| token.platform == platform).map(|token| token.token.as_str()).collect();
+            let platform_tokens: Vec<&str> = tokens
+                .iter()
+                .filter(|token| token.platform == platform)
+                .map(|token| token.token.as_str())
+                .collect();
             if !platform_tokens.is_empty() {
-                notifications.push(self.build_notification(platform, platform_tokens, title, body, data));
+                notifications.push(self.build_notification(
+                    platform,
+                    platform_tokens,
+                    title,
+                    body,
+                    data,
+                ));
             }
         }
-        let request = self.client.post(&self.endpoint).json(&json!({ "notifications": notifications }));
-        let exchange = async { request.send().await?.error_for_status()?.json::<RelayResponse>().await };
+        let request = self
+            .client
+            .post(&self.endpoint)
+            .json(&json!({ "notifications": notifications }));
+        let exchange = async {
+            request
+                .send()
+                .await?
+                .error_for_status()?
+                .json::<RelayResponse>()
+                .await
+        };
         // The URL can hold the relay's credentials, and the error is logged.
         let response = exchange.await.map_err(reqwest::Error::without_url)?;
         Ok(build_report(response.logs.unwrap_or_default(), tokens))
@@ -115,8 +144,13 @@ fn build_report(logs: Vec<RelayLog>, tokens: &[PushToken]) -> PushReport {
             report.refused_tokens.push(log.token);
         } else {
             // An APNs transport error quotes its URL, which ends with the token.
-            let error = tokens.iter().fold(log.error, |error, sent| error.replace(&sent.token, "<token>"));
-            report.failures.push(PushFailure { token: log.token, error });
+            let error = tokens.iter().fold(log.error, |error, sent| {
+                error.replace(&sent.token, "<token>")
+            });
+            report.failures.push(PushFailure {
+                token: log.token,
+                error,
+            });
         }
     }
     report
@@ -124,5 +158,7 @@ fn build_report(logs: Vec<RelayLog>, tokens: &[PushToken]) -> PushReport {
 
 fn is_unregistered_error(error: &str) -> bool {
     let error = error.to_lowercase();
-    UNREGISTERED_ERRORS.iter().any(|wording| error.contains(wording))
+    UNREGISTERED_ERRORS
+        .iter()
+        .any(|wording| error.contains(wording))
 }

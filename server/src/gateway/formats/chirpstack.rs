@@ -31,8 +31,17 @@ struct DeviceInfo {
 /// `event_type` is the `event` query parameter, which ChirpStack appends to the URL.
 pub fn parse_request(event_type: Option<&str>, body: &[u8]) -> ApiResult<ParsedEvents> {
     let message: Message = parse_message(body, "set the integration's payload encoding to JSON")?;
-    let dev_eui = ("deviceInfo.devEui", message.device_info.as_ref().and_then(|info| info.dev_eui.as_deref()));
-    check_present(dev_eui, "send the events of ChirpStack v4's HTTP integration unchanged")?;
+    let dev_eui = (
+        "deviceInfo.devEui",
+        message
+            .device_info
+            .as_ref()
+            .and_then(|info| info.dev_eui.as_deref()),
+    );
+    check_present(
+        dev_eui,
+        "send the events of ChirpStack v4's HTTP integration unchanged",
+    )?;
 
     let name = event_type.map(|name| name.trim().to_lowercase()).filter(|name| !name.is_empty()).ok_or_else(|| {
         let problem = "is missing from the query string; keep the ?event= that ChirpStack appends to the URL";
@@ -53,7 +62,13 @@ pub fn parse_request(event_type: Option<&str>, body: &[u8]) -> ApiResult<ParsedE
         dev_eui,
         time: ("time", message.time.as_deref()),
         decoded: ("object", message.object.as_deref()),
-        battery_pct: ("batteryLevel", message.battery_level.as_deref().filter(|_| has_battery_level)),
+        battery_pct: (
+            "batteryLevel",
+            message
+                .battery_level
+                .as_deref()
+                .filter(|_| has_battery_level),
+        ),
         battery_time: None,
     }
     .into_events()

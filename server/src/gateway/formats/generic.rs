@@ -4,7 +4,9 @@ use serde::Deserialize;
 use serde_json::value::RawValue;
 use utoipa::ToSchema;
 
-use super::values::{check_payload, read_battery_pct, read_json, require_hardware_id, require_scalar, require_time};
+use super::values::{
+    check_payload, read_battery_pct, read_json, require_hardware_id, require_scalar, require_time,
+};
 use super::{ParsedEvent, ParsedEvents};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::gateway::model::{EventKind, IncomingEvent, MAX_EVENTS};
@@ -46,7 +48,10 @@ pub fn parse_request(body: &[u8]) -> ApiResult<ParsedEvents> {
     }
     let elements: Vec<&RawValue> = parse_json(body)?;
     if elements.len() > MAX_EVENTS {
-        let message = format!("the request has {} events, which exceeds the limit of {MAX_EVENTS}", elements.len());
+        let message = format!(
+            "the request has {} events, which exceeds the limit of {MAX_EVENTS}",
+            elements.len()
+        );
         return Err(ApiError::new(ErrorCode::TooLarge, message));
     }
     Ok(elements.into_iter().map(parse_event).collect())

@@ -5,7 +5,9 @@ use serde::Deserialize;
 use serde_json::json;
 use serde_json::value::RawValue;
 
-use super::values::{check_payload, read_battery_pct, read_json, require_hardware_id, require_time};
+use super::values::{
+    check_payload, read_battery_pct, read_json, require_hardware_id, require_time,
+};
 use super::{ParsedEvent, ParsedEvents};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::gateway::decoded_fields::DecodedFields;
@@ -32,9 +34,12 @@ pub struct DeviceMessage<'a> {
 
 /// `json_setting` tells the sender where to switch from Protobuf to JSON.
 pub fn parse_message<'a, T: Deserialize<'a>>(body: &'a [u8], json_setting: &str) -> ApiResult<T> {
-    let is_json_object = serde_json::from_slice::<&RawValue>(body).is_ok_and(|json| json.get().starts_with('{'));
+    let is_json_object =
+        serde_json::from_slice::<&RawValue>(body).is_ok_and(|json| json.get().starts_with('{'));
     if !is_json_object {
-        let message = format!("the request body is not a JSON object, and Protobuf is not supported; {json_setting}");
+        let message = format!(
+            "the request body is not a JSON object, and Protobuf is not supported; {json_setting}"
+        );
         return Err(ApiError::new(ErrorCode::Invalid, message));
     }
     parse_json(body)
@@ -44,7 +49,11 @@ pub fn parse_message<'a, T: Deserialize<'a>>(body: &'a [u8], json_setting: &str)
 pub fn check_present((path, value): Field, remedy: &str) -> ApiResult<()> {
     match value {
         Some(_) => Ok(()),
-        None => Err(ApiError::invalid_field(path, FieldErrorCode::Required, &format!("is missing; {remedy}"))),
+        None => Err(ApiError::invalid_field(
+            path,
+            FieldErrorCode::Required,
+            &format!("is missing; {remedy}"),
+        )),
     }
 }
 
@@ -58,9 +67,14 @@ impl DeviceMessage<'_> {
         let mut warnings = Vec::new();
         let decoded = read_json(self.decoded.0, self.decoded.1, &mut warnings);
         // Read before the payload check, so that fields which cannot be stored still reveal an activation.
-        let uplink = decoded.as_ref().map(DecodedFields::from_json).unwrap_or_default();
+        let uplink = decoded
+            .as_ref()
+            .map(DecodedFields::from_json)
+            .unwrap_or_default();
         let mut payload = json!({ "message": self.name });
-        if let Some(decoded) = decoded.and_then(|decoded| check_payload(self.decoded.0, decoded, &mut warnings)) {
+        if let Some(decoded) =
+            decoded.and_then(|decoded| check_payload(self.decoded.0, decoded, &mut warnings))
+        {
             payload["decoded"] = decoded;
         }
         let event = IncomingEvent {

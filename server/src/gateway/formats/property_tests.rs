@@ -29,8 +29,11 @@ fn generate_json() -> impl Strategy<Value = Value> {
 }
 
 fn parse_with_every_format(body: &[u8]) -> impl Iterator<Item = ParsedEvent> {
-    let results =
-        [generic::parse_request(body), things_stack::parse_request(body), chirpstack::parse_request(Some("up"), body)];
+    let results = [
+        generic::parse_request(body),
+        things_stack::parse_request(body),
+        chirpstack::parse_request(Some("up"), body),
+    ];
     results.into_iter().flatten().flatten().flatten()
 }
 

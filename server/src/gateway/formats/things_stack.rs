@@ -39,8 +39,17 @@ struct BatteryStatus {
 
 pub fn parse_request(body: &[u8]) -> ApiResult<ParsedEvents> {
     let message: Message = parse_message(body, "set the webhook format to JSON")?;
-    let dev_eui = ("end_device_ids.dev_eui", message.end_device_ids.as_ref().and_then(|ids| ids.dev_eui.as_deref()));
-    check_present(dev_eui, "remove the webhook's event data filter, and give the end device a DevEUI")?;
+    let dev_eui = (
+        "end_device_ids.dev_eui",
+        message
+            .end_device_ids
+            .as_ref()
+            .and_then(|ids| ids.dev_eui.as_deref()),
+    );
+    check_present(
+        dev_eui,
+        "remove the webhook's event data filter, and give the end device a DevEUI",
+    )?;
 
     let name = match (&message.uplink_message, &message.join_accept) {
         (Some(_), _) => "uplink_message",
@@ -49,7 +58,13 @@ pub fn parse_request(body: &[u8]) -> ApiResult<ParsedEvents> {
     };
     let uplink = message.uplink_message.unwrap_or_default();
     let battery = uplink.last_battery_percentage.unwrap_or_default();
-    let time = ("received_at", message.received_at.as_deref().or(uplink.received_at.as_deref()));
+    let time = (
+        "received_at",
+        message
+            .received_at
+            .as_deref()
+            .or(uplink.received_at.as_deref()),
+    );
     check_present(time, "remove the webhook's event data filter")?;
 
     DeviceMessage {
@@ -58,8 +73,14 @@ pub fn parse_request(body: &[u8]) -> ApiResult<ParsedEvents> {
         kind: EventKind::Heartbeat,
         dev_eui,
         time,
-        decoded: ("uplink_message.decoded_payload", uplink.decoded_payload.as_deref()),
-        battery_pct: ("uplink_message.last_battery_percentage.value", battery.value.as_deref()),
+        decoded: (
+            "uplink_message.decoded_payload",
+            uplink.decoded_payload.as_deref(),
+        ),
+        battery_pct: (
+            "uplink_message.last_battery_percentage.value",
+            battery.value.as_deref(),
+        ),
         battery_time: battery.received_at.as_deref().and_then(read_time),
     }
     .into_events()

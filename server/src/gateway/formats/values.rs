@@ -21,7 +21,9 @@ fn read_scalar(raw: &RawValue) -> Option<String> {
     if json.starts_with(|c: char| c == '-' || c.is_ascii_digit()) {
         return Some(json.to_owned());
     }
-    serde_json::from_str::<String>(json).ok().map(|text| text.trim().to_owned())
+    serde_json::from_str::<String>(json)
+        .ok()
+        .map(|text| text.trim().to_owned())
 }
 
 pub fn require_scalar(validator: &mut Validator, field: &str, raw: Option<&RawValue>) -> String {
@@ -32,12 +34,20 @@ pub fn require_scalar(validator: &mut Validator, field: &str, raw: Option<&RawVa
     validator.require_text(field, &text.unwrap_or_default(), MAX_TEXT_LENGTH)
 }
 
-pub fn require_hardware_id(validator: &mut Validator, field: &str, raw: Option<&RawValue>) -> String {
+pub fn require_hardware_id(
+    validator: &mut Validator,
+    field: &str,
+    raw: Option<&RawValue>,
+) -> String {
     let text = require_scalar(validator, field, raw);
     check_hardware_id(validator, field, Some(&text)).unwrap_or_default()
 }
 
-pub fn require_time(validator: &mut Validator, field: &str, raw: Option<&RawValue>) -> DateTime<Utc> {
+pub fn require_time(
+    validator: &mut Validator,
+    field: &str,
+    raw: Option<&RawValue>,
+) -> DateTime<Utc> {
     let text = require_scalar(validator, field, raw);
     parse_time(&text).unwrap_or_else(|| {
         let lacks_offset = text.replacen(' ', "T", 1).parse::<NaiveDateTime>().is_ok();
@@ -59,25 +69,45 @@ fn parse_time(text: &str) -> Option<DateTime<Utc>> {
     let time = match text.parse::<f64>() {
         Ok(number) if !number.is_finite() => return None,
         Ok(number) => {
-            let microseconds_per_unit = if UNIX_MILLISECONDS.contains(&number) { 1e3 } else { 1e6 };
+            let microseconds_per_unit = if UNIX_MILLISECONDS.contains(&number) {
+                1e3
+            } else {
+                1e6
+            };
             DateTime::from_timestamp_micros((number * microseconds_per_unit).round() as i64)?
         }
         Err(_) => text.parse::<DateTime<FixedOffset>>().ok()?.to_utc(),
     };
-    (1..=9999).contains(&time.year()).then(|| truncate_to_microseconds(time))
+    (1..=9999)
+        .contains(&time.year())
+        .then(|| truncate_to_microseconds(time))
 }
 
 /// Reads "87", "87.4", "87,4" or "87 %" as 87.
 pub fn parse_battery_pct(text: &str) -> Option<i32> {
-    let number: f64 = text.trim().trim_end_matches('%').trim_end().replace(',', ".").parse().ok()?;
-    (0.0..=100.0).contains(&number).then(|| number.round() as i32)
+    let number: f64 = text
+        .trim()
+        .trim_end_matches('%')
+        .trim_end()
+        .replace(',', ".")
+        .parse()
+        .ok()?;
+    (0.0..=100.0)
+        .contains(&number)
+        .then(|| number.round() as i32)
 }
 
-pub fn read_battery_pct(field: &str, raw: Option<&RawValue>, warnings: &mut Vec<String>) -> Option<i32> {
+pub fn read_battery_pct(
+    field: &str,
+    raw: Option<&RawValue>,
+    warnings: &mut Vec<String>,
+) -> Option<i32> {
     let text = read_scalar(raw?);
     let battery_pct = text.as_deref().and_then(parse_battery_pct);
     if battery_pct.is_none() && text.as_deref() != Some("") {
-        warnings.push(format!("{field} was dropped: it must be a number from 0 to 100"));
+        warnings.push(format!(
+            "{field} was dropped: it must be a number from 0 to 100"
+        ));
     }
     battery_pct
 }
@@ -88,7 +118,9 @@ pub fn read_json(field: &str, raw: Option<&RawValue>, warnings: &mut Vec<String>
         warnings.push(describe_oversized_payload(field));
         return None;
     }
-    serde_json::from_str(json).map_err(|error| warnings.push(format!("{field} was dropped: {error}"))).ok()
+    serde_json::from_str(json)
+        .map_err(|error| warnings.push(format!("{field} was dropped: {error}")))
+        .ok()
 }
 
 /// Returns `payload` if it is small enough and `jsonb` can hold it.
@@ -111,7 +143,9 @@ fn contains_nul(value: &Value) -> bool {
     match value {
         Value::String(text) => text.contains('\0'),
         Value::Array(items) => items.iter().any(contains_nul),
-        Value::Object(members) => members.iter().any(|(key, value)| key.contains('\0') || contains_nul(value)),
+        Value::Object(members) => members
+            .iter()
+            .any(|(key, value)| key.contains('\0') || contains_nul(value)),
         _ => false,
     }
 }

@@ -32,7 +32,9 @@ pub fn apply_events(traps: &mut [LockedTrap], events: &[NewEvent], now: DateTime
             trap.last_heartbeat_at = trap.last_heartbeat_at.max(Some(event.occurred_at));
         }
         if event.kind == EventKind::Activation {
-            effects.notifications.push(record_activation(trap, event, now));
+            effects
+                .notifications
+                .push(record_activation(trap, event, now));
         }
     }
     effects
@@ -41,8 +43,15 @@ pub fn apply_events(traps: &mut [LockedTrap], events: &[NewEvent], now: DateTime
 fn record_signal(trap: &mut LockedTrap, now: DateTime<Utc>, effects: &mut Effects) {
     if let Some(lost_at) = trap.signal_lost_at.take() {
         let silence = format_duration(now - trap.last_seen_at.unwrap_or(lost_at));
-        let entry = NewLogEntry::for_trap(&trap.to_snapshot(), now, LogDetails::SignalRestored, "signal is back");
-        effects.log_entries.push(entry.with_detail(format!("Silent for {silence}")));
+        let entry = NewLogEntry::for_trap(
+            &trap.to_snapshot(),
+            now,
+            LogDetails::SignalRestored,
+            "signal is back",
+        );
+        effects
+            .log_entries
+            .push(entry.with_detail(format!("Silent for {silence}")));
         effects.restored_trap_ids.push(trap.id);
         trap.has_visible_change = true;
     }
@@ -52,13 +61,18 @@ fn record_signal(trap: &mut LockedTrap, now: DateTime<Utc>, effects: &mut Effect
 
 fn record_battery(trap: &mut LockedTrap, reading: BatteryReading, kind: EventKind) {
     if Some(reading.read_at) >= trap.battery_read_at {
-        trap.has_visible_change |= kind == EventKind::Battery || trap.battery_pct != Some(reading.pct);
+        trap.has_visible_change |=
+            kind == EventKind::Battery || trap.battery_pct != Some(reading.pct);
         trap.battery_pct = Some(reading.pct);
         trap.battery_read_at = Some(reading.read_at);
     }
 }
 
-fn record_activation(trap: &mut LockedTrap, event: &NewEvent, now: DateTime<Utc>) -> NewNotification {
+fn record_activation(
+    trap: &mut LockedTrap,
+    event: &NewEvent,
+    now: DateTime<Utc>,
+) -> NewNotification {
     trap.counter += 1;
     trap.pending_activation_id = Some(event.id);
     trap.last_activation_id = Some(event.id);

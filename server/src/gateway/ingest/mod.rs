@@ -40,16 +40,23 @@ pub async fn ingest_events(
 
     let effects = apply_events(&mut traps, &new_events, now);
     queries::update_traps(&mut transaction, &traps, &new_events).await?;
-    let restored_notification_ids = mark_signals_restored(&mut transaction, &effects.restored_trap_ids, now).await?;
+    let restored_notification_ids =
+        mark_signals_restored(&mut transaction, &effects.restored_trap_ids, now).await?;
     append_entries(&mut transaction, &effects.log_entries, now).await?;
     create_notifications(&mut transaction, &effects.notifications, now).await?;
     quarantine_events(&mut transaction, company_id, &unknown_events, now).await?;
     transaction.commit().await?;
 
     announce_effects(state, company_id, &traps, &effects);
-    state.live.publish(company_id, LiveResource::Notifications, restored_notification_ids);
+    state.live.publish(
+        company_id,
+        LiveResource::Notifications,
+        restored_notification_ids,
+    );
     if !unknown_events.is_empty() {
-        state.live.publish_all(company_id, LiveResource::QuarantinedDevices);
+        state
+            .live
+            .publish_all(company_id, LiveResource::QuarantinedDevices);
     }
     Ok(statuses)
 }
@@ -59,7 +66,11 @@ async fn lock_traps(
     company_id: Uuid,
     requests: &[Vec<IncomingEvent>],
 ) -> sqlx::Result<Vec<LockedTrap>> {
-    let keys: BTreeSet<_> = requests.iter().flatten().map(|event| event.hardware_key.as_str()).collect();
+    let keys: BTreeSet<_> = requests
+        .iter()
+        .flatten()
+        .map(|event| event.hardware_key.as_str())
+        .collect();
     let keys: Vec<_> = keys.into_iter().collect();
     let traps = queries::lock_traps(connection, company_id, &keys).await?;
     if traps.len() == keys.len() {
@@ -71,7 +82,11 @@ async fn lock_traps(
 }
 
 fn index_by_hardware_key(traps: &[LockedTrap]) -> HashMap<&str, usize> {
-    traps.iter().enumerate().map(|(index, trap)| (trap.hardware_key.as_str(), index)).collect()
+    traps
+        .iter()
+        .enumerate()
+        .map(|(index, trap)| (trap.hardware_key.as_str(), index))
+        .collect()
 }
 
 /// Splits the events into those of `traps` and those of unknown devices.
@@ -87,7 +102,13 @@ fn match_events<'a>(
             match trap_indexes.get(source.hardware_key.as_str()) {
                 Some(&trap_index) => {
                     let mapping = traps[trap_index].uplink_mapping.as_deref();
-                    events.push(NewEvent::new(source, (request_index, event_index), trap_index, mapping, now));
+                    events.push(NewEvent::new(
+                        source,
+                        (request_index, event_index),
+                        trap_index,
+                        mapping,
+                        now,
+                    ));
                 }
                 None => unknown_events.push(source),
             }
@@ -102,12 +123,15 @@ fn collect_statuses(
     inserted: &[NewEvent],
 ) -> Vec<Vec<EventStatus>> {
     let trap_indexes = index_by_hardware_key(traps);
-    let get_status_unless_inserted = |event: &IncomingEvent| match trap_indexes.get(event.hardware_key.as_str()) {
-        Some(_) => EventStatus::Duplicate,
-        None => EventStatus::Quarantined,
-    };
-    let mut statuses: Vec<Vec<_>> =
-        requests.iter().map(|request| request.iter().map(get_status_unless_inserted).collect()).collect();
+    let get_status_unless_inserted =
+        |event: &IncomingEvent| match trap_indexes.get(event.hardware_key.as_str()) {
+            Some(_) => EventStatus::Duplicate,
+            None => EventStatus::Quarantined,
+        };
+    let mut statuses: Vec<Vec<_>> = requests
+        .iter()
+        .map(|request| request.iter().map(get_status_unless_inserted).collect())
+        .collect();
     for event in inserted {
         statuses[event.request_index][event.event_index] = EventStatus::Accepted;
     }
@@ -116,8 +140,13 @@ fn collect_statuses(
 
 fn announce_effects(state: &AppState, company_id: Uuid, traps: &[LockedTrap], effects: &Effects) {
     announce_notifications(state, &effects.notifications);
-    let changed_ids = traps.iter().filter(|trap| trap.has_visible_change).map(|trap| trap.id);
-    state.live.publish(company_id, LiveResource::Traps, changed_ids);
+    let changed_ids = traps
+        .iter()
+        .filter(|trap| trap.has_visible_change)
+        .map(|trap| trap.id);
+    state
+        .live
+        .publish(company_id, LiveResource::Traps, changed_ids);
     if !effects.log_entries.is_empty() {
         state.live.publish_all(company_id, LiveResource::Log);
     }

@@ -91,8 +91,13 @@ impl<'a> NewEvent<'a> {
         mapping: Option<&UplinkMapping>,
         now: DateTime<Utc>,
     ) -> Self {
-        let is_plausible = (now - MAX_EVENT_AGE..=now + MAX_CLOCK_LEAD).contains(&source.device_time);
-        let occurred_at = if is_plausible { source.device_time } else { now };
+        let is_plausible =
+            (now - MAX_EVENT_AGE..=now + MAX_CLOCK_LEAD).contains(&source.device_time);
+        let occurred_at = if is_plausible {
+            source.device_time
+        } else {
+            now
+        };
         Self {
             id: Uuid::now_v7(),
             source,
@@ -100,14 +105,24 @@ impl<'a> NewEvent<'a> {
             event_index,
             trap_index,
             kind: source.kind,
-            activation_index: if source.is_join { JOIN_ACTIVATION_INDEX } else { 0 },
+            activation_index: if source.is_join {
+                JOIN_ACTIVATION_INDEX
+            } else {
+                0
+            },
             occurred_at,
             battery: read_battery(source, mapping, occurred_at),
         }
     }
 
     pub fn derive_activation(&self, activation_index: i32) -> Self {
-        Self { id: Uuid::now_v7(), kind: EventKind::Activation, activation_index, battery: None, ..*self }
+        Self {
+            id: Uuid::now_v7(),
+            kind: EventKind::Activation,
+            activation_index,
+            battery: None,
+            ..*self
+        }
     }
 }
 
@@ -118,12 +133,23 @@ fn read_battery(
     occurred_at: DateTime<Utc>,
 ) -> Option<BatteryReading> {
     let mapped_path = mapping.and_then(|mapping| mapping.battery_pct_field.as_deref());
-    let mapped_text = source.uplink.as_ref().zip(mapped_path).and_then(|(fields, path)| fields.get(path));
+    let mapped_text = source
+        .uplink
+        .as_ref()
+        .zip(mapped_path)
+        .and_then(|(fields, path)| fields.get(path));
     match mapped_text.and_then(parse_battery_pct) {
-        Some(pct) => Some(BatteryReading { pct, read_at: occurred_at }),
+        Some(pct) => Some(BatteryReading {
+            pct,
+            read_at: occurred_at,
+        }),
         None => {
-            let read_at = source.battery_time.map_or(occurred_at, |time| time.min(occurred_at));
-            source.battery_pct.map(|pct| BatteryReading { pct, read_at })
+            let read_at = source
+                .battery_time
+                .map_or(occurred_at, |time| time.min(occurred_at));
+            source
+                .battery_pct
+                .map(|pct| BatteryReading { pct, read_at })
         }
     }
 }

@@ -12,7 +12,9 @@ const MAX_UPLINK_PATHS: usize = 64;
 impl UplinkMapping {
     /// The path of the field that reveals activations.
     pub fn get_detection_field(&self) -> Option<&str> {
-        self.state_field.as_deref().or(self.counter_field.as_deref())
+        self.state_field
+            .as_deref()
+            .or(self.counter_field.as_deref())
     }
 }
 
@@ -24,7 +26,10 @@ enum Report {
 
 /// Updates the traps' levels and baselines from the uplinks among `events`, and returns the revealed activations.
 pub fn apply_uplinks<'a>(traps: &mut [LockedTrap], events: &[NewEvent<'a>]) -> Vec<NewEvent<'a>> {
-    let mut uplinks: Vec<_> = events.iter().filter_map(|event| Some((event, event.source.uplink.as_ref()?))).collect();
+    let mut uplinks: Vec<_> = events
+        .iter()
+        .filter_map(|event| Some((event, event.source.uplink.as_ref()?)))
+        .collect();
     // Concurrent requests are merged in arbitrary order.
     uplinks.sort_by_key(|(event, _)| event.occurred_at);
 
@@ -32,10 +37,15 @@ pub fn apply_uplinks<'a>(traps: &mut [LockedTrap], events: &[NewEvent<'a>]) -> V
     for (event, fields) in uplinks {
         let trap = &mut traps[event.trap_index];
         record_paths(trap, fields);
-        let report = trap.uplink_mapping.as_deref().and_then(|mapping| read_report(mapping, fields));
+        let report = trap
+            .uplink_mapping
+            .as_deref()
+            .and_then(|mapping| read_report(mapping, fields));
         if let Some(report) = report.filter(|_| Some(event.occurred_at) >= trap.last_uplink_at) {
             trap.last_uplink_at = Some(event.occurred_at);
-            activations.extend((0..apply_report(trap, report)).map(|index| event.derive_activation(index)));
+            activations.extend(
+                (0..apply_report(trap, report)).map(|index| event.derive_activation(index)),
+            );
         }
     }
     activations
@@ -43,11 +53,20 @@ pub fn apply_uplinks<'a>(traps: &mut [LockedTrap], events: &[NewEvent<'a>]) -> V
 
 /// The mapped field is recorded beyond the limit, because its absence is a detection problem.
 fn record_paths(trap: &mut LockedTrap, fields: &DecodedFields) {
-    let mapped_path = trap.uplink_mapping.as_deref().and_then(UplinkMapping::get_detection_field);
+    let mapped_path = trap
+        .uplink_mapping
+        .as_deref()
+        .and_then(UplinkMapping::get_detection_field);
     for (path, _) in fields.iter() {
-        let is_mapped = mapped_path.is_some_and(|mapped_path| mapped_path.eq_ignore_ascii_case(path));
+        let is_mapped =
+            mapped_path.is_some_and(|mapped_path| mapped_path.eq_ignore_ascii_case(path));
         let has_capacity = is_mapped || trap.uplink_paths.len() < MAX_UPLINK_PATHS;
-        if has_capacity && !trap.uplink_paths.iter().any(|known| known.eq_ignore_ascii_case(path)) {
+        if has_capacity
+            && !trap
+                .uplink_paths
+                .iter()
+                .any(|known| known.eq_ignore_ascii_case(path))
+        {
             trap.uplink_paths.push(path.to_owned());
             trap.has_visible_change = true;
         }
@@ -58,10 +77,15 @@ fn record_paths(trap: &mut LockedTrap, fields: &DecodedFields) {
 fn read_report(mapping: &UplinkMapping, fields: &DecodedFields) -> Option<Report> {
     let value = fields.get(mapping.get_detection_field()?)?;
     if mapping.state_field.is_none() {
-        return value.trim().parse::<u32>().ok().map(|count| Report::Counter(count.into()));
+        return value
+            .trim()
+            .parse::<u32>()
+            .ok()
+            .map(|count| Report::Counter(count.into()));
     }
     let value = normalize_state(value);
-    let is_listed = |values: &[String]| values.iter().any(|listed| normalize_state(listed) == value);
+    let is_listed =
+        |values: &[String]| values.iter().any(|listed| normalize_state(listed) == value);
     let is_triggered = is_listed(&mapping.triggered_values);
     let is_armed = mapping.armed_values.is_empty() || is_listed(&mapping.armed_values);
     (is_triggered || is_armed).then_some(Report::Level { is_triggered })
@@ -72,7 +96,9 @@ fn normalize_state(value: &str) -> String {
     match value.trim().to_lowercase().as_str() {
         "true" => "1".to_owned(),
         "false" => "0".to_owned(),
-        text => text.parse::<f64>().map_or_else(|_| text.to_owned(), |number| number.to_string()),
+        text => text
+            .parse::<f64>()
+            .map_or_else(|_| text.to_owned(), |number| number.to_string()),
     }
 }
 
@@ -84,7 +110,11 @@ fn apply_report(trap: &mut LockedTrap, report: Report) -> i32 {
             (trap.reported_triggered, trap.rearmed) = (is_triggered, false);
             (is_triggered && !was_triggered).into()
         }
-        Report::Counter(count) => match trap.counter_baseline.replace(count).map(|baseline| count - baseline) {
+        Report::Counter(count) => match trap
+            .counter_baseline
+            .replace(count)
+            .map(|baseline| count - baseline)
+        {
             None | Some(..=0) => 0,
             Some(increase @ ..=MAX_COUNTER_INCREASE) => increase as i32,
             Some(_) => 1,

@@ -6,5 +6,7 @@ mod model;
 mod needs;
 mod queries;
 
-pub use model::{ConsumableStatus, DueStatus, ServiceFacts, ServiceNeed, ServiceNeedKind, ServiceStatus};
+pub use model::{
+    ConsumableStatus, DueStatus, ServiceFacts, ServiceNeed, ServiceNeedKind, ServiceStatus,
+};
 pub use queries::load_service_statuses;

@@ -31,33 +31,63 @@ pub async fn load_service_statuses(
         .into_iter()
         .map(|trap_type| {
             let inspection_interval_days = trap_type.inspection_interval_days;
-            (trap_type.id, ServiceRules { consumables: trap_type.consumables.0, inspection_interval_days })
+            (
+                trap_type.id,
+                ServiceRules {
+                    consumables: trap_type.consumables.0,
+                    inspection_interval_days,
+                },
+            )
         })
         .collect();
     let rules = collect_column(traps, |trap| &rules_by_type_id[&trap.type_id]);
 
     let mut histories = load_last_visits(connection, traps).await?;
-    let lookups: Vec<_> = (0..traps.len()).flat_map(|index| list_lookups(index, &traps[index], rules[index])).collect();
-    for (lookup, history) in lookups.iter().zip(load_consumables(connection, traps, &lookups, now).await?) {
-        histories[lookup.trap_index].consumables.push((lookup.kind, history));
+    let lookups: Vec<_> = (0..traps.len())
+        .flat_map(|index| list_lookups(index, &traps[index], rules[index]))
+        .collect();
+    for (lookup, history) in lookups
+        .iter()
+        .zip(load_consumables(connection, traps, &lookups, now).await?)
+    {
+        histories[lookup.trap_index]
+            .consumables
+            .push((lookup.kind, history));
     }
-    Ok((0..traps.len()).map(|index| get_service_status(&traps[index], rules[index], &histories[index], now)).collect())
+    Ok((0..traps.len())
+        .map(|index| get_service_status(&traps[index], rules[index], &histories[index], now))
+        .collect())
 }
 
-fn list_lookups(trap_index: usize, trap: &ServiceFacts, rules: &ServiceRules) -> Vec<ConsumableLookup> {
+fn list_lookups(
+    trap_index: usize,
+    trap: &ServiceFacts,
+    rules: &ServiceRules,
+) -> Vec<ConsumableLookup> {
     let mut lookups = collect_column(&rules.consumables, |rule| ConsumableLookup {
         trap_index,
         kind: rule.kind,
         has_capacity: rule.activation_capacity.is_some(),
     });
     // A battery change hides an earlier reading even when the type lists no battery.
-    if trap.battery_pct.is_some() && lookups.iter().all(|lookup| lookup.kind != ConsumableKind::Battery) {
-        lookups.push(ConsumableLookup { trap_index, kind: ConsumableKind::Battery, has_capacity: false });
+    if trap.battery_pct.is_some()
+        && lookups
+            .iter()
+            .all(|lookup| lookup.kind != ConsumableKind::Battery)
+    {
+        lookups.push(ConsumableLookup {
+            trap_index,
+            kind: ConsumableKind::Battery,
+            has_capacity: false,
+        });
     }
     lookups
 }
 
-async fn load_last_visits(connection: &mut PgConnection, traps: &[ServiceFacts]) -> sqlx::Result<Vec<ServiceHistory>> {
+async fn load_last_visits(
+    connection: &mut PgConnection,
+    traps: &[ServiceFacts],
+) -> sqlx::Result<Vec<ServiceHistory>> {
     let last_visit_times = sqlx::query_scalar!(
         "SELECT (SELECT max(at) FROM visit_traps WHERE trap_id = trap.id AND NOT voided)
          FROM unnest($1::uuid[]) WITH ORDINALITY AS trap (id, index)
@@ -66,7 +96,12 @@ async fn load_last_visits(connection: &mut PgConnection, traps: &[ServiceFacts])
     )
     .fetch_all(connection)
     .await?;
-    Ok(collect_column(&last_visit_times, |&last_visit_at| ServiceHistory { last_visit_at, consumables: Vec::new() }))
+    Ok(collect_column(&last_visit_times, |&last_visit_at| {
+        ServiceHistory {
+            last_visit_at,
+            consumables: Vec::new(),
+        }
+    }))
 }
 
 /// Returns one history per lookup, in the same order. Activations are counted only where there is a capacity.

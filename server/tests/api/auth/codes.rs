@@ -26,7 +26,11 @@ async fn code_works_once(pool: PgPool) {
     let owner = app.create_owner().await;
     let code = app.request_code(&sink, &owner.email).await;
 
-    let responses = join_all([app.verify_code(&owner.email, &code), app.verify_code(&owner.email, &code)]).await;
+    let responses = join_all([
+        app.verify_code(&owner.email, &code),
+        app.verify_code(&owner.email, &code),
+    ])
+    .await;
 
     let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
     statuses.sort();
@@ -42,7 +46,9 @@ async fn code_works_for_10_minutes(pool: PgPool) {
     app.clock.advance(TimeDelta::seconds(599));
     app.verify_code(EMAIL, &code).await.expect_status(200);
     app.clock.advance(TimeDelta::seconds(1));
-    app.verify_code("jon@example.com", &other_code).await.expect_error(401, "invalid_code");
+    app.verify_code("jon@example.com", &other_code)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[sqlx::test]
@@ -50,7 +56,12 @@ async fn pasted_code_may_contain_spaces(pool: PgPool) {
     let (app, sink) = TestApp::with_smtp_sink(pool).await;
     let code = app.request_code(&sink, EMAIL).await;
 
-    app.verify_code(" Mara@example.com", &format!(" {} {}\n", &code[..3], &code[3..])).await.expect_status(200);
+    app.verify_code(
+        " Mara@example.com",
+        &format!(" {} {}\n", &code[..3], &code[3..]),
+    )
+    .await
+    .expect_status(200);
 }
 
 #[sqlx::test]
@@ -59,7 +70,9 @@ async fn next_code_replaces_the_previous_one(pool: PgPool) {
     let previous_code = app.request_code(&sink, EMAIL).await;
     let next_code = app.request_code(&sink, EMAIL).await;
 
-    app.verify_code(EMAIL, &previous_code).await.expect_error(401, "invalid_code");
+    app.verify_code(EMAIL, &previous_code)
+        .await
+        .expect_error(401, "invalid_code");
     app.verify_code(EMAIL, &next_code).await.expect_status(200);
 }
 
@@ -70,11 +83,15 @@ async fn of_32_concurrent_guesses_5_are_compared(pool: PgPool) {
 
     let responses = join_all((0..32).map(|_| app.verify_code(EMAIL, get_wrong_code(&code)))).await;
 
-    let attempt_count: i32 =
-        sqlx::query_scalar("SELECT attempt_count FROM one_time_codes").fetch_one(&pool).await.unwrap();
+    let attempt_count: i32 = sqlx::query_scalar("SELECT attempt_count FROM one_time_codes")
+        .fetch_one(&pool)
+        .await
+        .unwrap();
     assert_eq!(attempt_count, 5);
     assert!(responses.iter().all(|response| response.status == 401));
-    app.verify_code(EMAIL, &code).await.expect_error(401, "invalid_code");
+    app.verify_code(EMAIL, &code)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[sqlx::test]
@@ -88,7 +105,9 @@ async fn address_gets_5_codes_in_any_hour(pool: PgPool) {
     app.clock.advance(TimeDelta::minutes(1));
     app.request_code(&sink, EMAIL).await;
 
-    app.post_anonymously("/auth/code/request", json!({ "email": EMAIL })).await.expect_error(429, "throttled");
+    app.post_anonymously("/auth/code/request", json!({ "email": EMAIL }))
+        .await
+        .expect_error(429, "throttled");
 }
 
 #[sqlx::test]
@@ -97,12 +116,16 @@ async fn twenty_failures_block_codes_for_a_day(pool: PgPool) {
     for _ in 0..4 {
         let code = app.request_code(&sink, EMAIL).await;
         for _ in 0..5 {
-            app.verify_code(EMAIL, get_wrong_code(&code)).await.expect_status(401);
+            app.verify_code(EMAIL, get_wrong_code(&code))
+                .await
+                .expect_status(401);
         }
     }
 
     let code = app.request_code(&sink, EMAIL).await;
-    app.verify_code(EMAIL, &code).await.expect_error(429, "throttled");
+    app.verify_code(EMAIL, &code)
+        .await
+        .expect_error(429, "throttled");
     app.clock.advance(TimeDelta::days(1));
     app.prove_address(&sink, EMAIL).await;
 }
@@ -111,7 +134,10 @@ async fn twenty_failures_block_codes_for_a_day(pool: PgPool) {
 async fn first_proof_locks_out_whoever_registered_the_address(pool: PgPool) {
     let (app, sink) = TestApp::with_smtp_sink(pool).await;
     let registrant = app.open_session(&app.sign_up(EMAIL).await.expect_status(201));
-    registrant.patch("/me", json!({ "alertEmail": "other@example.com" })).await.expect_status(200);
+    registrant
+        .patch("/me", json!({ "alertEmail": "other@example.com" }))
+        .await
+        .expect_status(200);
 
     let session = app.prove_address(&sink, EMAIL).await;
 
@@ -149,5 +175,7 @@ async fn silent_smtp_server_makes_the_request_unavailable(pool: PgPool) {
     let (app, sink) = TestApp::with_smtp_sink(pool).await;
     sink.stop_answering();
 
-    app.post_anonymously("/auth/code/request", json!({ "email": EMAIL })).await.expect_error(503, "unavailable");
+    app.post_anonymously("/auth/code/request", json!({ "email": EMAIL }))
+        .await
+        .expect_error(503, "unavailable");
 }

@@ -11,7 +11,10 @@ async fn logout_ends_only_its_session(pool: PgPool) {
     let owner = app.create_owner().await;
     let other_client = app.open_session(&app.prove_address(&sink, &owner.email).await);
 
-    owner.post("/auth/logout", json!({})).await.expect_status(204);
+    owner
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_status(204);
 
     owner.get("/me").await.expect_error(401, "unauthenticated");
     other_client.get("/me").await.expect_status(200);
@@ -31,10 +34,15 @@ async fn session_lasts_30_days_from_its_last_use(pool: PgPool) {
 #[sqlx::test]
 async fn token_signed_with_another_secret_is_refused(pool: PgPool) {
     let app = TestApp::new(pool.clone());
-    let other_app = TestApp::builder(pool).with_variable("JWT_SECRET", "another-secret-of-at-least-32-bytes").build();
+    let other_app = TestApp::builder(pool)
+        .with_variable("JWT_SECRET", "another-secret-of-at-least-32-bytes")
+        .build();
     let owner = other_app.create_owner().await;
 
-    app.create_client(owner.token.as_deref().unwrap()).get("/me").await.expect_error(401, "unauthenticated");
+    app.create_client(owner.token.as_deref().unwrap())
+        .get("/me")
+        .await
+        .expect_error(401, "unauthenticated");
 }
 
 #[sqlx::test]
@@ -42,12 +50,14 @@ async fn cleanup_deletes_only_expired_records(pool: PgPool) {
     let (app, sink) = TestApp::with_smtp_sink(pool.clone()).await;
     for _ in 0..2 {
         app.clock.advance(TimeDelta::days(30));
-        app.request_code(&sink, &app.create_owner().await.email).await;
+        app.request_code(&sink, &app.create_owner().await.email)
+            .await;
     }
 
     delete_expired_records(&pool, app.now()).await.unwrap();
 
-    let query = "SELECT ARRAY[(SELECT count(*) FROM sessions), (SELECT count(*) FROM one_time_codes),
+    let query =
+        "SELECT ARRAY[(SELECT count(*) FROM sessions), (SELECT count(*) FROM one_time_codes),
                               (SELECT count(*) FROM throttles)]";
     let row_counts: Vec<i64> = sqlx::query_scalar(query).fetch_one(&pool).await.unwrap();
     assert_eq!(row_counts, [1, 1, 1]);

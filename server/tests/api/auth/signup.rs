@@ -37,7 +37,9 @@ async fn address_is_taken_in_any_letter_case(pool: PgPool) {
     let app = TestApp::new(pool);
     app.sign_up(EMAIL).await.expect_status(201);
 
-    app.sign_up("MARA@example.com").await.expect_error(409, "email_taken");
+    app.sign_up("MARA@example.com")
+        .await
+        .expect_error(409, "email_taken");
 }
 
 #[sqlx::test]
@@ -45,7 +47,11 @@ async fn invalid_signup_names_every_field(pool: PgPool) {
     let app = TestApp::new(pool);
 
     let request = json!({ "name": " ", "email": "mara", "password": "1234567" });
-    let errors = app.post_anonymously("/auth/signup", request).await.expect_error(422, "invalid")["fieldErrors"].take();
+    let errors = app
+        .post_anonymously("/auth/signup", request)
+        .await
+        .expect_error(422, "invalid")["fieldErrors"]
+        .take();
 
     let codes = ["name", "email", "password", "companyName"].map(|field| &errors[field]["code"]);
     assert_eq!(codes, ["required", "invalid", "too_short", "required"]);
@@ -54,11 +60,14 @@ async fn invalid_signup_names_every_field(pool: PgPool) {
 #[sqlx::test]
 async fn password_length_is_counted_in_characters(pool: PgPool) {
     let app = TestApp::new(pool);
-    let build_request =
-        |length| json!({ "name": "Mara", "companyName": "Lind", "email": EMAIL, "password": "ø".repeat(length) });
+    let build_request = |length| json!({ "name": "Mara", "companyName": "Lind", "email": EMAIL, "password": "ø".repeat(length) });
 
-    app.post_anonymously("/auth/signup", build_request(201)).await.expect_field_error("password", "too_long");
-    app.post_anonymously("/auth/signup", build_request(200)).await.expect_status(201);
+    app.post_anonymously("/auth/signup", build_request(201))
+        .await
+        .expect_field_error("password", "too_long");
+    app.post_anonymously("/auth/signup", build_request(200))
+        .await
+        .expect_status(201);
 }
 
 #[sqlx::test]
@@ -67,7 +76,10 @@ async fn signup_token_creates_an_account_without_a_password(pool: PgPool) {
     let grant = app.prove_address(&sink, EMAIL).await;
 
     let request = json!({ "name": "Mara", "companyName": "Lind", "signupToken": grant["signupToken"], "email": "other@example.com" });
-    let session = app.post_anonymously("/auth/signup", request).await.expect_status(201);
+    let session = app
+        .post_anonymously("/auth/signup", request)
+        .await
+        .expect_status(201);
 
     assert_eq!(session["user"]["email"], EMAIL);
     assert_eq!(session["user"]["hasPassword"], false);
@@ -79,9 +91,12 @@ async fn signup_token_expires_after_30_minutes(pool: PgPool) {
     let grant = app.prove_address(&sink, EMAIL).await;
     app.clock.advance(TimeDelta::minutes(30));
 
-    let request = json!({ "name": "Mara", "companyName": "Lind", "signupToken": grant["signupToken"] });
+    let request =
+        json!({ "name": "Mara", "companyName": "Lind", "signupToken": grant["signupToken"] });
 
-    app.post_anonymously("/auth/signup", request).await.expect_error(401, "invalid_code");
+    app.post_anonymously("/auth/signup", request)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[sqlx::test]

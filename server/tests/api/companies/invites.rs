@@ -7,7 +7,10 @@ use crate::support::*;
 pub const INVITED_EMAIL: &str = "tom@example.com";
 
 pub async fn create_invite(owner: &Account) -> Value {
-    owner.post("/invites", json!({ "email": " Tom@Example.com " })).await.expect_status(201)
+    owner
+        .post("/invites", json!({ "email": " Tom@Example.com " }))
+        .await
+        .expect_status(201)
 }
 
 pub fn format_path(invite: &Value) -> String {
@@ -15,7 +18,9 @@ pub fn format_path(invite: &Value) -> String {
 }
 
 async fn resend_invite(owner: &Account, invite: &Value) -> TestResponse {
-    owner.post(&format!("{}/resend", format_path(invite)), json!({})).await
+    owner
+        .post(&format!("{}/resend", format_path(invite)), json!({}))
+        .await
 }
 
 #[sqlx::test]
@@ -26,7 +31,10 @@ async fn invite_mail_names_the_inviter_and_the_company(pool: PgPool) {
     app.send_due_deliveries().await;
 
     assert_eq!(sink.list_recipients(), [INVITED_EMAIL]);
-    assert_eq!(sink.get_last_mail().subject, "Olivia Owner invited you to Acme Pest Control on Trapward");
+    assert_eq!(
+        sink.get_last_mail().subject,
+        "Olivia Owner invited you to Acme Pest Control on Trapward"
+    );
 }
 
 #[sqlx::test]
@@ -35,10 +43,15 @@ async fn conflicting_invite_says_what_the_address_already_has(pool: PgPool) {
     let (owner, other_owner) = (app.create_owner().await, app.create_owner().await);
     create_invite(&owner).await;
 
-    for (email, expected_code) in
-        [(INVITED_EMAIL, "invite_pending"), (&owner.email, "already_member"), (&other_owner.email, "email_taken")]
-    {
-        owner.post("/invites", json!({ "email": email })).await.expect_error(409, expected_code);
+    for (email, expected_code) in [
+        (INVITED_EMAIL, "invite_pending"),
+        (&owner.email, "already_member"),
+        (&other_owner.email, "email_taken"),
+    ] {
+        owner
+            .post("/invites", json!({ "email": email }))
+            .await
+            .expect_error(409, expected_code);
     }
     assert_eq!(owner.list("/invites").await.len(), 1);
 }
@@ -90,7 +103,9 @@ async fn address_gets_5_invite_mails_an_hour(pool: PgPool) {
         resend_invite(&owner, &invite).await.expect_status(200);
     }
 
-    resend_invite(&owner, &invite).await.expect_error(429, "throttled");
+    resend_invite(&owner, &invite)
+        .await
+        .expect_error(429, "throttled");
 }
 
 #[sqlx::test]
@@ -112,7 +127,12 @@ async fn invite_of_another_company_is_not_found(pool: PgPool) {
     let invite = create_invite(&app.create_owner().await).await;
     let other_owner = app.create_owner().await;
 
-    resend_invite(&other_owner, &invite).await.expect_status(404);
-    other_owner.delete(&format_path(&invite)).await.expect_status(404);
+    resend_invite(&other_owner, &invite)
+        .await
+        .expect_status(404);
+    other_owner
+        .delete(&format_path(&invite))
+        .await
+        .expect_status(404);
     assert!(other_owner.list("/invites").await.is_empty());
 }

@@ -43,7 +43,9 @@ async fn proven_address_joins_as_a_technician(pool: PgPool) {
 async fn password_signup_with_an_invited_address_is_sent_to_the_code_flow(pool: PgPool) {
     let (app, ..) = create_app_with_invite(pool).await;
 
-    app.sign_up(INVITED_EMAIL).await.expect_error(409, "invite_pending");
+    app.sign_up(INVITED_EMAIL)
+        .await
+        .expect_error(409, "invite_pending");
 }
 
 #[sqlx::test]
@@ -52,7 +54,9 @@ async fn knowing_the_address_and_the_invite_id_is_not_enough_to_join(pool: PgPoo
 
     let request = json!({ "name": "Tom", "email": INVITED_EMAIL, "password": PASSWORD, "inviteId": invite["id"] });
 
-    app.post_anonymously("/auth/signup", request).await.expect_field_error("signupToken", "required");
+    app.post_anonymously("/auth/signup", request)
+        .await
+        .expect_field_error("signupToken", "required");
 }
 
 #[sqlx::test]
@@ -60,7 +64,9 @@ async fn proof_of_another_address_is_not_enough_to_join(pool: PgPool) {
     let (app, sink, _, invite) = create_app_with_invite(pool).await;
     let grant = app.prove_address(&sink, "other@example.com").await;
 
-    join_company(&app, &grant, &invite).await.expect_error(404, "not_found");
+    join_company(&app, &grant, &invite)
+        .await
+        .expect_error(404, "not_found");
 }
 
 #[sqlx::test]
@@ -71,7 +77,9 @@ async fn expired_invite_is_refused_as_expired(pool: PgPool) {
     let grant = app.prove_address(&sink, INVITED_EMAIL).await;
 
     assert_eq!(grant["invites"][0]["status"], "expired");
-    join_company(&app, &grant, &invite).await.expect_error(409, "invite_expired");
+    join_company(&app, &grant, &invite)
+        .await
+        .expect_error(409, "invite_expired");
 }
 
 #[sqlx::test]
@@ -81,7 +89,9 @@ async fn revoked_invite_is_refused_as_revoked(pool: PgPool) {
 
     owner.delete(&format_path(&invite)).await.expect_status(204);
 
-    join_company(&app, &grant, &invite).await.expect_error(409, "invite_revoked");
+    join_company(&app, &grant, &invite)
+        .await
+        .expect_error(409, "invite_revoked");
 }
 
 #[sqlx::test]
@@ -91,7 +101,9 @@ async fn deleting_the_last_account_revokes_its_invites(pool: PgPool) {
 
     owner.delete("/me").await.expect_status(204);
 
-    join_company(&app, &grant, &invite).await.expect_error(409, "invite_revoked");
+    join_company(&app, &grant, &invite)
+        .await
+        .expect_error(409, "invite_revoked");
 }
 
 #[sqlx::test]
@@ -100,7 +112,10 @@ async fn removed_technician_cannot_use_their_invite_again(pool: PgPool) {
     let grant = app.prove_address(&sink, INVITED_EMAIL).await;
     let session = join_company(&app, &grant, &invite).await.expect_status(201);
 
-    owner.delete(&format!("/members/{}", get_id(&session["user"]))).await.expect_status(204);
+    owner
+        .delete(&format!("/members/{}", get_id(&session["user"])))
+        .await
+        .expect_status(204);
 
     join_company(&app, &grant, &invite).await.expect_status(409);
 }

@@ -9,8 +9,13 @@ async fn profile_patch_changes_only_the_given_fields(pool: PgPool) {
     let owner = app.create_owner().await;
     let mut expected = owner.get("/me").await.expect_status(200);
 
-    let user =
-        owner.patch("/me", json!({ "name": " Liv ", "alertEmail": " Duty@Example.com" })).await.expect_status(200);
+    let user = owner
+        .patch(
+            "/me",
+            json!({ "name": " Liv ", "alertEmail": " Duty@Example.com" }),
+        )
+        .await
+        .expect_status(200);
 
     (expected["name"], expected["alertEmail"]) = (json!("Liv"), json!("duty@example.com"));
     assert_eq!(user, expected);
@@ -22,8 +27,14 @@ async fn blank_alert_address_restores_the_sign_in_address(pool: PgPool) {
     let owner = app.create_owner().await;
 
     for blank in [json!(" "), json!(null)] {
-        owner.patch("/me", json!({ "alertEmail": "duty@example.com" })).await.expect_status(200);
-        let user = owner.patch("/me", json!({ "alertEmail": blank })).await.expect_status(200);
+        owner
+            .patch("/me", json!({ "alertEmail": "duty@example.com" }))
+            .await
+            .expect_status(200);
+        let user = owner
+            .patch("/me", json!({ "alertEmail": blank }))
+            .await
+            .expect_status(200);
         assert_eq!(user["alertEmail"], owner.email);
     }
 }
@@ -35,10 +46,17 @@ async fn invalid_profile_field_is_named(pool: PgPool) {
 
     for (field, value, expected_code) in [
         ("name", " ", "required"),
-        ("alertEmail", "a@example.com\r\nBcc: b@example.com", "invalid"),
+        (
+            "alertEmail",
+            "a@example.com\r\nBcc: b@example.com",
+            "invalid",
+        ),
         ("timeZone", "Mars/Olympus", "invalid"),
     ] {
-        owner.patch("/me", json!({ field: value })).await.expect_field_error(field, expected_code);
+        owner
+            .patch("/me", json!({ field: value }))
+            .await
+            .expect_field_error(field, expected_code);
     }
 }
 
@@ -48,10 +66,19 @@ async fn technician_reads_what_the_owner_set_for_the_company(pool: PgPool) {
     let owner = app.create_owner().await;
     let technician = app.create_technician(&owner, "Tom Berg").await;
 
-    owner.patch("/company", json!({ "name": "Berg & Co", "signalTimeoutMin": 15 })).await.expect_status(200);
+    owner
+        .patch(
+            "/company",
+            json!({ "name": "Berg & Co", "signalTimeoutMin": 15 }),
+        )
+        .await
+        .expect_status(200);
 
     let company = technician.get("/company").await.expect_status(200);
-    assert_eq!((&company["name"], &company["signalTimeoutMin"]), (&json!("Berg & Co"), &json!(15)));
+    assert_eq!(
+        (&company["name"], &company["signalTimeoutMin"]),
+        (&json!("Berg & Co"), &json!(15))
+    );
 }
 
 #[sqlx::test]
@@ -60,7 +87,9 @@ async fn signal_timeout_outside_15_to_1440_minutes_is_refused(pool: PgPool) {
     let owner = app.create_owner().await;
 
     for minutes in [14, 1_441] {
-        let response = owner.patch("/company", json!({ "signalTimeoutMin": minutes })).await;
+        let response = owner
+            .patch("/company", json!({ "signalTimeoutMin": minutes }))
+            .await;
         response.expect_field_error("signalTimeoutMin", "out_of_range");
     }
 }

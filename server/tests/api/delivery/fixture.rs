@@ -28,8 +28,18 @@ impl AlertFixture {
         let owner = app.create_owner().await;
         let gateway = app.create_gateway(&owner).await;
         let customer = owner.create_customer("Mill Bakery").await;
-        let trap = owner.create_trap(&customer, "T-01", json!({ "locationNote": "Flour store" })).await;
-        let fixture = Self { app, sink, relay, owner, gateway, customer, trap };
+        let trap = owner
+            .create_trap(&customer, "T-01", json!({ "locationNote": "Flour store" }))
+            .await;
+        let fixture = Self {
+            app,
+            sink,
+            relay,
+            owner,
+            gateway,
+            customer,
+            trap,
+        };
         fixture.set_relay_logs(json!([])).await;
         fixture
     }
@@ -37,19 +47,29 @@ impl AlertFixture {
     /// Also forgets the pushes received so far.
     pub async fn set_relay_response(&self, response: ResponseTemplate) {
         self.relay.reset().await;
-        Mock::given(method("POST")).and(path("/api/push")).respond_with(response).mount(&self.relay).await;
+        Mock::given(method("POST"))
+            .and(path("/api/push"))
+            .respond_with(response)
+            .mount(&self.relay)
+            .await;
     }
 
     pub async fn set_relay_logs(&self, logs: Value) {
-        self.set_relay_response(ResponseTemplate::new(200).set_body_json(json!({ "success": "ok", "logs": logs })))
-            .await;
+        self.set_relay_response(
+            ResponseTemplate::new(200).set_body_json(json!({ "success": "ok", "logs": logs })),
+        )
+        .await;
     }
 
     /// Returns the notification objects of every request to the relay.
     pub async fn list_pushes(&self) -> Vec<Value> {
         let requests = self.relay.received_requests().await.unwrap();
-        let bodies = requests.iter().map(|request| request.body_json::<Value>().unwrap());
-        bodies.flat_map(|body| body["notifications"].as_array().unwrap().clone()).collect()
+        let bodies = requests
+            .iter()
+            .map(|request| request.body_json::<Value>().unwrap());
+        bodies
+            .flat_map(|body| body["notifications"].as_array().unwrap().clone())
+            .collect()
     }
 
     /// Posts activations of T-01 in one request.
@@ -58,7 +78,13 @@ impl AlertFixture {
             let device_time = self.app.now() + TimeDelta::seconds(index);
             json!({ "hardwareId": self.trap["hardwareId"], "kind": "activation", "deviceTime": device_time })
         };
-        self.gateway.post("/gateway/events", (0..activation_count).map(build_event).collect()).await.expect_status(200);
+        self.gateway
+            .post(
+                "/gateway/events",
+                (0..activation_count).map(build_event).collect(),
+            )
+            .await
+            .expect_status(200);
     }
 
     pub async fn list_notifications(&self) -> Vec<Value> {

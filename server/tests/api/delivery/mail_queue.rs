@@ -48,7 +48,10 @@ async fn mail_fails_after_three_retries_with_growing_delays(pool: PgPool) {
         (300, 4, "failed"),
         (3_600, 4, "failed"),
     ] {
-        fixture.app.clock.advance(TimeDelta::seconds(elapsed_seconds));
+        fixture
+            .app
+            .clock
+            .advance(TimeDelta::seconds(elapsed_seconds));
         fixture.app.send_due_deliveries().await;
         assert_eq!(fixture.sink.count_connections(), expected_attempt_count);
         assert_eq!(fixture.get_email_status().await, expected_status);
@@ -65,13 +68,19 @@ async fn failure_is_logged_for_the_trap(pool: PgPool) {
     let entries = fixture.owner.list("/log?kind=email_failed").await;
     assert_eq!(entries.len(), 1);
     assert_eq!(entries[0]["trapId"], fixture.trap["id"]);
-    assert_eq!(entries[0]["text"], "T-01 alert e-mail failed: Not delivered to Olivia Owner after 4 attempts");
+    assert_eq!(
+        entries[0]["text"],
+        "T-01 alert e-mail failed: Not delivered to Olivia Owner after 4 attempts"
+    );
 }
 
 #[sqlx::test]
 async fn failing_recipient_does_not_resend_to_the_others(pool: PgPool) {
     let fixture = AlertFixture::new(pool).await;
-    let technician = fixture.app.create_technician(&fixture.owner, "Tom Berg").await;
+    let technician = fixture
+        .app
+        .create_technician(&fixture.owner, "Tom Berg")
+        .await;
     fixture.owner.enable_email_alerts().await;
     technician.enable_email_alerts().await;
     fixture.sink.set_refused_recipients(&[&fixture.owner.email]);
@@ -89,7 +98,11 @@ async fn retry_uses_a_corrected_address(pool: PgPool) {
     fixture.sink.set_refused_recipients(&[&fixture.owner.email]);
     fixture.app.send_due_deliveries().await;
 
-    fixture.owner.patch("/me", json!({ "alertEmail": "duty@example.com" })).await.expect_status(200);
+    fixture
+        .owner
+        .patch("/me", json!({ "alertEmail": "duty@example.com" }))
+        .await
+        .expect_status(200);
     fixture.app.send_all_retries().await;
 
     assert_eq!(fixture.sink.list_recipients(), ["duty@example.com"]);
@@ -100,7 +113,11 @@ async fn retry_uses_a_corrected_address(pool: PgPool) {
 async fn switching_alerts_off_cancels_a_queued_mail(pool: PgPool) {
     let fixture = create_fixture_with_queued_mail(pool).await;
 
-    fixture.owner.patch("/me", json!({ "emailAlerts": false })).await.expect_status(200);
+    fixture
+        .owner
+        .patch("/me", json!({ "emailAlerts": false }))
+        .await
+        .expect_status(200);
     fixture.app.send_due_deliveries().await;
 
     assert!(fixture.sink.list_mails().is_empty());
@@ -110,10 +127,16 @@ async fn switching_alerts_off_cancels_a_queued_mail(pool: PgPool) {
 #[sqlx::test]
 async fn mail_of_a_crashed_worker_is_sent_when_its_lease_ends(pool: PgPool) {
     let fixture = create_fixture_with_queued_mail(pool.clone()).await;
-    lease_next_delivery(&pool, Channel::Email, fixture.app.now()).await.unwrap().unwrap();
+    lease_next_delivery(&pool, Channel::Email, fixture.app.now())
+        .await
+        .unwrap()
+        .unwrap();
 
     for (elapsed_seconds, expected_mail_count) in [(59, 0), (1, 1)] {
-        fixture.app.clock.advance(TimeDelta::seconds(elapsed_seconds));
+        fixture
+            .app
+            .clock
+            .advance(TimeDelta::seconds(elapsed_seconds));
         fixture.app.send_due_deliveries().await;
         assert_eq!(fixture.sink.list_mails().len(), expected_mail_count);
     }
@@ -122,9 +145,16 @@ async fn mail_of_a_crashed_worker_is_sent_when_its_lease_ends(pool: PgPool) {
 #[sqlx::test]
 async fn worker_that_lost_its_lease_does_not_change_the_status(pool: PgPool) {
     let fixture = create_fixture_with_queued_mail(pool.clone()).await;
-    let stalled = lease_next_delivery(&pool, Channel::Email, fixture.app.now()).await.unwrap().unwrap();
+    let stalled = lease_next_delivery(&pool, Channel::Email, fixture.app.now())
+        .await
+        .unwrap()
+        .unwrap();
     fixture.app.send_all_retries().await;
-    fixture.owner.patch("/me", json!({ "emailAlerts": false })).await.expect_status(200);
+    fixture
+        .owner
+        .patch("/me", json!({ "emailAlerts": false }))
+        .await
+        .expect_status(200);
 
     attempt_delivery(&fixture.app.state, stalled).await.unwrap();
 

@@ -8,18 +8,33 @@ use crate::support::*;
 async fn post_event(test: &MonitoredTrap, query: &str, mut fields: Value) -> TestResponse {
     fields["time"] = json!(test.app.now().to_rfc3339());
     fields["deviceInfo"] = json!({ "deviceName": "Dry store", "devEui": "hwt01" });
-    test.gateway.post(&format!("/gateway/chirpstack{query}"), fields).await
+    test.gateway
+        .post(&format!("/gateway/chirpstack{query}"), fields)
+        .await
 }
 
 #[sqlx::test]
 async fn join_status_and_up_with_the_same_time_all_apply(pool: PgPool) {
     let test = create_level_trap(pool).await;
-    post_event(&test, "?event=join", json!({})).await.expect_status(200);
-    post_event(&test, "?event=status", json!({ "batteryLevel": 72.4 })).await.expect_status(200);
-    post_event(&test, "?event=up", json!({ "object": { "trapState": "trapped" } })).await.expect_status(200);
+    post_event(&test, "?event=join", json!({}))
+        .await
+        .expect_status(200);
+    post_event(&test, "?event=status", json!({ "batteryLevel": 72.4 }))
+        .await
+        .expect_status(200);
+    post_event(
+        &test,
+        "?event=up",
+        json!({ "object": { "trapState": "trapped" } }),
+    )
+    .await
+    .expect_status(200);
 
     let trap = test.reload().await;
-    assert_eq!((&trap["counter"], &trap["batteryPct"]), (&json!(1), &json!(72)));
+    assert_eq!(
+        (&trap["counter"], &trap["batteryPct"]),
+        (&json!(1), &json!(72))
+    );
 }
 
 #[sqlx::test]
@@ -27,10 +42,20 @@ async fn status_without_a_battery_level_is_only_a_heartbeat(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     for flag in ["batteryLevelUnavailable", "externalPowerSource"] {
         test.tick();
-        post_event(&test, "?event=status", json!({ "batteryLevel": 0, flag: true })).await.expect_status(200);
+        post_event(
+            &test,
+            "?event=status",
+            json!({ "batteryLevel": 0, flag: true }),
+        )
+        .await
+        .expect_status(200);
 
         let trap = test.reload().await;
-        assert_eq!((&trap["batteryPct"], &trap["batteryLow"]), (&json!(null), &json!(false)), "{flag}");
+        assert_eq!(
+            (&trap["batteryPct"], &trap["batteryLow"]),
+            (&json!(null), &json!(false)),
+            "{flag}"
+        );
         assert_eq!(trap["lastHeartbeatAt"], json!(test.app.now()));
     }
 }
@@ -39,7 +64,9 @@ async fn status_without_a_battery_level_is_only_a_heartbeat(pool: PgPool) {
 async fn network_events_change_nothing(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     for event_type in ["ack", "txack", "log", "location", "integration"] {
-        post_event(&test, &format!("?event={event_type}"), json!({})).await.expect_status(200);
+        post_event(&test, &format!("?event={event_type}"), json!({}))
+            .await
+            .expect_status(200);
     }
 
     assert_eq!(test.reload().await, test.trap);
@@ -48,13 +75,21 @@ async fn network_events_change_nothing(pool: PgPool) {
 #[sqlx::test]
 async fn event_type_is_required(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    post_event(&test, "", json!({})).await.expect_field_error("event", "required");
+    post_event(&test, "", json!({}))
+        .await
+        .expect_field_error("event", "required");
 }
 
 #[sqlx::test]
 async fn event_without_a_device_id_is_rejected(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let response = test.gateway.post("/gateway/chirpstack?event=up", json!({ "devEUI": "AQEBAQEBAQE=" })).await;
+    let response = test
+        .gateway
+        .post(
+            "/gateway/chirpstack?event=up",
+            json!({ "devEUI": "AQEBAQEBAQE=" }),
+        )
+        .await;
 
     response.expect_field_error("deviceInfo.devEui", "required");
 }

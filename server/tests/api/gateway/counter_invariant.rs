@@ -30,18 +30,40 @@ async fn counter_plus_logged_resets_equals_the_distinct_activations(pool: PgPool
         let requests = generate_requests().new_tree(&mut runner).unwrap().current();
         let test = MonitoredTrap::create(pool.clone()).await;
         let build_event = |&(kind, age_hours): &Event| json!({ "hardwareId": "HW-T-01", "kind": kind, "deviceTime": test.app.now().timestamp() - age_hours * 3_600 });
-        join_all(requests.iter().enumerate().map(async |(index, (events, is_followed_by_reset))| {
-            test.gateway.post("/gateway/events", events.iter().map(build_event).collect()).await.expect_status(200);
-            if *is_followed_by_reset {
-                test.reset_counter(&format!("reset-{index}")).await.expect_status(200);
-            }
-        }))
+        join_all(requests.iter().enumerate().map(
+            async |(index, (events, is_followed_by_reset))| {
+                test.gateway
+                    .post("/gateway/events", events.iter().map(build_event).collect())
+                    .await
+                    .expect_status(200);
+                if *is_followed_by_reset {
+                    test.reset_counter(&format!("reset-{index}"))
+                        .await
+                        .expect_status(200);
+                }
+            },
+        ))
         .await;
 
         let events = requests.iter().flat_map(|(events, _)| events);
-        let expected = events.filter(|(kind, _)| *kind == "activation").collect::<HashSet<_>>().len();
-        assert_eq!(test.count_with_resets().await, expected as u64, "{requests:?}");
-        assert_eq!(test.list_open_notifications().await.len(), expected, "{requests:?}");
-        assert_eq!(test.list_log_entries("notification").await.len(), expected, "{requests:?}");
+        let expected = events
+            .filter(|(kind, _)| *kind == "activation")
+            .collect::<HashSet<_>>()
+            .len();
+        assert_eq!(
+            test.count_with_resets().await,
+            expected as u64,
+            "{requests:?}"
+        );
+        assert_eq!(
+            test.list_open_notifications().await.len(),
+            expected,
+            "{requests:?}"
+        );
+        assert_eq!(
+            test.list_log_entries("notification").await.len(),
+            expected,
+            "{requests:?}"
+        );
     }
 }

@@ -5,7 +5,10 @@ use sqlx::PgPool;
 use crate::support::*;
 
 async fn send_for_result(test: &MonitoredTrap, overrides: serde_json::Value) -> serde_json::Value {
-    test.send_event("activation", overrides).await.expect_status(200)["results"][0].take()
+    test.send_event("activation", overrides)
+        .await
+        .expect_status(200)["results"][0]
+        .take()
 }
 
 #[sqlx::test]
@@ -27,7 +30,11 @@ async fn spellings_of_an_event_are_duplicates(pool: PgPool) {
     ] {
         let mut overrides = json!({ "deviceTime": "2026-03-02T09:00:00Z" });
         overrides[field] = value.clone();
-        assert_eq!(send_for_result(&test, overrides).await, json!({ "status": "duplicate" }), "{field}: {value}");
+        assert_eq!(
+            send_for_result(&test, overrides).await,
+            json!({ "status": "duplicate" }),
+            "{field}: {value}"
+        );
     }
 }
 
@@ -44,27 +51,52 @@ async fn single_invalid_event_names_its_field(pool: PgPool) {
         ("deviceTime", json!(1e18), "invalid"),
         ("deviceTime", json!("NaN"), "invalid"),
     ] {
-        test.send_event("activation", json!({ field: value })).await.expect_field_error(field, expected_code);
+        test.send_event("activation", json!({ field: value }))
+            .await
+            .expect_field_error(field, expected_code);
     }
 }
 
 #[sqlx::test]
 async fn time_without_an_offset_is_ambiguous(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let error = test.send_event("activation", json!({ "deviceTime": "2026-03-02T09:00:00" })).await.expect_status(422);
+    let error = test
+        .send_event("activation", json!({ "deviceTime": "2026-03-02T09:00:00" }))
+        .await
+        .expect_status(422);
 
-    assert!(error["message"].as_str().unwrap().contains("without an offset"), "{error}");
+    assert!(
+        error["message"]
+            .as_str()
+            .unwrap()
+            .contains("without an offset"),
+        "{error}"
+    );
 }
 
 #[sqlx::test]
 async fn array_results_are_independent_and_in_request_order(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let build_event = |hardware_id| json!({ "hardwareId": hardware_id, "kind": "activation", "deviceTime": 0 });
-    let events = json!([build_event(""), build_event("HW-T-01"), 7, build_event("HW-T-01"), build_event("OTHER")]);
+    let build_event =
+        |hardware_id| json!({ "hardwareId": hardware_id, "kind": "activation", "deviceTime": 0 });
+    let events = json!([
+        build_event(""),
+        build_event("HW-T-01"),
+        7,
+        build_event("HW-T-01"),
+        build_event("OTHER")
+    ]);
 
-    let body = test.gateway.post("/gateway/events", events).await.expect_status(200);
+    let body = test
+        .gateway
+        .post("/gateway/events", events)
+        .await
+        .expect_status(200);
     let statuses = collect_field(body["results"].as_array().unwrap(), "status");
-    assert_eq!(statuses, json!(["invalid", "accepted", "invalid", "duplicate", "quarantined"]));
+    assert_eq!(
+        statuses,
+        json!(["invalid", "accepted", "invalid", "duplicate", "quarantined"])
+    );
 }
 
 #[sqlx::test]
@@ -80,7 +112,13 @@ async fn unusable_optional_part_is_dropped_and_the_event_applies(pool: PgPool) {
     ] {
         let result = send_for_result(&test, json!({ field: value })).await;
         assert_eq!(result["status"], "accepted");
-        assert!(result["message"].as_str().unwrap().starts_with(&format!("{field} was dropped")), "{result}");
+        assert!(
+            result["message"]
+                .as_str()
+                .unwrap()
+                .starts_with(&format!("{field} was dropped")),
+            "{result}"
+        );
     }
 }
 
@@ -97,18 +135,34 @@ async fn battery_is_read_from_text(pool: PgPool) {
 async fn request_holds_at_most_500_events(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let build_events = |count: i64| {
-        (0..count).map(|time| json!({ "hardwareId": "HW-T-01", "kind": "activation", "deviceTime": time })).collect()
+        (0..count)
+            .map(
+                |time| json!({ "hardwareId": "HW-T-01", "kind": "activation", "deviceTime": time }),
+            )
+            .collect()
     };
 
-    test.gateway.post("/gateway/events", build_events(501)).await.expect_error(413, "too_large");
-    test.gateway.post("/gateway/events", build_events(500)).await.expect_status(200);
+    test.gateway
+        .post("/gateway/events", build_events(501))
+        .await
+        .expect_error(413, "too_large");
+    test.gateway
+        .post("/gateway/events", build_events(500))
+        .await
+        .expect_status(200);
     assert_eq!(test.reload().await["counter"], 500);
 }
 
 #[sqlx::test]
 async fn oversized_body_is_refused_with_the_limit(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let response = test.gateway.send(Method::POST, "/gateway/events", " ".repeat(2_500_001)).await;
+    let response = test
+        .gateway
+        .send(Method::POST, "/gateway/events", " ".repeat(2_500_001))
+        .await;
 
-    assert_eq!(response.expect_error(413, "too_large")["message"], "the request body exceeds the limit of 2.5 MB");
+    assert_eq!(
+        response.expect_error(413, "too_large")["message"],
+        "the request body exceeds the limit of 2.5 MB"
+    );
 }

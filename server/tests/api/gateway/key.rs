@@ -11,15 +11,24 @@ async fn get_status(owner: &Account) -> serde_json::Value {
 async fn new_company_has_no_gateway(pool: PgPool) {
     let owner = TestApp::new(pool).create_owner().await;
 
-    assert_eq!(get_status(&owner).await, json!({ "keyCreatedAt": null, "lastEventAt": null, "lastRejection": null }));
+    assert_eq!(
+        get_status(&owner).await,
+        json!({ "keyCreatedAt": null, "lastEventAt": null, "lastRejection": null })
+    );
 }
 
 #[sqlx::test]
 async fn session_token_and_gateway_key_are_not_interchangeable(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
 
-    test.owner.post("/gateway/events", json!([])).await.expect_error(401, "unauthenticated");
-    test.gateway.get("/traps").await.expect_error(401, "unauthenticated");
+    test.owner
+        .post("/gateway/events", json!([]))
+        .await
+        .expect_error(401, "unauthenticated");
+    test.gateway
+        .get("/traps")
+        .await
+        .expect_error(401, "unauthenticated");
 }
 
 #[sqlx::test]
@@ -27,8 +36,14 @@ async fn replaced_key_is_refused_and_shown_as_the_last_rejection(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.app.create_gateway(&test.owner).await;
 
-    let error = test.send_event("activation", json!({})).await.expect_error(401, "unauthenticated");
-    assert_eq!(get_status(&test.owner).await["lastRejection"]["message"], error["message"]);
+    let error = test
+        .send_event("activation", json!({}))
+        .await
+        .expect_error(401, "unauthenticated");
+    assert_eq!(
+        get_status(&test.owner).await["lastRejection"]["message"],
+        error["message"]
+    );
 }
 
 #[sqlx::test]
@@ -48,13 +63,22 @@ async fn status_has_the_time_of_the_last_event(pool: PgPool) {
     test.send_event("heartbeat", json!({})).await;
     test.send_event("heartbeat", json!({})).await;
 
-    assert_eq!(get_status(&test.owner).await["lastEventAt"], json!(test.app.now()));
+    assert_eq!(
+        get_status(&test.owner).await["lastEventAt"],
+        json!(test.app.now())
+    );
 }
 
 #[sqlx::test]
 async fn status_has_the_cause_of_the_last_rejection(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.gateway.post("/gateway/events", json!([{ "kind": "heartbeat", "deviceTime": 0 }])).await.expect_status(200);
+    test.gateway
+        .post(
+            "/gateway/events",
+            json!([{ "kind": "heartbeat", "deviceTime": 0 }]),
+        )
+        .await
+        .expect_status(200);
 
     let expected = json!({ "at": test.app.now(), "endpoint": "/gateway/events", "message": "event at index 0: hardwareId is required" });
     assert_eq!(get_status(&test.owner).await["lastRejection"], expected);

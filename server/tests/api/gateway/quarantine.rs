@@ -5,7 +5,10 @@ use sqlx::PgPool;
 use crate::support::*;
 
 async fn send_unknown_event(test: &MonitoredTrap, hardware_id: &str) {
-    let body = test.send_event("activation", json!({ "hardwareId": hardware_id })).await.expect_status(200);
+    let body = test
+        .send_event("activation", json!({ "hardwareId": hardware_id }))
+        .await
+        .expect_status(200);
     assert_eq!(body["results"][0]["status"], "quarantined");
 }
 
@@ -20,8 +23,7 @@ async fn unknown_device_is_listed_and_raises_no_alert(pool: PgPool) {
     let first_seen_at = test.app.now();
     send_unknown_event(&test, "ABCD").await;
 
-    let expected =
-        json!({ "hardwareId": "ab:cd", "firstSeenAt": first_seen_at, "lastSeenAt": test.app.now(), "eventCount": 2 });
+    let expected = json!({ "hardwareId": "ab:cd", "firstSeenAt": first_seen_at, "lastSeenAt": test.app.now(), "eventCount": 2 });
     assert_eq!(list_devices(&test).await, [expected]);
     assert!(test.list_open_notifications().await.is_empty());
 }
@@ -30,7 +32,11 @@ async fn unknown_device_is_listed_and_raises_no_alert(pool: PgPool) {
 async fn repeated_event_is_counted_once(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     for _ in 0..2 {
-        test.send_event("activation", json!({ "hardwareId": "ABCD", "deviceTime": 0 })).await;
+        test.send_event(
+            "activation",
+            json!({ "hardwareId": "ABCD", "deviceTime": 0 }),
+        )
+        .await;
     }
 
     assert_eq!(list_devices(&test).await[0]["eventCount"], 1);
@@ -40,7 +46,10 @@ async fn repeated_event_is_counted_once(pool: PgPool) {
 async fn new_trap_takes_its_device_from_the_quarantine_and_starts_at_zero(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     send_unknown_event(&test, "ABCD").await;
-    let trap = test.owner.create_trap(&test.customer, "T-02", json!({ "hardwareId": "ab-cd" })).await;
+    let trap = test
+        .owner
+        .create_trap(&test.customer, "T-02", json!({ "hardwareId": "ab-cd" }))
+        .await;
 
     assert_eq!(trap["counter"], 0);
     assert!(list_devices(&test).await.is_empty());
@@ -50,7 +59,10 @@ async fn new_trap_takes_its_device_from_the_quarantine_and_starts_at_zero(pool: 
 async fn dismissed_device_is_removed(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     send_unknown_event(&test, "AB/CD").await;
-    test.owner.delete("/quarantined-devices/ab%2Fcd").await.expect_status(204);
+    test.owner
+        .delete("/quarantined-devices/ab%2Fcd")
+        .await
+        .expect_status(204);
 
     assert!(list_devices(&test).await.is_empty());
 }
@@ -58,8 +70,13 @@ async fn dismissed_device_is_removed(pool: PgPool) {
 #[sqlx::test]
 async fn device_keeps_its_20_newest_events(pool: PgPool) {
     let test = MonitoredTrap::create(pool.clone()).await;
-    let events = (0..25).map(|time| json!({ "hardwareId": "ABCD", "kind": "heartbeat", "deviceTime": time })).collect();
-    test.gateway.post("/gateway/events", events).await.expect_status(200);
+    let events = (0..25)
+        .map(|time| json!({ "hardwareId": "ABCD", "kind": "heartbeat", "deviceTime": time }))
+        .collect();
+    test.gateway
+        .post("/gateway/events", events)
+        .await
+        .expect_status(200);
 
     let query = "SELECT extract(epoch FROM device_time)::int FROM quarantined_events ORDER BY 1";
     let stored_times: Vec<i32> = sqlx::query_scalar(query).fetch_all(&pool).await.unwrap();
@@ -73,13 +90,22 @@ async fn quarantine_keeps_the_1000_devices_seen_last(pool: PgPool) {
     send_unknown_event(&test, "OLDEST").await;
     test.tick();
     for ids in [0..500, 500..1_000] {
-        let events = ids.map(|id| json!({ "hardwareId": id, "kind": "heartbeat", "deviceTime": 0 })).collect();
-        test.gateway.post("/gateway/events", events).await.expect_status(200);
+        let events = ids
+            .map(|id| json!({ "hardwareId": id, "kind": "heartbeat", "deviceTime": 0 }))
+            .collect();
+        test.gateway
+            .post("/gateway/events", events)
+            .await
+            .expect_status(200);
     }
 
     let devices = list_devices(&test).await;
     assert_eq!(devices.len(), 1_000);
-    assert!(devices.iter().all(|device| device["hardwareId"] != "OLDEST"));
+    assert!(
+        devices
+            .iter()
+            .all(|device| device["hardwareId"] != "OLDEST")
+    );
 }
 
 #[sqlx::test]
@@ -89,5 +115,8 @@ async fn device_expires_30_days_after_its_last_event(pool: PgPool) {
     send_unknown_event(&test, "NEWER").await;
     test.delete_events_after(TimeDelta::days(30)).await;
 
-    assert_eq!(collect_field(&list_devices(&test).await, "hardwareId"), json!(["NEWER"]));
+    assert_eq!(
+        collect_field(&list_devices(&test).await, "hardwareId"),
+        json!(["NEWER"])
+    );
 }

@@ -8,7 +8,12 @@ use crate::support::*;
 const PATH: &str = "/gateway/things-stack";
 
 /// Posts a message of the test's trap whose content is `content` under the key `message_type`.
-pub async fn post_message(test: &MonitoredTrap, time: DateTime<Utc>, message_type: &str, content: Value) -> Value {
+pub async fn post_message(
+    test: &MonitoredTrap,
+    time: DateTime<Utc>,
+    message_type: &str,
+    content: Value,
+) -> Value {
     let message = json!({
         "end_device_ids": { "device_id": "dry-store", "dev_eui": "HWT01" },
         "received_at": time,
@@ -21,11 +26,24 @@ pub async fn post_message(test: &MonitoredTrap, time: DateTime<Utc>, message_typ
 async fn join_and_uplink_without_decoded_fields_are_heartbeats(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     for message_type in ["join_accept", "uplink_message"] {
-        post_message(&test, test.tick(), message_type, json!({ "session_key_id": "AQ==" })).await;
+        post_message(
+            &test,
+            test.tick(),
+            message_type,
+            json!({ "session_key_id": "AQ==" }),
+        )
+        .await;
 
         let trap = test.reload().await;
-        assert_eq!(trap["lastHeartbeatAt"], json!(test.app.now()), "{message_type}");
-        assert_eq!((&trap["counter"], &trap["detectionProblem"]), (&json!(0), &json!(null)));
+        assert_eq!(
+            trap["lastHeartbeatAt"],
+            json!(test.app.now()),
+            "{message_type}"
+        );
+        assert_eq!(
+            (&trap["counter"], &trap["detectionProblem"]),
+            (&json!(0), &json!(null))
+        );
     }
 }
 
@@ -33,7 +51,10 @@ async fn join_and_uplink_without_decoded_fields_are_heartbeats(pool: PgPool) {
 async fn network_message_changes_nothing(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
 
-    assert_eq!(post_message(&test, test.app.now(), "downlink_sent", json!({})).await, json!([]));
+    assert_eq!(
+        post_message(&test, test.app.now(), "downlink_sent", json!({})).await,
+        json!([])
+    );
     assert_eq!(test.reload().await, test.trap);
 }
 
@@ -52,15 +73,35 @@ async fn repeated_battery_reading_does_not_outlive_a_battery_change(pool: PgPool
 #[sqlx::test]
 async fn message_without_a_device_id_names_the_filter(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let error = test.gateway.post(PATH, json!({ "uplink_message": { "f_port": 2 } })).await.expect_status(422);
+    let error = test
+        .gateway
+        .post(PATH, json!({ "uplink_message": { "f_port": 2 } }))
+        .await
+        .expect_status(422);
 
-    assert!(error["message"].as_str().unwrap().contains("event data filter"), "{error}");
+    assert!(
+        error["message"]
+            .as_str()
+            .unwrap()
+            .contains("event data filter"),
+        "{error}"
+    );
 }
 
 #[sqlx::test]
 async fn protobuf_message_names_the_format_setting(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let error = test.gateway.send(Method::POST, PATH, b"\x0a\x06\x0a\x04trap".to_vec()).await.expect_status(422);
+    let error = test
+        .gateway
+        .send(Method::POST, PATH, b"\x0a\x06\x0a\x04trap".to_vec())
+        .await
+        .expect_status(422);
 
-    assert!(error["message"].as_str().unwrap().ends_with("set the webhook format to JSON"), "{error}");
+    assert!(
+        error["message"]
+            .as_str()
+            .unwrap()
+            .ends_with("set the webhook format to JSON"),
+        "{error}"
+    );
 }

@@ -3,23 +3,40 @@ use sqlx::PgPool;
 
 use crate::support::*;
 
-use super::uplinks::{create_level_trap, create_mapped_trap, report_values, send_uplink, set_mapping};
+use super::uplinks::{
+    create_level_trap, create_mapped_trap, report_values, send_uplink, set_mapping,
+};
 
 #[sqlx::test]
 async fn state_values_match_across_json_types_and_letter_case(pool: PgPool) {
-    let test = create_mapped_trap(pool, json!({ "stateField": "closed", "triggeredValues": ["true", "Shut"] })).await;
+    let test = create_mapped_trap(
+        pool,
+        json!({ "stateField": "closed", "triggeredValues": ["true", "Shut"] }),
+    )
+    .await;
     let values = json!([true, false, 1.0, 0, "SHUT", "open"]);
 
-    assert_eq!(report_values(&test, "closed", values).await, json!([1, 1, 2, 2, 3, 3]));
+    assert_eq!(
+        report_values(&test, "closed", values).await,
+        json!([1, 1, 2, 2, 3, 3])
+    );
 }
 
 #[sqlx::test]
 async fn dotted_paths_reach_nested_fields(pool: PgPool) {
     let mapping = json!({ "stateField": "inputs.0.level", "triggeredValues": ["1"], "batteryPctField": "power.pct" });
     let test = create_mapped_trap(pool, mapping).await;
-    let trap = send_uplink(&test, test.tick(), json!({ "inputs": [{ "level": 1 }], "power": { "pct": 55 } })).await;
+    let trap = send_uplink(
+        &test,
+        test.tick(),
+        json!({ "inputs": [{ "level": 1 }], "power": { "pct": 55 } }),
+    )
+    .await;
 
-    assert_eq!((&trap["counter"], &trap["batteryPct"]), (&json!(1), &json!(55)));
+    assert_eq!(
+        (&trap["counter"], &trap["batteryPct"]),
+        (&json!(1), &json!(55))
+    );
 }
 
 #[sqlx::test]
@@ -39,16 +56,22 @@ async fn decoded_uplink_without_a_mapping_is_a_detection_problem(pool: PgPool) {
         (&json!("no_mapping"), &json!("detection"))
     );
 
-    set_mapping(&test, json!({ "stateField": "trapState", "triggeredValues": ["trapped"] })).await;
+    set_mapping(
+        &test,
+        json!({ "stateField": "trapState", "triggeredValues": ["trapped"] }),
+    )
+    .await;
     assert_eq!(test.reload().await["detectionProblem"], json!(null));
 }
 
 #[sqlx::test]
 async fn mapped_field_is_missing_until_it_first_appears(pool: PgPool) {
     let test = create_level_trap(pool).await;
-    for (field, expected) in
-        [("battVoltage", json!("field_missing")), ("trapState", json!(null)), ("msgId", json!(null))]
-    {
+    for (field, expected) in [
+        ("battVoltage", json!("field_missing")),
+        ("trapState", json!(null)),
+        ("msgId", json!(null)),
+    ] {
         let trap = send_uplink(&test, test.tick(), json!({ field: 3 })).await;
         assert_eq!(trap["detectionProblem"], expected, "{field}");
     }
@@ -58,10 +81,18 @@ async fn mapped_field_is_missing_until_it_first_appears(pool: PgPool) {
 async fn type_lists_the_fields_that_its_traps_sent(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     for state in ["normal", "trapped", "trapped"] {
-        send_uplink(&test, test.tick(), json!({ "trapState": state, "power": { "volts": 3.1 } })).await;
+        send_uplink(
+            &test,
+            test.tick(),
+            json!({ "trapState": state, "power": { "volts": 3.1 } }),
+        )
+        .await;
     }
 
-    let path = format!("/trap-types/{}/uplink-fields", test.trap["typeId"].as_str().unwrap());
+    let path = format!(
+        "/trap-types/{}/uplink-fields",
+        test.trap["typeId"].as_str().unwrap()
+    );
     let expected = [
         json!({ "path": "power.volts", "sampleValues": ["3.1"] }),
         json!({ "path": "trapState", "sampleValues": ["trapped", "normal"] }),

@@ -7,7 +7,10 @@ use crate::support::*;
 
 pub async fn set_mapping(test: &MonitoredTrap, mapping: Value) {
     let path = format!("/trap-types/{}", test.trap["typeId"].as_str().unwrap());
-    test.owner.patch(&path, json!({ "uplinkMapping": mapping })).await.expect_status(200);
+    test.owner
+        .patch(&path, json!({ "uplinkMapping": mapping }))
+        .await
+        .expect_status(200);
 }
 
 pub async fn create_mapped_trap(pool: PgPool, mapping: Value) -> MonitoredTrap {
@@ -26,7 +29,13 @@ pub async fn create_level_trap(pool: PgPool) -> MonitoredTrap {
 
 /// Posts an uplink and returns the trap afterwards.
 pub async fn send_uplink(test: &MonitoredTrap, time: DateTime<Utc>, decoded: Value) -> Value {
-    post_message(test, time, "uplink_message", json!({ "decoded_payload": decoded })).await;
+    post_message(
+        test,
+        time,
+        "uplink_message",
+        json!({ "decoded_payload": decoded }),
+    )
+    .await;
     test.reload().await
 }
 
@@ -34,7 +43,8 @@ pub async fn send_uplink(test: &MonitoredTrap, time: DateTime<Utc>, decoded: Val
 pub async fn report_values(test: &MonitoredTrap, field: &str, values: Value) -> Value {
     let mut counters = Vec::new();
     for value in values.as_array().unwrap() {
-        counters.push(send_uplink(test, test.tick(), json!({ field: value })).await["counter"].take());
+        counters
+            .push(send_uplink(test, test.tick(), json!({ field: value })).await["counter"].take());
     }
     counters.into()
 }
@@ -46,10 +56,19 @@ async fn report_states(test: &MonitoredTrap, states: &[&str]) -> Value {
 #[sqlx::test]
 async fn level_counts_once_per_change_regardless_of_confirmation(pool: PgPool) {
     let test = create_level_trap(pool).await;
-    assert_eq!(report_states(&test, &["normal", "trapped"]).await, json!([0, 1]));
-    test.owner.confirm_notification(&test.list_open_notifications().await[0], "tap-1").await.expect_status(200);
+    assert_eq!(
+        report_states(&test, &["normal", "trapped"]).await,
+        json!([0, 1])
+    );
+    test.owner
+        .confirm_notification(&test.list_open_notifications().await[0], "tap-1")
+        .await
+        .expect_status(200);
 
-    assert_eq!(report_states(&test, &["trapped", "trapped", "normal", "trapped"]).await, json!([1, 1, 1, 2]));
+    assert_eq!(
+        report_states(&test, &["trapped", "trapped", "normal", "trapped"]).await,
+        json!([1, 1, 1, 2])
+    );
 }
 
 #[sqlx::test]
@@ -70,7 +89,10 @@ async fn unlisted_or_absent_state_changes_no_level(pool: PgPool) {
     let test = create_level_trap(pool).await;
     let states = json!(["trapped", "moved", null, "trapped"]);
 
-    assert_eq!(report_values(&test, "trapState", states).await, json!([1, 1, 1, 1]));
+    assert_eq!(
+        report_values(&test, "trapState", states).await,
+        json!([1, 1, 1, 1])
+    );
 }
 
 #[sqlx::test]
@@ -79,7 +101,10 @@ async fn emptying_resets_the_level(pool: PgPool) {
     report_states(&test, &["trapped"]).await;
     test.record_service("emptied", test.tick()).await;
 
-    assert_eq!(report_states(&test, &["trapped", "trapped"]).await, json!([2, 2]));
+    assert_eq!(
+        report_states(&test, &["trapped", "trapped"]).await,
+        json!([2, 2])
+    );
 }
 
 #[sqlx::test]
@@ -96,7 +121,8 @@ async fn emptying_before_the_last_activation_keeps_the_level(pool: PgPool) {
 async fn voided_emptying_keeps_the_level(pool: PgPool) {
     let test = create_level_trap(pool).await;
     report_states(&test, &["trapped"]).await;
-    test.void_visit(&test.record_service("emptied", test.tick()).await).await;
+    test.void_visit(&test.record_service("emptied", test.tick()).await)
+        .await;
 
     assert_eq!(report_states(&test, &["trapped"]).await, json!([1]));
 }
@@ -109,20 +135,29 @@ async fn create_counter_trap(pool: PgPool) -> MonitoredTrap {
 async fn counter_increase_raises_an_alert_per_activation(pool: PgPool) {
     let test = create_counter_trap(pool).await;
 
-    assert_eq!(report_values(&test, "kills", json!([7, 10.0, "10"])).await, json!([0, 3, 3]));
+    assert_eq!(
+        report_values(&test, "kills", json!([7, 10.0, "10"])).await,
+        json!([0, 3, 3])
+    );
     assert_eq!(test.list_open_notifications().await.len(), 3);
 }
 
 #[sqlx::test]
 async fn restarted_counter_is_a_new_baseline(pool: PgPool) {
     let test = create_counter_trap(pool).await;
-    assert_eq!(report_values(&test, "kills", json!([7, 1, 2])).await, json!([0, 0, 1]));
+    assert_eq!(
+        report_values(&test, "kills", json!([7, 1, 2])).await,
+        json!([0, 0, 1])
+    );
 }
 
 #[sqlx::test]
 async fn counter_increase_above_100_is_one_activation(pool: PgPool) {
     let test = create_counter_trap(pool).await;
-    assert_eq!(report_values(&test, "kills", json!([0, 100, 201, 203])).await, json!([0, 100, 101, 103]));
+    assert_eq!(
+        report_values(&test, "kills", json!([0, 100, 201, 203])).await,
+        json!([0, 100, 101, 103])
+    );
 }
 
 #[sqlx::test]
@@ -131,5 +166,8 @@ async fn changed_mapping_clears_the_baseline(pool: PgPool) {
     report_values(&test, "kills", json!([2])).await;
     set_mapping(&test, json!({ "counterField": "shots" })).await;
 
-    assert_eq!(report_values(&test, "shots", json!([9, 10])).await, json!([0, 1]));
+    assert_eq!(
+        report_values(&test, "shots", json!([9, 10])).await,
+        json!([0, 1])
+    );
 }

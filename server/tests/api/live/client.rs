@@ -12,7 +12,12 @@ pub struct LiveClient(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl LiveClient {
     pub async fn connect(address: SocketAddr) -> Self {
-        Self(connect_async(format!("ws://{address}/live")).await.unwrap().0)
+        Self(
+            connect_async(format!("ws://{address}/live"))
+                .await
+                .unwrap()
+                .0,
+        )
     }
 
     pub async fn connect_as(address: SocketAddr, user: &Client) -> Self {
@@ -23,15 +28,25 @@ impl LiveClient {
     }
 
     pub async fn send(&mut self, message: Value) {
-        self.0.send(Message::text(message.to_string())).await.unwrap();
+        self.0
+            .send(Message::text(message.to_string()))
+            .await
+            .unwrap();
     }
 
     /// Returns the next message, or `{closeCode}` for a close frame.
     pub async fn receive(&mut self) -> Value {
         loop {
-            match tokio::time::timeout(WAIT_TIMEOUT, self.0.next()).await.unwrap().unwrap().unwrap() {
+            match tokio::time::timeout(WAIT_TIMEOUT, self.0.next())
+                .await
+                .unwrap()
+                .unwrap()
+                .unwrap()
+            {
                 Message::Text(text) => return serde_json::from_str(&text).unwrap(),
-                Message::Close(frame) => return json!({ "closeCode": u16::from(frame.unwrap().code) }),
+                Message::Close(frame) => {
+                    return json!({ "closeCode": u16::from(frame.unwrap().code) });
+                }
                 _ => {}
             }
         }

@@ -14,8 +14,14 @@ fn build_change(resource: &str, id: &Value) -> Value {
 /// Returns the messages that were announced so far. The marker's resource is the last one of a merged send.
 async fn drain_messages(test: &MonitoredTrap, client: &mut LiveClient) -> Vec<Value> {
     let marker = uuid::Uuid::new_v4();
-    test.app.state.live.publish(test.owner.company_id, LiveResource::QuarantinedDevices, [marker]);
-    client.receive_until(build_change("quarantinedDevices", &json!(marker))).await
+    test.app.state.live.publish(
+        test.owner.company_id,
+        LiveResource::QuarantinedDevices,
+        [marker],
+    );
+    client
+        .receive_until(build_change("quarantinedDevices", &json!(marker)))
+        .await
 }
 
 async fn connect_owner(test: &MonitoredTrap) -> LiveClient {
@@ -31,17 +37,28 @@ async fn activation_announces_its_notification_trap_and_log(pool: PgPool) {
     let notification = test.activate().await;
 
     let messages = drain_messages(&test, &mut client).await;
-    assert!(messages.contains(&build_change("notifications", &notification["id"])), "{messages:?}");
-    assert!(messages.contains(&build_change("traps", &test.trap["id"])), "{messages:?}");
-    assert!(messages.contains(&json!({ "type": "changed", "resource": "log" })), "{messages:?}");
+    assert!(
+        messages.contains(&build_change("notifications", &notification["id"])),
+        "{messages:?}"
+    );
+    assert!(
+        messages.contains(&build_change("traps", &test.trap["id"])),
+        "{messages:?}"
+    );
+    assert!(
+        messages.contains(&json!({ "type": "changed", "resource": "log" })),
+        "{messages:?}"
+    );
 }
 
 #[sqlx::test]
 async fn plain_heartbeat_announces_nothing(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.send_event("heartbeat", json!({ "batteryPct": 90 })).await;
+    test.send_event("heartbeat", json!({ "batteryPct": 90 }))
+        .await;
     let mut client = connect_owner(&test).await;
-    test.send_event("heartbeat", json!({ "batteryPct": 90 })).await;
+    test.send_event("heartbeat", json!({ "batteryPct": 90 }))
+        .await;
 
     assert_eq!(drain_messages(&test, &mut client).await, [] as [Value; 0]);
 }
@@ -50,7 +67,11 @@ async fn plain_heartbeat_announces_nothing(pool: PgPool) {
 async fn another_companys_changes_are_not_announced(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let mut client = connect_owner(&test).await;
-    test.app.create_owner().await.create_customer("Millbrook Dairy").await;
+    test.app
+        .create_owner()
+        .await
+        .create_customer("Millbrook Dairy")
+        .await;
 
     assert_eq!(drain_messages(&test, &mut client).await, [] as [Value; 0]);
 }
@@ -63,7 +84,11 @@ async fn change_reaches_a_socket_of_another_instance(pool: PgPool) {
     let mut client = LiveClient::connect_as(other_instance.listen().await, &test.owner).await;
     let notification = test.activate().await;
 
-    assert!(drain_messages(&test, &mut client).await.contains(&build_change("notifications", &notification["id"])));
+    assert!(
+        drain_messages(&test, &mut client)
+            .await
+            .contains(&build_change("notifications", &notification["id"]))
+    );
 }
 
 #[sqlx::test]
@@ -73,9 +98,16 @@ async fn lost_database_connection_makes_clients_refresh_and_updates_resume(pool:
     let statement = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'";
     sqlx::query(statement).execute(&pool).await.unwrap();
 
-    assert_eq!(client.receive().await, json!({ "type": "changed", "resource": "notifications" }));
+    assert_eq!(
+        client.receive().await,
+        json!({ "type": "changed", "resource": "notifications" })
+    );
     let notification = test.activate().await;
-    assert!(drain_messages(&test, &mut client).await.contains(&build_change("notifications", &notification["id"])));
+    assert!(
+        drain_messages(&test, &mut client)
+            .await
+            .contains(&build_change("notifications", &notification["id"]))
+    );
 }
 
 #[sqlx::test]
@@ -102,7 +134,10 @@ async fn first_message_without_a_valid_token_closes_with_4401(pool: PgPool) {
 async fn sign_out_closes_the_socket(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let mut client = connect_owner(&test).await;
-    test.owner.post("/auth/logout", json!({})).await.expect_status(204);
+    test.owner
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_status(204);
 
     client.receive_until(json!({ "closeCode": 4401 })).await;
 }
@@ -110,13 +145,21 @@ async fn sign_out_closes_the_socket(pool: PgPool) {
 #[sqlx::test]
 async fn removal_closes_only_the_removed_members_socket(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let technician = test.app.create_technician(&test.owner, "Tom Technician").await;
+    let technician = test
+        .app
+        .create_technician(&test.owner, "Tom Technician")
+        .await;
     let address = test.app.listen().await;
     let mut owner_client = LiveClient::connect_as(address, &test.owner).await;
     let mut technician_client = LiveClient::connect_as(address, &technician).await;
-    test.owner.delete(&format!("/members/{}", technician.user_id)).await.expect_status(204);
+    test.owner
+        .delete(&format!("/members/{}", technician.user_id))
+        .await
+        .expect_status(204);
 
-    technician_client.receive_until(json!({ "closeCode": 4401 })).await;
+    technician_client
+        .receive_until(json!({ "closeCode": 4401 }))
+        .await;
     drain_messages(&test, &mut owner_client).await;
 }
 

@@ -11,7 +11,10 @@ use trapward_server::router::build_router;
 use crate::support::*;
 
 fn parse_rows(text: &str) -> Vec<csv::StringRecord> {
-    csv::Reader::from_reader(text.as_bytes()).records().collect::<Result<_, _>>().unwrap()
+    csv::Reader::from_reader(text.as_bytes())
+        .records()
+        .collect::<Result<_, _>>()
+        .unwrap()
 }
 
 /// Inserts entries with distinct titles and one `at`, so that only the ID separates batches.
@@ -31,19 +34,35 @@ async fn insert_entries(fixture: &ServiceFixture, entry_count: i32) {
 
 async fn start_export(fixture: &ServiceFixture) -> BodyDataStream {
     let authorization = format!("Bearer {}", fixture.owner.token.as_ref().unwrap());
-    let request = Request::get("/log/export").header(header::AUTHORIZATION, authorization).body(Body::empty()).unwrap();
-    build_router(fixture.app.state.clone()).oneshot(request).await.unwrap().into_body().into_data_stream()
+    let request = Request::get("/log/export")
+        .header(header::AUTHORIZATION, authorization)
+        .body(Body::empty())
+        .unwrap();
+    build_router(fixture.app.state.clone())
+        .oneshot(request)
+        .await
+        .unwrap()
+        .into_body()
+        .into_data_stream()
 }
 
 #[sqlx::test]
 async fn file_has_a_byte_order_mark_a_header_and_local_times(pool: PgPool) {
     let fixture = ServiceFixture::new(pool).await;
     let trap = fixture.create_trap("T-01", "Snap trap").await;
-    fixture.service_trap(&trap, "emptied", "2026-02-28T23:30:00Z".parse().unwrap()).await;
+    fixture
+        .service_trap(&trap, "emptied", "2026-02-28T23:30:00Z".parse().unwrap())
+        .await;
 
-    let response = fixture.owner.get("/log/export?kind=service&timeZone=Europe/Copenhagen").await;
+    let response = fixture
+        .owner
+        .get("/log/export?kind=service&timeZone=Europe/Copenhagen")
+        .await;
 
-    assert_eq!(response.headers[header::CONTENT_TYPE], "text/csv; charset=utf-8");
+    assert_eq!(
+        response.headers[header::CONTENT_TYPE],
+        "text/csv; charset=utf-8"
+    );
     assert_eq!(
         response.text,
         "\u{FEFF}time,kind,trap,text,customer,user,site,recorded,voided\r\n\
@@ -55,15 +74,23 @@ async fn file_has_a_byte_order_mark_a_header_and_local_times(pool: PgPool) {
 async fn user_text_survives_as_text(pool: PgPool) {
     let fixture = ServiceFixture::new(pool).await;
     let customer = fixture.owner.create_customer("Bäckerei Ørsted").await;
-    let trap = fixture.owner.create_trap(&customer, "=1+1", json!({ "hardwareId": null })).await;
+    let trap = fixture
+        .owner
+        .create_trap(&customer, "=1+1", json!({ "hardwareId": null }))
+        .await;
     let note = "Said \"no\", twice\r\n<script>alert(1)</script>";
     let service = build_service(&trap, &[], json!({ "note": note }));
-    fixture.create_visit(json!({ "customerId": customer["id"], "traps": [service] })).await;
+    fixture
+        .create_visit(json!({ "customerId": customer["id"], "traps": [service] }))
+        .await;
 
     let rows = parse_rows(&fixture.owner.get("/log/export?kind=note").await.text);
 
     let cells: Vec<_> = rows[0].iter().collect();
-    assert_eq!(cells[2..5], ["'=1+1", &format!("'=1+1 note: “{note}”"), "Bäckerei Ørsted"]);
+    assert_eq!(
+        cells[2..5],
+        ["'=1+1", &format!("'=1+1 note: “{note}”"), "Bäckerei Ørsted"]
+    );
 }
 
 #[sqlx::test]
@@ -71,11 +98,22 @@ async fn customer_filter_exports_only_that_customer(pool: PgPool) {
     let fixture = ServiceFixture::new(pool).await;
     let dairy = fixture.owner.create_customer("Millbrook Dairy").await;
     fixture.create_visit(json!({ "note": "Bakery" })).await;
-    fixture.create_visit(json!({ "customerId": dairy["id"], "note": "Dairy" })).await;
+    fixture
+        .create_visit(json!({ "customerId": dairy["id"], "note": "Dairy" }))
+        .await;
 
-    let rows = parse_rows(&fixture.owner.get(&format!("/log/export?customerId={}", get_id(&dairy))).await.text);
+    let rows = parse_rows(
+        &fixture
+            .owner
+            .get(&format!("/log/export?customerId={}", get_id(&dairy)))
+            .await
+            .text,
+    );
 
-    assert_eq!(rows.iter().map(|row| &row[4]).collect::<Vec<_>>(), ["Millbrook Dairy"; 2]);
+    assert_eq!(
+        rows.iter().map(|row| &row[4]).collect::<Vec<_>>(),
+        ["Millbrook Dairy"; 2]
+    );
 }
 
 #[sqlx::test]
@@ -87,7 +125,13 @@ async fn export_of_100_000_rows_is_complete_and_arrives_in_small_chunks(pool: Pg
 
     assert!(chunks.iter().all(|chunk| chunk.len() < 100_000));
     let rows = parse_rows(str::from_utf8(&chunks.concat()).unwrap());
-    assert_eq!((rows.len(), rows.iter().map(|row| &row[3]).collect::<HashSet<_>>().len()), (100_000, 100_000));
+    assert_eq!(
+        (
+            rows.len(),
+            rows.iter().map(|row| &row[3]).collect::<HashSet<_>>().len()
+        ),
+        (100_000, 100_000)
+    );
 }
 
 #[sqlx::test]

@@ -22,10 +22,18 @@ async fn outage_is_listed_in_each_period_that_it_overlaps(pool: PgPool) {
     let (fixture, trap) = create_silent_trap(pool).await;
     let lost_at = fixture.app.now();
     fixture.app.clock.advance(TimeDelta::days(1));
-    fixture.gateway.post_event(&trap, "heartbeat", fixture.app.now()).await;
+    fixture
+        .gateway
+        .post_event(&trap, "heartbeat", fixture.app.now())
+        .await;
 
     let outage = json!({ "trapLabel": "T-01", "lostAt": lost_at, "restoredAt": fixture.app.now() });
-    for (day, expected) in [("01", json!([])), ("02", json!([outage])), ("03", json!([outage])), ("04", json!([]))] {
+    for (day, expected) in [
+        ("01", json!([])),
+        ("02", json!([outage])),
+        ("03", json!([outage])),
+        ("04", json!([])),
+    ] {
         let report = get_report(&fixture, &format!("from=2026-03-{day}&to=2026-03-{day}")).await;
         assert_eq!(report["outages"], expected, "{day}");
     }
@@ -35,14 +43,24 @@ async fn outage_is_listed_in_each_period_that_it_overlaps(pool: PgPool) {
 async fn open_outage_continues_into_later_periods(pool: PgPool) {
     let (fixture, _) = create_silent_trap(pool).await;
 
-    assert_eq!(get_report(&fixture, NEXT_DAY).await["summary"]["outageCount"], 1);
+    assert_eq!(
+        get_report(&fixture, NEXT_DAY).await["summary"]["outageCount"],
+        1
+    );
 }
 
 #[sqlx::test]
 async fn open_outage_ends_with_the_deletion_of_its_trap(pool: PgPool) {
     let (fixture, trap) = create_silent_trap(pool).await;
 
-    fixture.owner.delete(&format!("/traps/{}", get_id(&trap))).await.expect_status(204);
+    fixture
+        .owner
+        .delete(&format!("/traps/{}", get_id(&trap)))
+        .await
+        .expect_status(204);
 
-    assert_eq!(get_report(&fixture, NEXT_DAY).await["summary"]["outageCount"], 0);
+    assert_eq!(
+        get_report(&fixture, NEXT_DAY).await["summary"]["outageCount"],
+        0
+    );
 }

@@ -25,10 +25,18 @@ impl AlertFixture {
     }
 
     async fn set_company_timeout(&self, minutes: i64) {
-        self.owner.patch("/company", serde_json::json!({ "signalTimeoutMin": minutes })).await.expect_status(200);
+        self.owner
+            .patch(
+                "/company",
+                serde_json::json!({ "signalTimeoutMin": minutes }),
+            )
+            .await
+            .expect_status(200);
     }
 
     async fn post_heartbeat(&self) {
-        self.gateway.post_event(&self.trap, "heartbeat", self.app.now()).await;
+        self.gateway
+            .post_event(&self.trap, "heartbeat", self.app.now())
+            .await;
     }
 }

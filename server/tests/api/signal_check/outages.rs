@@ -40,7 +40,10 @@ async fn outage_of_30_minutes_raises_no_alert_for_a_trap_that_reports_again(pool
 async fn outage_longer_than_the_timeout_holds_alerts_for_the_timeout(pool: PgPool) {
     let fixture = create_checked_fixture(pool, 15).await;
 
-    assert_eq!(fixture.check_after(30).await + fixture.run_checks_for(10).await, 0);
+    assert_eq!(
+        fixture.check_after(30).await + fixture.run_checks_for(10).await,
+        0
+    );
     assert_eq!(fixture.run_checks_for(5).await, 1);
 }
 
@@ -49,7 +52,10 @@ async fn outage_shorter_than_the_timeout_holds_alerts_for_its_own_length(pool: P
     let fixture = create_checked_fixture(pool, 60).await;
     fixture.run_checks_for(50).await;
 
-    assert_eq!(fixture.check_after(20).await + fixture.run_checks_for(15).await, 0);
+    assert_eq!(
+        fixture.check_after(20).await + fixture.run_checks_for(15).await,
+        0
+    );
     assert_eq!(fixture.run_checks_for(5).await, 1);
 }
 
@@ -57,6 +63,11 @@ async fn outage_shorter_than_the_timeout_holds_alerts_for_its_own_length(pool: P
 async fn short_outage_does_not_end_the_hold_of_an_earlier_one(pool: PgPool) {
     let fixture = create_checked_fixture(pool, 60).await;
 
-    assert_eq!(fixture.check_after(120).await + fixture.check_after(15).await + fixture.run_checks_for(40).await, 0);
+    assert_eq!(
+        fixture.check_after(120).await
+            + fixture.check_after(15).await
+            + fixture.run_checks_for(40).await,
+        0
+    );
     assert_eq!(fixture.run_checks_for(5).await, 1);
 }

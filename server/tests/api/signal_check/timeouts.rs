@@ -15,7 +15,10 @@ async fn silence_beyond_the_timeout_raises_exactly_one_alert(pool: PgPool) {
     assert_eq!(fixture.run_checks_for(60).await, 0);
 
     assert_eq!(fixture.list_notifications().await[0]["kind"], "signal_lost");
-    assert_eq!(fixture.owner.reload_trap(&fixture.trap).await["state"], "no_signal");
+    assert_eq!(
+        fixture.owner.reload_trap(&fixture.trap).await["state"],
+        "no_signal"
+    );
 }
 
 #[sqlx::test]
@@ -25,7 +28,10 @@ async fn heartbeat_restores_the_signal_and_restarts_the_timeout(pool: PgPool) {
 
     fixture.post_heartbeat().await;
 
-    assert_eq!(fixture.owner.reload_trap(&fixture.trap).await["state"], "ok");
+    assert_eq!(
+        fixture.owner.reload_trap(&fixture.trap).await["state"],
+        "ok"
+    );
     assert_eq!(fixture.run_checks_for(60).await, 0);
     assert_eq!(fixture.run_checks_for(5).await, 1);
 }
@@ -37,15 +43,32 @@ async fn placed_trap_that_never_reported_is_logged_with_a_hint(pool: PgPool) {
     fixture.run_checks_for(65).await;
 
     let entries = fixture.owner.list("/log?kind=notification").await;
-    assert_eq!(entries[0]["detail"], "No first report within 1 h. Check the hardware ID");
+    assert_eq!(
+        entries[0]["detail"],
+        "No first report within 1 h. Check the hardware ID"
+    );
 }
 
 #[sqlx::test]
 async fn manual_unplaced_and_deleted_traps_are_not_monitored(pool: PgPool) {
     let fixture = AlertFixture::new(pool).await;
-    fixture.owner.create_trap(&fixture.customer, "Manual", json!({ "hardwareId": null })).await;
-    fixture.owner.create_trap(&fixture.customer, "Unplaced", json!({ "lat": null, "lng": null })).await;
-    fixture.owner.delete(&format!("/traps/{}", get_id(&fixture.trap))).await.expect_status(204);
+    fixture
+        .owner
+        .create_trap(&fixture.customer, "Manual", json!({ "hardwareId": null }))
+        .await;
+    fixture
+        .owner
+        .create_trap(
+            &fixture.customer,
+            "Unplaced",
+            json!({ "lat": null, "lng": null }),
+        )
+        .await;
+    fixture
+        .owner
+        .delete(&format!("/traps/{}", get_id(&fixture.trap)))
+        .await
+        .expect_status(204);
 
     assert_eq!(fixture.run_checks_for(65).await, 0);
 }
@@ -54,7 +77,11 @@ async fn manual_unplaced_and_deleted_traps_are_not_monitored(pool: PgPool) {
 async fn type_timeout_replaces_the_company_timeout(pool: PgPool) {
     let fixture = AlertFixture::new(pool).await;
     let path = format!("/trap-types/{}", fixture.trap["typeId"].as_str().unwrap());
-    fixture.owner.patch(&path, json!({ "signalTimeoutMin": 120 })).await.expect_status(200);
+    fixture
+        .owner
+        .patch(&path, json!({ "signalTimeoutMin": 120 }))
+        .await
+        .expect_status(200);
 
     assert_eq!(fixture.run_checks_for(120).await, 0);
     assert_eq!(fixture.run_checks_for(5).await, 1);
@@ -68,5 +95,8 @@ async fn activated_trap_raises_a_signal_alert_and_stays_activated(pool: PgPool) 
     assert_eq!(fixture.run_checks_for(65).await, 1);
 
     let trap = fixture.owner.reload_trap(&fixture.trap).await;
-    assert_eq!((&trap["state"], &trap["signalLostAt"]), (&json!("activated"), &json!(fixture.app.now())));
+    assert_eq!(
+        (&trap["state"], &trap["signalLostAt"]),
+        (&json!("activated"), &json!(fixture.app.now()))
+    );
 }

@@ -35,7 +35,11 @@ impl TestAppBuilder {
         let config = Config::from_variables(|name| self.variables.get(name).cloned()).unwrap();
         let clock = Arc::new(FakeClock::default());
         let state = AppState::new(config, self.pool, clock.clone()).unwrap();
-        TestApp { router: build_router(state.clone()), state, clock }
+        TestApp {
+            router: build_router(state.clone()),
+            state,
+            clock,
+        }
     }
 }
 
@@ -45,11 +49,14 @@ impl TestApp {
     }
 
     pub fn builder(pool: PgPool) -> TestAppBuilder {
-        TestAppBuilder { pool, variables: HashMap::new() }
-            .with_variable("DATABASE_URL", "postgres://unused.invalid")
-            .with_variable("JWT_SECRET", "a-test-secret-of-at-least-32-bytes")
-            .with_variable("SMTP_URL", "smtp://unused.invalid")
-            .with_variable("MAIL_FROM", "Trapward <alerts@example.com>")
+        TestAppBuilder {
+            pool,
+            variables: HashMap::new(),
+        }
+        .with_variable("DATABASE_URL", "postgres://unused.invalid")
+        .with_variable("JWT_SECRET", "a-test-secret-of-at-least-32-bytes")
+        .with_variable("SMTP_URL", "smtp://unused.invalid")
+        .with_variable("MAIL_FROM", "Trapward <alerts@example.com>")
     }
 
     pub fn now(&self) -> DateTime<Utc> {

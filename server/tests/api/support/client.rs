@@ -24,7 +24,11 @@ impl TestResponse {
     /// Asserts the status and returns the JSON body.
     #[track_caller]
     pub fn expect_status(self, expected: u16) -> Value {
-        assert_eq!(self.status, expected, "unexpected status with body {}", self.text);
+        assert_eq!(
+            self.status, expected,
+            "unexpected status with body {}",
+            self.text
+        );
         self.body
     }
 
@@ -48,11 +52,19 @@ impl Client {
     }
 
     pub async fn send(&self, method: Method, path: &str, body: impl Into<Body>) -> TestResponse {
-        let mut request = Request::builder().method(method).uri(path).header(header::CONTENT_TYPE, "application/json");
+        let mut request = Request::builder()
+            .method(method)
+            .uri(path)
+            .header(header::CONTENT_TYPE, "application/json");
         if let Some(token) = &self.token {
             request = request.header(header::AUTHORIZATION, format!("Bearer {token}"));
         }
-        let response = self.router.clone().oneshot(request.body(body.into()).unwrap()).await.unwrap();
+        let response = self
+            .router
+            .clone()
+            .oneshot(request.body(body.into()).unwrap())
+            .await
+            .unwrap();
         let (parts, body) = response.into_parts();
         let text = String::from_utf8(to_bytes(body, usize::MAX).await.unwrap().to_vec()).unwrap();
         TestResponse {
@@ -90,8 +102,13 @@ impl Client {
         let mut items = Vec::new();
         loop {
             items.append(page["items"].as_array_mut().unwrap());
-            let Some(cursor) = page["nextCursor"].as_str() else { return items };
-            page = self.get(&format!("{path}{separator}cursor={cursor}")).await.expect_status(200);
+            let Some(cursor) = page["nextCursor"].as_str() else {
+                return items;
+            };
+            page = self
+                .get(&format!("{path}{separator}cursor={cursor}"))
+                .await
+                .expect_status(200);
         }
     }
 }

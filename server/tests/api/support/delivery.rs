@@ -8,13 +8,21 @@ use super::{Client, SmtpSink, TestApp};
 impl TestApp {
     pub async fn with_smtp_sink(pool: PgPool) -> (Self, SmtpSink) {
         let sink = SmtpSink::start().await;
-        (Self::builder(pool).with_variable("SMTP_URL", &sink.url).build(), sink)
+        (
+            Self::builder(pool)
+                .with_variable("SMTP_URL", &sink.url)
+                .build(),
+            sink,
+        )
     }
 
     /// Does the workers' job until no delivery is due, so that a test can assert that nothing else is sent.
     pub async fn send_due_deliveries(&self) {
         for channel in [Channel::Email, Channel::Push] {
-            while let Some(delivery) = lease_next_delivery(&self.state.pool, channel, self.now()).await.unwrap() {
+            while let Some(delivery) = lease_next_delivery(&self.state.pool, channel, self.now())
+                .await
+                .unwrap()
+            {
                 attempt_delivery(&self.state, delivery).await.unwrap();
             }
         }
@@ -31,10 +39,17 @@ impl TestApp {
 
 impl Client {
     pub async fn enable_email_alerts(&self) {
-        self.patch("/me", json!({ "emailAlerts": true })).await.expect_status(200);
+        self.patch("/me", json!({ "emailAlerts": true }))
+            .await
+            .expect_status(200);
     }
 
     pub async fn register_push_token(&self, token: &str, platform: &str) {
-        self.put("/me/push-token", json!({ "token": token, "platform": platform })).await.expect_status(204);
+        self.put(
+            "/me/push-token",
+            json!({ "token": token, "platform": platform }),
+        )
+        .await
+        .expect_status(204);
     }
 }

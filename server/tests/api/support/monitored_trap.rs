@@ -23,7 +23,13 @@ impl MonitoredTrap {
         let gateway = app.create_gateway(&owner).await;
         let customer = owner.create_customer("Harbour Bakery").await;
         let trap = owner.create_trap(&customer, "T-01", json!({})).await;
-        Self { app, owner, gateway, customer, trap }
+        Self {
+            app,
+            owner,
+            gateway,
+            customer,
+            trap,
+        }
     }
 
     /// Advances the clock by a minute and returns the new time.
@@ -41,19 +47,27 @@ impl MonitoredTrap {
     }
 
     pub async fn update(&self, patch: Value) -> Value {
-        self.owner.patch(&self.build_path(""), patch).await.expect_status(200)
+        self.owner
+            .patch(&self.build_path(""), patch)
+            .await
+            .expect_status(200)
     }
 
     /// Posts an event of the trap, a minute after the previous one. `overrides` replaces its fields.
     pub async fn send_event(&self, kind: &str, overrides: Value) -> TestResponse {
         let mut event = json!({ "hardwareId": self.trap["hardwareId"], "kind": kind, "deviceTime": self.tick() });
-        event.as_object_mut().unwrap().extend(overrides.as_object().unwrap().clone());
+        event
+            .as_object_mut()
+            .unwrap()
+            .extend(overrides.as_object().unwrap().clone());
         self.gateway.post("/gateway/events", event).await
     }
 
     /// Posts an activation and returns its notification.
     pub async fn activate(&self) -> Value {
-        self.send_event("activation", json!({})).await.expect_status(200);
+        self.send_event("activation", json!({}))
+            .await
+            .expect_status(200);
         self.list_open_notifications().await.remove(0)
     }
 
@@ -85,18 +99,26 @@ impl MonitoredTrap {
 
     pub async fn void_visit(&self, visit: &Value) {
         let path = format!("/visits/{}/void", get_id(visit));
-        self.owner.post(&path, json!({ "reason": "Wrong trap" })).await.expect_status(200);
+        self.owner
+            .post(&path, json!({ "reason": "Wrong trap" }))
+            .await
+            .expect_status(200);
     }
 
     pub async fn reset_counter(&self, client_id: &str) -> TestResponse {
         let request = json!({ "clientId": client_id, "reason": "New contract year" });
-        self.owner.post(&self.build_path("/counter-reset"), request).await
+        self.owner
+            .post(&self.build_path("/counter-reset"), request)
+            .await
     }
 
     /// Returns the counter plus the values that its resets logged.
     pub async fn count_with_resets(&self) -> u64 {
         let resets = self.list_log_entries("counter_reset").await;
-        let logged_count: u64 = resets.iter().map(|entry| entry["details"]["previousValue"].as_u64().unwrap()).sum();
+        let logged_count: u64 = resets
+            .iter()
+            .map(|entry| entry["details"]["previousValue"].as_u64().unwrap())
+            .sum();
         self.reload().await["counter"].as_u64().unwrap() + logged_count
     }
 
@@ -110,7 +132,11 @@ impl MonitoredTrap {
 }
 
 impl Client {
-    pub async fn confirm_notification(&self, notification: &Value, client_id: &str) -> TestResponse {
+    pub async fn confirm_notification(
+        &self,
+        notification: &Value,
+        client_id: &str,
+    ) -> TestResponse {
         let path = format!("/notifications/{}/confirm", get_id(notification));
         self.post(&path, json!({ "clientId": client_id })).await
     }

@@ -31,19 +31,29 @@ impl ServiceFixture {
         let owner = app.create_owner().await;
         let gateway = app.create_gateway(&owner).await;
         let customer = owner.create_customer("Harbour Bakery").await;
-        Self { app, owner, gateway, customer }
+        Self {
+            app,
+            owner,
+            gateway,
+            customer,
+        }
     }
 
     pub async fn create_trap(&self, label: &str, type_name: &str) -> Value {
         let trap_type = self.owner.find_trap_type(type_name).await;
-        self.owner.create_trap(&self.customer, label, json!({ "typeId": trap_type["id"] })).await
+        self.owner
+            .create_trap(&self.customer, label, json!({ "typeId": trap_type["id"] }))
+            .await
     }
 
     /// Returns a new site and a snap trap at it.
     pub async fn create_site_with_trap(&self, site_name: &str, label: &str) -> (Value, Value) {
         let request = json!({ "customerId": self.customer["id"], "name": site_name });
         let site = self.owner.post("/sites", request).await.expect_status(201);
-        let trap = self.owner.create_trap(&self.customer, label, json!({ "siteId": site["id"] })).await;
+        let trap = self
+            .owner
+            .create_trap(&self.customer, label, json!({ "siteId": site["id"] }))
+            .await;
         (site, trap)
     }
 
@@ -51,7 +61,10 @@ impl ServiceFixture {
     pub async fn move_trap(&self, trap: &Value) -> Value {
         let customer = self.owner.create_customer("Millbrook Dairy").await;
         let request = json!({ "customerId": customer["id"], "locationNote": "Milking parlour" });
-        self.owner.patch(&format!("/traps/{}", get_id(trap)), request).await.expect_status(200);
+        self.owner
+            .patch(&format!("/traps/{}", get_id(trap)), request)
+            .await
+            .expect_status(200);
         customer
     }
 
@@ -65,7 +78,9 @@ impl ServiceFixture {
     pub async fn activate_trap(&self, trap: &Value, count: usize) {
         for _ in 0..count {
             assert_eq!(
-                self.gateway.post_event(trap, "activation", self.advance_minutes(1)).await["status"],
+                self.gateway
+                    .post_event(trap, "activation", self.advance_minutes(1))
+                    .await["status"],
                 "accepted"
             );
         }
@@ -74,15 +89,20 @@ impl ServiceFixture {
     pub async fn confirm_open_notifications(&self) {
         for notification in self.owner.list("/notifications?status=open").await {
             let path = format!("/notifications/{}/confirm", get_id(&notification));
-            self.owner.post(&path, json!({ "clientId": Uuid::new_v4() })).await.expect_status(200);
+            self.owner
+                .post(&path, json!({ "clientId": Uuid::new_v4() }))
+                .await
+                .expect_status(200);
         }
     }
 
     /// Completes `fields` to a request for a visit to the customer at the current time.
     pub fn build_visit(&self, fields: Value) -> Value {
-        let mut request =
-            json!({ "clientId": Uuid::new_v4(), "customerId": self.customer["id"], "at": self.app.now(), "traps": [] });
-        request.as_object_mut().unwrap().extend(fields.as_object().unwrap().clone());
+        let mut request = json!({ "clientId": Uuid::new_v4(), "customerId": self.customer["id"], "at": self.app.now(), "traps": [] });
+        request
+            .as_object_mut()
+            .unwrap()
+            .extend(fields.as_object().unwrap().clone());
         request
     }
 
@@ -96,11 +116,17 @@ impl ServiceFixture {
 
     /// Records a visit with one action on one trap.
     pub async fn service_trap(&self, trap: &Value, action: &str, at: DateTime<Utc>) -> Value {
-        self.create_visit(json!({ "at": at, "traps": [build_service(trap, &[action], json!({}))] })).await
+        self.create_visit(json!({ "at": at, "traps": [build_service(trap, &[action], json!({}))] }))
+            .await
     }
 
     pub async fn void_visit(&self, client: &Client, visit: &Value) -> TestResponse {
-        client.post(&format!("/visits/{}/void", get_id(visit)), json!({ "reason": "Wrong customer" })).await
+        client
+            .post(
+                &format!("/visits/{}/void", get_id(visit)),
+                json!({ "reason": "Wrong customer" }),
+            )
+            .await
     }
 
     /// Returns the `text` of every log entry that matches `query`, newest first.

@@ -32,7 +32,10 @@ pub struct ReceivedMail {
 impl SmtpSink {
     pub async fn start() -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
-        let sink = Self { url: format!("smtp://{}", listener.local_addr().unwrap()), state: Arc::default() };
+        let sink = Self {
+            url: format!("smtp://{}", listener.local_addr().unwrap()),
+            state: Arc::default(),
+        };
         let server = sink.clone();
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
@@ -47,7 +50,10 @@ impl SmtpSink {
     }
 
     pub fn list_recipients(&self) -> Vec<String> {
-        self.list_mails().into_iter().flat_map(|mail| mail.recipients).collect()
+        self.list_mails()
+            .into_iter()
+            .flat_map(|mail| mail.recipients)
+            .collect()
     }
 
     #[track_caller]
@@ -60,7 +66,8 @@ impl SmtpSink {
     }
 
     pub fn set_refused_recipients(&self, addresses: &[&str]) {
-        self.state.lock().unwrap().refused_recipients = addresses.iter().map(ToString::to_string).collect();
+        self.state.lock().unwrap().refused_recipients =
+            addresses.iter().map(ToString::to_string).collect();
     }
 
     /// Makes the server accept connections and never answer.
@@ -81,7 +88,13 @@ impl SmtpSink {
             let mut reply = "250 OK\r\n";
             if let Some(address) = command.strip_prefix("RCPT TO:") {
                 let address = address.trim_matches(['<', '>']).to_owned();
-                if self.state.lock().unwrap().refused_recipients.contains(&address) {
+                if self
+                    .state
+                    .lock()
+                    .unwrap()
+                    .refused_recipients
+                    .contains(&address)
+                {
                     reply = "550 No such mailbox\r\n";
                 }
                 recipients.push(address);
@@ -91,7 +104,10 @@ impl SmtpSink {
                 while let Some(line) = lines.next_line().await?.filter(|line| line != ".") {
                     source.extend([line.strip_prefix('.').unwrap_or(&line), "\r\n"]);
                 }
-                self.state.lock().unwrap().mails.push(ReceivedMail::parse(std::mem::take(&mut recipients), &source));
+                self.state.lock().unwrap().mails.push(ReceivedMail::parse(
+                    std::mem::take(&mut recipients),
+                    &source,
+                ));
             }
             writer.write_all(reply.as_bytes()).await?;
         }
@@ -104,7 +120,11 @@ impl ReceivedMail {
         let message = MessageParser::default().parse(source).unwrap();
         Self {
             recipients,
-            header_names: message.headers().iter().map(|header| header.name().to_owned()).collect(),
+            header_names: message
+                .headers()
+                .iter()
+                .map(|header| header.name().to_owned())
+                .collect(),
             subject: message.subject().unwrap().to_owned(),
             text: message.body_text(0).unwrap().replace("\r\n", "\n"),
             html: message.body_html(0).unwrap().into_owned(),
@@ -115,7 +135,10 @@ impl ReceivedMail {
     pub fn find_six_digit_numbers(&self) -> Vec<String> {
         let content = format!("{} {} {}", self.subject, self.text, self.html);
         let digit_runs = content.split(|character: char| !character.is_ascii_digit());
-        let mut numbers: Vec<_> = digit_runs.filter(|digits| digits.len() == 6).map(str::to_owned).collect();
+        let mut numbers: Vec<_> = digit_runs
+            .filter(|digits| digits.len() == 6)
+            .map(str::to_owned)
+            .collect();
         numbers.dedup();
         numbers
     }

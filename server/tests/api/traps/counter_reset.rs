@@ -10,9 +10,15 @@ async fn reset_logs_the_reason_and_the_previous_value(pool: PgPool) {
     test.activate().await;
     test.activate().await;
 
-    assert_eq!(test.reset_counter("reset-1").await.expect_status(200)["counter"], 0);
+    assert_eq!(
+        test.reset_counter("reset-1").await.expect_status(200)["counter"],
+        0
+    );
     let entries = test.list_log_entries("counter_reset").await;
-    assert_eq!(collect_field(&entries, "text"), json!(["T-01 counter reset from 2: New contract year"]));
+    assert_eq!(
+        collect_field(&entries, "text"),
+        json!(["T-01 counter reset from 2: New contract year"])
+    );
 }
 
 #[sqlx::test]
@@ -20,7 +26,10 @@ async fn reset_leaves_the_state_and_the_alert(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.activate().await;
 
-    assert_eq!(test.reset_counter("reset-1").await.expect_status(200)["state"], "activated");
+    assert_eq!(
+        test.reset_counter("reset-1").await.expect_status(200)["state"],
+        "activated"
+    );
     assert_eq!(test.list_open_notifications().await.len(), 1);
 }
 
@@ -30,7 +39,10 @@ async fn repeated_reset_keeps_later_activations(pool: PgPool) {
     test.reset_counter("reset-1").await.expect_status(200);
     test.activate().await;
 
-    assert_eq!(test.reset_counter("reset-1").await.expect_status(200)["counter"], 1);
+    assert_eq!(
+        test.reset_counter("reset-1").await.expect_status(200)["counter"],
+        1
+    );
 }
 
 #[sqlx::test]
@@ -38,7 +50,10 @@ async fn reset_requires_a_reason(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let request = json!({ "clientId": "reset-1", "reason": " " });
 
-    test.owner.post(&test.build_path("/counter-reset"), request).await.expect_field_error("reason", "required");
+    test.owner
+        .post(&test.build_path("/counter-reset"), request)
+        .await
+        .expect_field_error("reason", "required");
 }
 
 #[sqlx::test]
@@ -46,8 +61,12 @@ async fn resets_during_activations_lose_no_count(pool: PgPool) {
     let test = &MonitoredTrap::create(pool).await;
     join_all((0..10).map(|round| async move {
         for step in 0..4 {
-            test.send_event("activation", json!({})).await.expect_status(200);
-            test.reset_counter(&format!("reset-{round}-{step}")).await.expect_status(200);
+            test.send_event("activation", json!({}))
+                .await
+                .expect_status(200);
+            test.reset_counter(&format!("reset-{round}-{step}"))
+                .await
+                .expect_status(200);
         }
     }))
     .await;

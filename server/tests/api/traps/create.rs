@@ -6,7 +6,14 @@ use crate::support::*;
 #[sqlx::test]
 async fn trap_without_position_starts_unplaced(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let trap = test.owner.create_trap(&test.customer, " T-02 ", json!({ "lat": null, "lng": null })).await;
+    let trap = test
+        .owner
+        .create_trap(
+            &test.customer,
+            " T-02 ",
+            json!({ "lat": null, "lng": null }),
+        )
+        .await;
 
     assert_eq!(trap["label"], "T-02");
     assert_eq!(trap["state"], "unplaced");
@@ -17,14 +24,20 @@ async fn trap_without_position_starts_unplaced(pool: PgPool) {
 #[sqlx::test]
 async fn trap_without_hardware_id_is_manual(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let trap = test.owner.create_trap(&test.customer, "T-02", json!({ "hardwareId": " " })).await;
+    let trap = test
+        .owner
+        .create_trap(&test.customer, "T-02", json!({ "hardwareId": " " }))
+        .await;
 
     assert_eq!(trap["monitoring"], "manual");
 }
 
 #[sqlx::test]
 async fn creation_is_logged_with_its_user(pool: PgPool) {
-    let entries = MonitoredTrap::create(pool).await.list_log_entries("trap_created").await;
+    let entries = MonitoredTrap::create(pool)
+        .await
+        .list_log_entries("trap_created")
+        .await;
 
     assert_eq!(
         collect_field(&entries, "text"),
@@ -37,11 +50,16 @@ async fn creation_is_logged_with_its_user(pool: PgPool) {
 async fn label_is_unique_per_customer_regardless_of_case(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let other_customer = test.owner.create_customer("Millbrook Dairy").await;
-    let build_request =
-        |customer_id| json!({ "customerId": customer_id, "typeId": test.trap["typeId"], "label": "t-01" });
+    let build_request = |customer_id| json!({ "customerId": customer_id, "typeId": test.trap["typeId"], "label": "t-01" });
 
-    test.owner.post("/traps", build_request(&test.customer["id"])).await.expect_error(409, "label_taken");
-    test.owner.post("/traps", build_request(&other_customer["id"])).await.expect_status(201);
+    test.owner
+        .post("/traps", build_request(&test.customer["id"]))
+        .await
+        .expect_error(409, "label_taken");
+    test.owner
+        .post("/traps", build_request(&other_customer["id"]))
+        .await
+        .expect_status(201);
 }
 
 #[sqlx::test]
@@ -59,7 +77,10 @@ async fn invalid_field_is_named(pool: PgPool) {
     ] {
         let mut request = json!({ "customerId": test.customer["id"], "typeId": test.trap["typeId"], "label": "T-02", "lat": 1, "lng": 2 });
         request[field] = value;
-        test.owner.post("/traps", request).await.expect_field_error(field, expected_code);
+        test.owner
+            .post("/traps", request)
+            .await
+            .expect_field_error(field, expected_code);
     }
 }
 
@@ -73,14 +94,19 @@ async fn batch_creates_and_logs_every_trap(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let page = post_batch(&test, ["T-02", "T-03"]).await.expect_status(201);
 
-    assert_eq!(collect_field(page["items"].as_array().unwrap(), "label"), json!(["T-02", "T-03"]));
+    assert_eq!(
+        collect_field(page["items"].as_array().unwrap(), "label"),
+        json!(["T-02", "T-03"])
+    );
     assert_eq!(test.list_log_entries("trap_created").await.len(), 3);
 }
 
 #[sqlx::test]
 async fn batch_with_a_taken_label_creates_nothing(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let error = post_batch(&test, ["T-02", "t-01"]).await.expect_error(409, "label_taken");
+    let error = post_batch(&test, ["T-02", "t-01"])
+        .await
+        .expect_error(409, "label_taken");
 
     assert_eq!(error["fieldErrors"]["labels[1]"]["code"], "taken");
     assert_eq!(test.owner.list("/traps").await.len(), 1);
@@ -89,12 +115,18 @@ async fn batch_with_a_taken_label_creates_nothing(pool: PgPool) {
 #[sqlx::test]
 async fn batch_rejects_a_repeated_label(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    post_batch(&test, ["T-02", "t-02"]).await.expect_field_error("labels[1]", "duplicate");
+    post_batch(&test, ["T-02", "t-02"])
+        .await
+        .expect_field_error("labels[1]", "duplicate");
 }
 
 #[sqlx::test]
 async fn batch_has_1_to_200_labels(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    post_batch(&test, Vec::<String>::new()).await.expect_field_error("labels", "too_short");
-    post_batch(&test, vec!["T"; 201]).await.expect_field_error("labels", "too_long");
+    post_batch(&test, Vec::<String>::new())
+        .await
+        .expect_field_error("labels", "too_short");
+    post_batch(&test, vec!["T"; 201])
+        .await
+        .expect_field_error("labels", "too_long");
 }

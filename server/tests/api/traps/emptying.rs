@@ -11,7 +11,10 @@ async fn emptying_clears_the_trap_and_confirms_no_alert(pool: PgPool) {
     test.record_service("emptied", test.tick()).await;
 
     let trap = test.reload().await;
-    assert_eq!((&trap["state"], &trap["needsEmptyingSince"]), (&json!("ok"), &json!(null)));
+    assert_eq!(
+        (&trap["state"], &trap["needsEmptyingSince"]),
+        (&json!("ok"), &json!(null))
+    );
     assert_eq!(test.list_open_notifications().await.len(), 1);
 }
 
@@ -19,7 +22,11 @@ async fn emptying_clears_the_trap_and_confirms_no_alert(pool: PgPool) {
 async fn slow_device_clock_does_not_hide_a_catch_received_after_the_visit(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let visit_time = test.tick();
-    test.send_event("activation", json!({ "deviceTime": visit_time - TimeDelta::hours(1) })).await;
+    test.send_event(
+        "activation",
+        json!({ "deviceTime": visit_time - TimeDelta::hours(1) }),
+    )
+    .await;
     test.record_service("emptied", visit_time).await;
 
     let trap = test.reload().await;
@@ -31,7 +38,8 @@ async fn slow_device_clock_does_not_hide_a_catch_received_after_the_visit(pool: 
 async fn voiding_the_emptying_activates_the_trap_again(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.activate().await;
-    test.void_visit(&test.record_service("emptied", test.tick()).await).await;
+    test.void_visit(&test.record_service("emptied", test.tick()).await)
+        .await;
 
     assert_eq!(test.reload().await["state"], "activated");
 }
@@ -41,7 +49,10 @@ async fn voiding_the_emptying_leaves_a_confirmed_trap_ok(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let notification = test.activate().await;
     let visit = test.record_service("emptied", test.tick()).await;
-    test.owner.confirm_notification(&notification, "tap-1").await.expect_status(200);
+    test.owner
+        .confirm_notification(&notification, "tap-1")
+        .await
+        .expect_status(200);
     test.void_visit(&visit).await;
 
     assert_eq!(test.reload().await["state"], "ok");
@@ -50,7 +61,8 @@ async fn voiding_the_emptying_leaves_a_confirmed_trap_ok(pool: PgPool) {
 #[sqlx::test]
 async fn self_resetting_trap_needs_no_emptying(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.update(json!({ "typeId": test.owner.find_trap_type("Sewer trap").await["id"] })).await;
+    test.update(json!({ "typeId": test.owner.find_trap_type("Sewer trap").await["id"] }))
+        .await;
     test.activate().await;
 
     assert_eq!(test.reload().await["needsEmptyingSince"], json!(null));

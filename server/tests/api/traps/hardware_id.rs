@@ -6,10 +6,19 @@ use crate::support::*;
 #[sqlx::test]
 async fn taken_hardware_id_names_its_holder(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let other_trap = test.owner.create_trap(&test.customer, "T-02", json!({})).await;
+    let other_trap = test
+        .owner
+        .create_trap(&test.customer, "T-02", json!({}))
+        .await;
 
-    let response = test.owner.patch(&test.build_path(""), json!({ "hardwareId": "hw:t 02" })).await;
-    assert_eq!(response.expect_error(409, "hardware_id_taken")["conflictingTrapId"], other_trap["id"]);
+    let response = test
+        .owner
+        .patch(&test.build_path(""), json!({ "hardwareId": "hw:t 02" }))
+        .await;
+    assert_eq!(
+        response.expect_error(409, "hardware_id_taken")["conflictingTrapId"],
+        other_trap["id"]
+    );
 }
 
 #[sqlx::test]
@@ -17,12 +26,18 @@ async fn moved_hardware_id_leaves_the_counter_with_the_old_trap(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.activate().await;
     let request = json!({ "hardwareId": "HW-T-01", "moveHardwareId": true });
-    let new_trap = test.owner.create_trap(&test.customer, "T-02", request).await;
+    let new_trap = test
+        .owner
+        .create_trap(&test.customer, "T-02", request)
+        .await;
     test.activate().await;
     test.activate().await;
 
     let old_trap = test.reload().await;
-    assert_eq!((&old_trap["counter"], &old_trap["monitoring"]), (&json!(1), &json!("manual")));
+    assert_eq!(
+        (&old_trap["counter"], &old_trap["monitoring"]),
+        (&json!(1), &json!("manual"))
+    );
     assert_eq!(test.owner.reload_trap(&new_trap).await["counter"], 2);
 }
 
@@ -44,22 +59,32 @@ async fn respelled_hardware_id_keeps_the_device_state(pool: PgPool) {
     test.send_event("heartbeat", json!({})).await;
 
     let trap = test.update(json!({ "hardwareId": "hw:t:01" })).await;
-    assert_eq!((&trap["hardwareId"], &trap["monitoring"]), (&json!("hw:t:01"), &json!("reporting")));
+    assert_eq!(
+        (&trap["hardwareId"], &trap["monitoring"]),
+        (&json!("hw:t:01"), &json!("reporting"))
+    );
 }
 
 #[sqlx::test]
 async fn activations_racing_hardware_id_moves_are_all_counted(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    let other_trap = test.owner.create_trap(&test.customer, "T-02", json!({})).await;
+    let other_trap = test
+        .owner
+        .create_trap(&test.customer, "T-02", json!({}))
+        .await;
     for trap in [&other_trap, &test.trap].repeat(10) {
         let path = format!("/traps/{}", get_id(trap));
         let request = json!({ "hardwareId": "HW-T-01", "moveHardwareId": true });
         let activate_repeatedly = async {
             for _ in 0..3 {
-                test.send_event("activation", json!({})).await.expect_status(200);
+                test.send_event("activation", json!({}))
+                    .await
+                    .expect_status(200);
             }
         };
-        tokio::join!(test.owner.patch(&path, request), activate_repeatedly).0.expect_status(200);
+        tokio::join!(test.owner.patch(&path, request), activate_repeatedly)
+            .0
+            .expect_status(200);
     }
 
     assert_eq!(test.list_open_notifications().await.len(), 60);

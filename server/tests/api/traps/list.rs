@@ -7,20 +7,31 @@ use crate::support::*;
 async fn pages_follow_the_natural_order_of_labels(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     for label in ["T-10", "t-3", "T-2", "Attic"] {
-        test.owner.create_trap(&test.customer, label, json!({})).await;
+        test.owner
+            .create_trap(&test.customer, label, json!({}))
+            .await;
     }
 
     let traps = test.owner.list("/traps?limit=2").await;
-    assert_eq!(collect_field(&traps, "label"), json!(["Attic", "T-01", "T-2", "t-3", "T-10"]));
+    assert_eq!(
+        collect_field(&traps, "label"),
+        json!(["Attic", "T-01", "T-2", "t-3", "T-10"])
+    );
 }
 
 #[sqlx::test]
 async fn list_is_filtered_by_customer_or_ids(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let other_customer = test.owner.create_customer("Millbrook Dairy").await;
-    let other_trap = test.owner.create_trap(&other_customer, "M-01", json!({})).await;
+    let other_trap = test
+        .owner
+        .create_trap(&other_customer, "M-01", json!({}))
+        .await;
 
-    for filter in [format!("customerId={}", get_id(&other_customer)), format!("ids={}", get_id(&other_trap))] {
+    for filter in [
+        format!("customerId={}", get_id(&other_customer)),
+        format!("ids={}", get_id(&other_trap)),
+    ] {
         let traps = test.owner.list(&format!("/traps?{filter}")).await;
         assert_eq!(collect_field(&traps, "label"), json!(["M-01"]), "{filter}");
     }
@@ -29,20 +40,39 @@ async fn list_is_filtered_by_customer_or_ids(pool: PgPool) {
 #[sqlx::test]
 async fn deleted_trap_is_listed_only_on_request(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.owner.delete(&test.build_path("")).await.expect_status(204);
+    test.owner
+        .delete(&test.build_path(""))
+        .await
+        .expect_status(204);
 
-    test.owner.get(&test.build_path("")).await.expect_error(404, "not_found");
+    test.owner
+        .get(&test.build_path(""))
+        .await
+        .expect_error(404, "not_found");
     assert!(test.owner.list("/traps").await.is_empty());
-    assert_eq!(collect_field(&test.owner.list("/traps?deleted=true").await, "deleted"), json!([true]));
+    assert_eq!(
+        collect_field(&test.owner.list("/traps?deleted=true").await, "deleted"),
+        json!([true])
+    );
 }
 
 #[sqlx::test]
 async fn raw_events_are_listed_newest_first(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.send_event("activation", json!({})).await;
-    test.send_event("battery", json!({ "batteryPct": 40, "payload": { "rssi": -90 } })).await;
+    test.send_event(
+        "battery",
+        json!({ "batteryPct": 40, "payload": { "rssi": -90 } }),
+    )
+    .await;
 
     let events = test.owner.list(&test.build_path("/events?limit=1")).await;
-    assert_eq!(collect_field(&events, "kind"), json!(["battery", "activation"]));
-    assert_eq!(collect_field(&events, "payload"), json!([{ "rssi": -90 }, null]));
+    assert_eq!(
+        collect_field(&events, "kind"),
+        json!(["battery", "activation"])
+    );
+    assert_eq!(
+        collect_field(&events, "payload"),
+        json!([{ "rssi": -90 }, null])
+    );
 }

@@ -8,18 +8,28 @@ async fn absent_field_is_unchanged_and_null_clears(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.update(json!({ "locationNote": "Dry store" })).await;
 
-    assert_eq!(test.update(json!({ "label": "T-09" })).await["locationNote"], "Dry store");
-    assert_eq!(test.update(json!({ "locationNote": null })).await["locationNote"], json!(null));
+    assert_eq!(
+        test.update(json!({ "label": "T-09" })).await["locationNote"],
+        "Dry store"
+    );
+    assert_eq!(
+        test.update(json!({ "locationNote": null })).await["locationNote"],
+        json!(null)
+    );
 }
 
 #[sqlx::test]
 async fn edit_is_logged_with_its_changes(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let cage = test.owner.find_trap_type("Live-catch cage").await;
-    test.update(json!({ "label": "T-09", "typeId": cage["id"] })).await;
+    test.update(json!({ "label": "T-09", "typeId": cage["id"] }))
+        .await;
 
     let entries = test.list_log_entries("trap_updated").await;
-    assert_eq!(collect_field(&entries, "text"), json!(["T-09 edited: Renamed from T-01; Type set to Live-catch cage"]));
+    assert_eq!(
+        collect_field(&entries, "text"),
+        json!(["T-09 edited: Renamed from T-01; Type set to Live-catch cage"])
+    );
 }
 
 #[sqlx::test]
@@ -27,25 +37,39 @@ async fn edit_without_a_change_logs_nothing(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     test.update(test.trap.clone()).await;
 
-    assert_eq!(collect_field(&test.owner.list("/log").await, "kind"), json!(["trap_created"]));
+    assert_eq!(
+        collect_field(&test.owner.list("/log").await, "kind"),
+        json!(["trap_created"])
+    );
 }
 
 #[sqlx::test]
 async fn renaming_to_a_taken_label_is_a_conflict(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.owner.create_trap(&test.customer, "Ø-2", json!({})).await;
+    test.owner
+        .create_trap(&test.customer, "Ø-2", json!({}))
+        .await;
 
-    test.owner.patch(&test.build_path(""), json!({ "label": "ø-2" })).await.expect_error(409, "label_taken");
+    test.owner
+        .patch(&test.build_path(""), json!({ "label": "ø-2" }))
+        .await
+        .expect_error(409, "label_taken");
 }
 
 #[sqlx::test]
 async fn position_change_logs_old_and_new_coordinates(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let position = json!({ "lat": 55.67613, "lng": 12.56838 });
-    test.owner.put(&test.build_path("/position"), position.clone()).await.expect_status(200);
+    test.owner
+        .put(&test.build_path("/position"), position.clone())
+        .await
+        .expect_status(200);
 
     let entries = test.list_log_entries("position_changed").await;
-    assert_eq!(entries[0]["text"], "T-01 moved 4 m: From 55.67610, 12.56834 to 55.67613, 12.56838");
+    assert_eq!(
+        entries[0]["text"],
+        "T-01 moved 4 m: From 55.67610, 12.56834 to 55.67613, 12.56838"
+    );
     assert_eq!(entries[0]["details"]["to"], position);
 }
 
@@ -53,12 +77,24 @@ async fn position_change_logs_old_and_new_coordinates(pool: PgPool) {
 async fn half_given_position_names_the_missing_coordinate(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
 
-    test.owner.put(&test.build_path("/position"), json!({ "lat": 1 })).await.expect_field_error("lng", "required");
-    test.owner.patch(&test.build_path(""), json!({ "lng": 1 })).await.expect_field_error("lat", "required");
+    test.owner
+        .put(&test.build_path("/position"), json!({ "lat": 1 }))
+        .await
+        .expect_field_error("lng", "required");
+    test.owner
+        .patch(&test.build_path(""), json!({ "lng": 1 }))
+        .await
+        .expect_field_error("lat", "required");
 }
 
 async fn create_site(test: &MonitoredTrap, customer: &serde_json::Value) -> serde_json::Value {
-    test.owner.post("/sites", json!({ "customerId": customer["id"], "name": "Mill" })).await.expect_status(201)
+    test.owner
+        .post(
+            "/sites",
+            json!({ "customerId": customer["id"], "name": "Mill" }),
+        )
+        .await
+        .expect_status(201)
 }
 
 #[sqlx::test]
@@ -75,36 +111,63 @@ async fn site_must_belong_to_the_traps_customer(pool: PgPool) {
 #[sqlx::test]
 async fn changing_the_customer_clears_the_site(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.update(json!({ "siteId": create_site(&test, &test.customer).await["id"] })).await;
+    test.update(json!({ "siteId": create_site(&test, &test.customer).await["id"] }))
+        .await;
     let other_customer = test.owner.create_customer("Millbrook Dairy").await;
 
-    assert_eq!(test.update(json!({ "customerId": other_customer["id"] })).await["siteId"], json!(null));
+    assert_eq!(
+        test.update(json!({ "customerId": other_customer["id"] }))
+            .await["siteId"],
+        json!(null)
+    );
 }
 
 #[sqlx::test]
 async fn archived_type_stays_with_its_traps_but_takes_no_new_one(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
     let type_id = test.trap["typeId"].as_str().unwrap();
-    test.owner.patch(&format!("/trap-types/{type_id}"), json!({ "archived": true })).await.expect_status(200);
+    test.owner
+        .patch(
+            &format!("/trap-types/{type_id}"),
+            json!({ "archived": true }),
+        )
+        .await
+        .expect_status(200);
 
-    test.update(json!({ "label": "T-09", "typeId": type_id })).await;
+    test.update(json!({ "label": "T-09", "typeId": type_id }))
+        .await;
     let request = json!({ "customerId": test.customer["id"], "typeId": type_id, "label": "T-02" });
-    test.owner.post("/traps", request).await.expect_field_error("typeId", "invalid");
+    test.owner
+        .post("/traps", request)
+        .await
+        .expect_field_error("typeId", "invalid");
 }
 
 #[sqlx::test]
 async fn deletion_frees_the_label_and_hardware_id(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.owner.delete(&test.build_path("")).await.expect_status(204);
+    test.owner
+        .delete(&test.build_path(""))
+        .await
+        .expect_status(204);
 
-    let successor = test.owner.create_trap(&test.customer, "T-01", json!({})).await;
+    let successor = test
+        .owner
+        .create_trap(&test.customer, "T-01", json!({}))
+        .await;
     assert_eq!(successor["hardwareId"], test.trap["hardwareId"]);
 }
 
 #[sqlx::test]
 async fn deletion_appends_only_trap_deleted(pool: PgPool) {
     let test = MonitoredTrap::create(pool).await;
-    test.owner.delete(&test.build_path("")).await.expect_status(204);
+    test.owner
+        .delete(&test.build_path(""))
+        .await
+        .expect_status(204);
 
-    assert_eq!(collect_field(&test.owner.list("/log").await, "kind"), json!(["trap_deleted", "trap_created"]));
+    assert_eq!(
+        collect_field(&test.owner.list("/log").await, "kind"),
+        json!(["trap_deleted", "trap_created"])
+    );
 }

@@ -14,14 +14,20 @@ pub async fn create_activated_trap(pool: PgPool) -> (ServiceFixture, Value) {
 #[track_caller]
 pub fn assert_trap(trap: &Value, expected_state: &str, expected_needs_emptying: bool) {
     assert_eq!(trap["state"], expected_state, "{trap}");
-    assert_eq!(trap["needsEmptyingSince"].is_string(), expected_needs_emptying, "{trap}");
+    assert_eq!(
+        trap["needsEmptyingSince"].is_string(),
+        expected_needs_emptying,
+        "{trap}"
+    );
 }
 
 #[sqlx::test]
 async fn emptied_clears_the_activation(pool: PgPool) {
     let (fixture, trap) = create_activated_trap(pool).await;
 
-    fixture.service_trap(&trap, "emptied", fixture.app.now()).await;
+    fixture
+        .service_trap(&trap, "emptied", fixture.app.now())
+        .await;
 
     assert_trap(&fixture.owner.reload_trap(&trap).await, "ok", false);
 }
@@ -30,16 +36,23 @@ async fn emptied_clears_the_activation(pool: PgPool) {
 async fn emptied_confirms_no_notification(pool: PgPool) {
     let (fixture, trap) = create_activated_trap(pool).await;
 
-    fixture.service_trap(&trap, "emptied", fixture.app.now()).await;
+    fixture
+        .service_trap(&trap, "emptied", fixture.app.now())
+        .await;
 
-    assert_eq!(fixture.owner.list("/notifications?status=open").await.len(), 1);
+    assert_eq!(
+        fixture.owner.list("/notifications?status=open").await.len(),
+        1
+    );
 }
 
 #[sqlx::test]
 async fn other_actions_do_not_empty_a_trap(pool: PgPool) {
     let (fixture, trap) = create_activated_trap(pool).await;
 
-    fixture.service_trap(&trap, "inspection", fixture.app.now()).await;
+    fixture
+        .service_trap(&trap, "inspection", fixture.app.now())
+        .await;
 
     assert_trap(&fixture.owner.reload_trap(&trap).await, "activated", true);
 }
@@ -71,7 +84,10 @@ async fn slow_device_clock_does_not_put_an_activation_before_the_visit(pool: PgP
     let (fixture, trap) = create_activated_trap(pool).await;
     let visited_at = fixture.advance_minutes(10);
     fixture.advance_minutes(10);
-    fixture.gateway.post_event(&trap, "activation", visited_at - TimeDelta::hours(1)).await;
+    fixture
+        .gateway
+        .post_event(&trap, "activation", visited_at - TimeDelta::hours(1))
+        .await;
 
     fixture.service_trap(&trap, "emptied", visited_at).await;
 
@@ -84,7 +100,10 @@ async fn activation_racing_an_earlier_emptied_stays_pending(pool: PgPool) {
 
     for _ in 0..20 {
         let visited_at = fixture.app.now();
-        tokio::join!(fixture.activate_trap(&trap, 1), fixture.service_trap(&trap, "emptied", visited_at));
+        tokio::join!(
+            fixture.activate_trap(&trap, 1),
+            fixture.service_trap(&trap, "emptied", visited_at)
+        );
 
         assert_trap(&fixture.owner.reload_trap(&trap).await, "activated", true);
     }

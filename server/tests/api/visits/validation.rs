@@ -9,7 +9,9 @@ use crate::support::*;
 async fn time_up_to_five_minutes_ahead_becomes_the_receipt_time(pool: PgPool) {
     let fixture = ServiceFixture::new(pool).await;
 
-    let visit = fixture.create_visit(json!({ "at": fixture.app.now() + TimeDelta::minutes(5), "note": "Done" })).await;
+    let visit = fixture
+        .create_visit(json!({ "at": fixture.app.now() + TimeDelta::minutes(5), "note": "Done" }))
+        .await;
 
     assert_eq!(visit["at"], json!(fixture.app.now()));
 }
@@ -18,8 +20,14 @@ async fn time_up_to_five_minutes_ahead_becomes_the_receipt_time(pool: PgPool) {
 async fn note_length_is_counted_in_code_points(pool: PgPool) {
     let fixture = ServiceFixture::new(pool).await;
 
-    fixture.post_visit(json!({ "note": "🐭".repeat(2_000) })).await.expect_status(201);
-    fixture.post_visit(json!({ "note": "🐭".repeat(2_001) })).await.expect_field_error("note", "too_long");
+    fixture
+        .post_visit(json!({ "note": "🐭".repeat(2_000) }))
+        .await
+        .expect_status(201);
+    fixture
+        .post_visit(json!({ "note": "🐭".repeat(2_001) }))
+        .await
+        .expect_field_error("note", "too_long");
 }
 
 #[sqlx::test]
@@ -28,14 +36,29 @@ async fn invalid_visit_fields_are_named(pool: PgPool) {
     let service = json!({ "trapId": Uuid::nil(), "actions": ["inspection"] });
 
     for (fields, field, code) in [
-        (json!({ "at": fixture.app.now() + TimeDelta::seconds(301) }), "at", "in_future"),
+        (
+            json!({ "at": fixture.app.now() + TimeDelta::seconds(301) }),
+            "at",
+            "in_future",
+        ),
         (json!({ "at": "2026-03-01T09:00:00" }), "at", "invalid"),
         (json!({ "clientId": " " }), "clientId", "required"),
         (json!({ "note": " " }), "note", "required"),
-        (json!({ "traps": [service, service] }), "traps[1].trapId", "duplicate"),
-        (json!({ "traps": vec![&service; 1_001] }), "traps", "too_long"),
+        (
+            json!({ "traps": [service, service] }),
+            "traps[1].trapId",
+            "duplicate",
+        ),
+        (
+            json!({ "traps": vec![&service; 1_001] }),
+            "traps",
+            "too_long",
+        ),
     ] {
-        fixture.post_visit(fields).await.expect_field_error(field, code);
+        fixture
+            .post_visit(fields)
+            .await
+            .expect_field_error(field, code);
     }
 }
 
@@ -45,13 +68,35 @@ async fn invalid_trap_fields_are_named(pool: PgPool) {
     let trap = fixture.create_trap("T-01", "Snap trap").await;
 
     for (action, details, field, code) in [
-        ("bait_changed", json!({ "baitAmountGrams": -1 }), "baitAmountGrams", "out_of_range"),
-        ("emptied", json!({ "catchCount": -1 }), "catchCount", "out_of_range"),
-        ("emptied", json!({ "species": "x".repeat(201) }), "species", "too_long"),
-        ("inspection", json!({ "catchCount": 1 }), "catchCount", "invalid"),
+        (
+            "bait_changed",
+            json!({ "baitAmountGrams": -1 }),
+            "baitAmountGrams",
+            "out_of_range",
+        ),
+        (
+            "emptied",
+            json!({ "catchCount": -1 }),
+            "catchCount",
+            "out_of_range",
+        ),
+        (
+            "emptied",
+            json!({ "species": "x".repeat(201) }),
+            "species",
+            "too_long",
+        ),
+        (
+            "inspection",
+            json!({ "catchCount": 1 }),
+            "catchCount",
+            "invalid",
+        ),
         ("polished", json!({}), "actions[0]", "invalid"),
     ] {
-        let response = fixture.post_visit(json!({ "traps": [build_service(&trap, &[action], details)] })).await;
+        let response = fixture
+            .post_visit(json!({ "traps": [build_service(&trap, &[action], details)] }))
+            .await;
         response.expect_field_error(&format!("traps[0].{field}"), code);
     }
 }
@@ -61,8 +106,11 @@ async fn repeated_action_is_stored_once(pool: PgPool) {
     let fixture = ServiceFixture::new(pool).await;
     let trap = fixture.create_trap("T-01", "Snap trap").await;
 
-    let visit =
-        fixture.create_visit(json!({ "traps": [build_service(&trap, &["emptied", "emptied"], json!({}))] })).await;
+    let visit = fixture
+        .create_visit(
+            json!({ "traps": [build_service(&trap, &["emptied", "emptied"], json!({}))] }),
+        )
+        .await;
 
     assert_eq!(visit["traps"][0]["actions"], json!(["emptied"]));
 }
@@ -71,10 +119,17 @@ async fn repeated_action_is_stored_once(pool: PgPool) {
 async fn trap_of_another_company_is_named_and_nothing_is_stored(pool: PgPool) {
     let fixture = ServiceFixture::new(pool.clone()).await;
     let own_trap = fixture.create_trap("T-01", "Snap trap").await;
-    let foreign_trap = ServiceFixture::new(pool).await.create_trap("T-02", "Snap trap").await;
-    let services = [own_trap, foreign_trap].map(|trap| build_service(&trap, &["emptied"], json!({})));
+    let foreign_trap = ServiceFixture::new(pool)
+        .await
+        .create_trap("T-02", "Snap trap")
+        .await;
+    let services =
+        [own_trap, foreign_trap].map(|trap| build_service(&trap, &["emptied"], json!({})));
 
-    let error = fixture.post_visit(json!({ "traps": services })).await.expect_error(404, "not_found");
+    let error = fixture
+        .post_visit(json!({ "traps": services }))
+        .await
+        .expect_error(404, "not_found");
 
     assert_eq!(error["fieldErrors"]["traps[1].trapId"]["code"], "not_found");
     assert_eq!(fixture.owner.list("/visits").await.len(), 0);
