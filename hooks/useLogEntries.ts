@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,10 +6,11 @@ import { fetchLogPage, type LogFilter } from '@/services/log.service';
 import type { PageQuery } from '@/services/pagination';
 import { logStore } from '@/stores/resourceStores';
 import type { LogEntry } from '@/types/api';
+import { getLocalDay } from '@/utils/period';
 
 function matchesFilter(entry: LogEntry, filter: LogFilter): boolean {
   const { customerId, siteId, trapId, kinds, from, to } = filter;
-  const getDay = () => format(entry.at, 'yyyy-MM-dd');
+  const getDay = () => getLocalDay(entry.at);
   return (
     (!customerId || entry.customerId === customerId) &&
     (!siteId || entry.siteId === siteId) &&

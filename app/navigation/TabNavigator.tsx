@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
 import { CustomersScreen } from '@/app/customers/CustomersScreen';
+import { LogScreen } from '@/app/log/LogScreen';
 import { MapScreen } from '@/app/map/MapScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TabBar, type TabIcons } from '@/components/layout';
@@ -39,6 +40,7 @@ export function TabNavigator() {
       />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

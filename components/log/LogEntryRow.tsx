@@ -1,29 +1,34 @@
-import { Badge, BadgeRow, ListRow, type IconName } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Badge, ListRow, type IconName } from '@/components/ui';
+import { spacing, type Tone } from '@/theme';
 import type { EmailStatus, LogEntry, LogKind } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 
 interface LogEntryRowProps {
   entry: LogEntry;
   timeText: string;
+  /** For a list that mixes customers. */
+  isCustomerShown?: boolean;
   onPress?: () => void;
 }
 
-const appearanceByKind: Record<LogKind, { icon: IconName; tone: Tone }> = {
-  notification: { icon: 'flash', tone: 'danger' },
-  notification_confirmed: { icon: 'checkmark-circle', tone: 'success' },
-  signal_restored: { icon: 'wifi', tone: 'success' },
-  email_failed: { icon: 'mail-unread', tone: 'danger' },
-  visit: { icon: 'walk', tone: 'brand' },
-  visit_voided: { icon: 'ban', tone: 'muted' },
-  service: { icon: 'construct', tone: 'brand' },
-  note: { icon: 'chatbox-ellipses', tone: 'warning' },
-  position_changed: { icon: 'location', tone: 'info' },
-  counter_reset: { icon: 'refresh', tone: 'muted' },
-  trap_created: { icon: 'add-circle', tone: 'brand' },
-  trap_updated: { icon: 'create', tone: 'muted' },
-  trap_deleted: { icon: 'trash', tone: 'muted' },
-};
+export const appearanceByKind: Record<LogKind, { icon: IconName; tone: Tone }> =
+  {
+    notification: { icon: 'flash', tone: 'danger' },
+    notification_confirmed: { icon: 'checkmark-circle', tone: 'success' },
+    signal_restored: { icon: 'wifi', tone: 'success' },
+    email_failed: { icon: 'mail-unread', tone: 'danger' },
+    visit: { icon: 'walk', tone: 'brand' },
+    visit_voided: { icon: 'ban', tone: 'muted' },
+    service: { icon: 'construct', tone: 'brand' },
+    note: { icon: 'chatbox-ellipses', tone: 'warning' },
+    position_changed: { icon: 'location', tone: 'info' },
+    counter_reset: { icon: 'refresh', tone: 'muted' },
+    trap_created: { icon: 'add-circle', tone: 'brand' },
+    trap_updated: { icon: 'create', tone: 'muted' },
+    trap_deleted: { icon: 'trash', tone: 'muted' },
+  };
 
 const emailStatusTexts: Record<EmailStatus, string | null> = {
   off: null,
@@ -39,30 +44,61 @@ function getAppearance({ details }: LogEntry): { icon: IconName; tone: Tone } {
     : appearanceByKind[details.kind];
 }
 
-export function LogEntryRow({ entry, timeText, onPress }: LogEntryRowProps) {
+export function LogEntryRow({
+  entry,
+  timeText,
+  isCustomerShown = false,
+  onPress,
+}: LogEntryRowProps) {
+  const { title, detail, emailStatus, userName, voided } = entry;
   const subtitle = joinParts([
-    entry.detail,
-    entry.emailStatus && emailStatusTexts[entry.emailStatus],
+    detail,
+    emailStatus && emailStatusTexts[emailStatus],
   ]);
+  const byline = joinParts([
+    isCustomerShown && entry.customerName,
+    // A confirmation names its user in `detail`.
+    entry.kind !== 'notification_confirmed' && userName,
+  ]);
+
   return (
     <ListRow
       {...getAppearance(entry)}
       accessibilityLabel={joinParts(
-        [entry.title, subtitle, timeText, entry.voided && 'Void'],
+        [title, subtitle, byline, timeText, voided && 'Void'],
         ', '
       )}
-      title={entry.title}
+      title={title}
       subtitle={subtitle}
-      subtitleLineCount={3}
+      // Only a visit's entries have a screen that shows their whole text.
+      subtitleLineCount={entry.visitId ? 3 : 0}
       value={timeText}
       trailing={null}
       onPress={onPress}
     >
-      {entry.voided && (
-        <BadgeRow>
-          <Badge label="Void" tone="muted" icon="ban" />
-        </BadgeRow>
+      {(byline !== '' || voided) && (
+        <View style={styles.footer}>
+          {voided && <Badge label="Void" tone="muted" icon="ban" />}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.byline}
+          >
+            {byline}
+          </AppText>
+        </View>
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+  byline: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { SearchField } from '@/components/forms';
 import {
@@ -27,6 +27,8 @@ interface OptionSheetProps<Value> {
   title: string;
   options: SheetOption<Value>[];
   selectedValue?: Value;
+  /** Shown while there are no options. */
+  emptyContent?: ReactNode;
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
@@ -38,6 +40,7 @@ export function OptionSheet<Value>({
   title,
   options,
   selectedValue,
+  emptyContent,
   onSelect,
   onClose,
 }: OptionSheetProps<Value>) {
@@ -73,7 +76,11 @@ export function OptionSheet<Value>({
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
       <BottomSheet title={title} onClose={onClose}>
-        <ListGroup>{options.map(renderOption)}</ListGroup>
+        {options.length > 0 ? (
+          <ListGroup>{options.map(renderOption)}</ListGroup>
+        ) : (
+          emptyContent
+        )}
       </BottomSheet>
     );
   }

@@ -1,0 +1,84 @@
+import {
+  PageHeader,
+  PendingContent,
+  Screen,
+  ScrollContent,
+} from '@/components/layout';
+import { Button, EmptyState } from '@/components/ui';
+import { useLogEntries } from '@/hooks/useLogEntries';
+import { useLogSelection } from '@/hooks/useLogSelection';
+import { useNow } from '@/hooks/useNow';
+import type { TabScreenProps } from '@/types/navigation';
+
+import { LogFilters } from './LogFilters';
+import { LogTimeline } from './LogTimeline';
+
+export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
+  const now = useNow();
+  const { selection, setSelection, filter, isFiltered } = useLogSelection(
+    route.params,
+    now
+  );
+  const log = useLogEntries(filter);
+  const hasEntries = log.items.length > 0;
+
+  function renderContent() {
+    if (log.status !== 'ready') {
+      return (
+        <PendingContent
+          subject="the log"
+          error={log.error}
+          onRetry={log.refresh}
+        />
+      );
+    }
+    if (hasEntries) {
+      return (
+        <LogTimeline
+          // A new filter starts at its newest entry.
+          key={JSON.stringify(filter)}
+          log={log}
+          isCustomerShown={!selection.customer}
+          now={now}
+        />
+      );
+    }
+    return (
+      <ScrollContent onRefresh={log.refresh}>
+        {isFiltered ? (
+          <EmptyState
+            icon="funnel-outline"
+            title="No entries match"
+            message="Nothing in the log matches these filters."
+          >
+            <Button label="Clear filters" onPress={() => setSelection({})} />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="document-text-outline"
+            title="Nothing logged yet"
+            message="Every alert, visit and note is kept here for good, starting with your first trap."
+          >
+            <Button
+              label="Go to Customers"
+              onPress={() => navigation.navigate('Customers')}
+            />
+          </EmptyState>
+        )}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <PageHeader title="Log" subtitle="Everything that happened, in order" />
+      }
+      toolbar={
+        <LogFilters selection={selection} now={now} onChange={setSelection} />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
