@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -28,16 +28,15 @@ interface ContactLinkProps {
   verb: string;
   text: string;
   onPress: () => void;
-  style: StyleProp<ViewStyle>;
 }
 
-function ContactLink({ icon, verb, text, onPress, style }: ContactLinkProps) {
+function ContactLink({ icon, verb, text, onPress }: ContactLinkProps) {
   return (
     <Touchable
       role="link"
       accessibilityLabel={`${verb} ${text}`}
       onPress={onPress}
-      style={[styles.link, style]}
+      style={styles.link}
     >
       <Icon name={icon} size={16} style={navyTextStyles.accent} />
       <AppText
@@ -61,7 +60,10 @@ export function CustomerPanel({
   const { contactName, addressText, phone, email } = customer;
   const phoneUrl = phone && createPhoneUrl(phone);
   const contactText = joinParts([contactName, !phoneUrl && phone]);
-  const details = joinParts([addressText, contactText], '\n');
+  const details = joinParts(
+    [addressText, contactText && `Contact: ${contactText}`],
+    '\n'
+  );
   if (traps.length === 0 && !details && !phoneUrl && !email) return null;
 
   return (
@@ -91,7 +93,6 @@ export function CustomerPanel({
               verb="Call"
               text={phone}
               onPress={() => onOpenUrl(phoneUrl)}
-              style={styles.phoneLink}
             />
           ) : null}
           {email ? (
@@ -100,7 +101,6 @@ export function CustomerPanel({
               verb="E-mail"
               text={email}
               onPress={() => onOpenUrl(createEmailUrl(email))}
-              style={styles.emailLink}
             />
           ) : null}
         </View>
@@ -113,12 +113,16 @@ const styles = StyleSheet.create({
   // The links' touch targets are taller than their text.
   links: {
     flexDirection: 'row',
-    gap: spacing.lg,
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  phoneLink: { maxWidth: '65%' },
-  emailLink: { flex: 1 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
   linkText: { flexShrink: 1 },
 });
