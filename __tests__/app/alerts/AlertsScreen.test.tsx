@@ -6,7 +6,11 @@ import type { Account } from '@/dev/backend/apiAccount';
 import type { Site } from '@/types/api';
 
 import { setUpBackend } from '../../support/backend';
-import { activateNewTrap, listOpenAlerts } from '../../support/offlineSteps';
+import {
+  activateNewTrap,
+  listOpenAlerts,
+  OFFLINE_TEXT,
+} from '../../support/offlineSteps';
 import { renderApp } from '../../support/renderApp';
 import { openTab, pressButton } from '../../support/userActions';
 
@@ -105,6 +109,14 @@ it('names the user who confirmed first', async () => {
   expect(
     await screen.findByText('Already confirmed by Alex Morgan')
   ).toBeOnTheScreen();
+});
+
+it('counts an unreachable server as offline', async () => {
+  const { device } = await renderTwoAlerts();
+
+  device.stop();
+
+  expect(await screen.findByText(OFFLINE_TEXT)).toBeOnTheScreen();
 });
 
 it('advances the set-up checklist when its steps are done', async () => {
