@@ -1,4 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Account } from '@/dev/backend/apiAccount';
+import { addTechnician } from '@/dev/backend/teamAccounts';
+import type { Trap } from '@/types/api';
 
 import { setUpBackend } from '../../support/backend';
 import { fillField, pressButton } from '../../support/userActions';
@@ -8,6 +12,7 @@ import {
   selectTrapAction,
   signUpWithCustomer,
 } from '../../support/trapSteps';
+import { toggleCheckbox } from '../../support/visitSteps';
 
 const backend = setUpBackend();
 
@@ -27,6 +32,15 @@ async function renderActivatedTrap() {
   const { account, trap } = await renderTrapDetail();
   await account.postEvent({ hardwareId: trap.hardwareId });
   await screen.findByLabelText('1 activation');
+}
+
+async function postDecodedUplink(account: Account, trap: Trap) {
+  const gateway = await account.getGatewayClient();
+  await gateway.post('/gateway/chirpstack?event=up', {
+    deviceInfo: { devEui: trap.hardwareId },
+    time: new Date().toISOString(),
+    object: { trapState: 'normal' },
+  });
 }
 
 it('says that a trap which never reported is waiting for its first signal', async () => {
@@ -96,6 +110,7 @@ it('lists a visit that is waiting in the outbox', async () => {
   app.device.setOnline(false);
 
   await pressButton('Register service');
+  await toggleCheckbox('Inspection');
   await fillField('Note', 'Gap sealed');
   await pressButton(/^Save visit/);
 
@@ -106,19 +121,53 @@ it('lists a visit that is waiting in the outbox', async () => {
 
 it('says that activations cannot be detected without an uplink mapping', async () => {
   const { account, trap } = await renderTrapDetail();
-  const gateway = await account.getGatewayClient();
 
-  await gateway.post('/gateway/chirpstack?event=up', {
-    deviceInfo: { devEui: trap.hardwareId },
-    time: new Date().toISOString(),
-    object: { trapState: 'normal' },
-  });
+  await postDecodedUplink(account, trap);
 
   expect(
     await screen.findByText('Activations cannot be detected')
   ).toBeOnTheScreen();
   expect(screen.getByText('Set up detection')).toBeOnTheScreen();
   expect(screen.getByText('Not detecting')).toBeOnTheScreen();
+});
+
+it('leaves the detection fix to the owner', async () => {
+  const { account, customerId } = await signUpWithCustomer(backend);
+  await postDecodedUplink(account, await account.createTrap({ customerId }));
+  await renderApp(backend, { account: await addTechnician(backend, account) });
+
+  await openTrap();
+
+  expect(await screen.findByText(/Ask the account owner/)).toBeOnTheScreen();
+  expect(screen.queryByText('Set up detection')).toBeNull();
+});
+
+it('loads older history when the list reaches its end', async () => {
+  const { account, customerId } = await signUpWithCustomer(backend);
+  const { hardwareId } = await account.createTrap({ customerId });
+  const gateway = await account.getGatewayClient();
+  const deviceTime = Math.ceil(Date.now() / 1000);
+  await gateway.post(
+    '/gateway/events',
+    Array.from({ length: 60 }, (_, index) => ({
+      hardwareId,
+      kind: 'activation',
+      deviceTime: deviceTime + index,
+    }))
+  );
+  await renderApp(backend, { account });
+  await openTrap();
+  await screen.findByText('Counter 60');
+
+  fireEvent.scroll(screen.getByText('History'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 1500 },
+      contentSize: { width: 390, height: 6500 },
+      layoutMeasurement: { width: 390, height: 5000 },
+    },
+  });
+
+  expect(await screen.findByText('Added')).toBeOnTheScreen();
 });
 
 it('shows the payload of a raw event', async () => {

@@ -61,6 +61,25 @@ it('suggests the next label and the type of the newest trap', async () => {
   });
 });
 
+it('suggests a label again for another customer', async () => {
+  const { account } = await signUpWithTrap();
+  const { id } = await account.createCustomer({ name: 'Quay Hotel' });
+  await account.createTrap({ customerId: id, label: 'K-07' });
+  await openNewTrapForm(account);
+
+  await pressButton(/^Customer,/);
+  await selectOption('Quay Hotel');
+
+  expect(await screen.findByDisplayValue('K-08')).toBeOnTheScreen();
+});
+
+it('closes an unchanged form on save without an error', async () => {
+  const { account, trap } = await signUpWithTrap();
+  await openEditForm(account);
+
+  expect(await saveAndFetchTrap(account, 'T-01')).toEqual(trap);
+});
+
 it('requires a type for the first trap', async () => {
   await openNewTrapForm((await signUpWithCustomer(backend)).account);
 
