@@ -161,3 +161,13 @@ test('visit to 1,000 traps', async ({ app, backend, page }) => {
   await expect(page.getByText('Save visit · 1,000 actions')).toBeVisible();
   await app.capture('visit-form-1000-traps');
 });
+
+test('detection problem', async ({ app, demo, page }) => {
+  await app.open(demo);
+  await openServiceDue(page);
+  await pressButton(page, /^B-05 · Not detecting/);
+  await expect(
+    page.getByRole('heading', { name: 'Activation detection' })
+  ).toBeVisible();
+  await app.capture('service-due-detection-fix');
+});
