@@ -43,7 +43,6 @@ export type CreateTrapTypeRequest = Schemas['CreateTrapTypeRequest'];
 export type UpdateTrapTypeRequest = Schemas['UpdateTrapTypeRequest'];
 export type UplinkField = Schemas['UplinkField'];
 export type TrapState = Schemas['TrapState'];
-export type Monitoring = Schemas['Monitoring'];
 export type DueStatus = Schemas['DueStatus'];
 export type DetectionProblem = Schemas['DetectionProblem'];
 export type ConsumableStatus = Schemas['ConsumableStatus'];
