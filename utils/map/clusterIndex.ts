@@ -58,11 +58,17 @@ export function createClusterIndex(
   });
   const index = new Supercluster<
     { trapId: string; position: Position },
-    object
+    { trapIds: string[] }
   >({
     radius: CLUSTER_RADIUS,
     extent: TILE_SIZE,
     maxZoom: MAX_INDEX_ZOOM,
+    // getLeaves would search every zoom level again for each region.
+    map: ({ trapId }) => ({ trapIds: [trapId] }),
+    reduce: (cluster, { trapIds }) => {
+      // A copy, because the array also belongs to a cluster of a closer zoom.
+      cluster.trapIds = cluster.trapIds.concat(trapIds);
+    },
   }).load(points);
 
   return (region, viewport) => {
@@ -83,9 +89,7 @@ export function createClusterIndex(
       return {
         key: `cluster-${properties.cluster_id}`,
         position: { lat, lng },
-        trapIds: index
-          .getLeaves(properties.cluster_id, Infinity)
-          .map(leaf => leaf.properties.trapId),
+        trapIds: properties.trapIds,
         isSeparable:
           index.getClusterExpansionZoom(properties.cluster_id) <=
           MAX_IMAGERY_ZOOM,
