@@ -5,7 +5,10 @@ import { useLogEntries } from '@/hooks/useLogEntries';
 import { useSession } from '@/hooks/useSession';
 import { useTrapStatistics } from '@/hooks/useStatistics';
 import { useUnsentVisits } from '@/hooks/useUnsentVisits';
-import type { VisitSummary } from '@/hooks/useVisitHistory';
+import {
+  summarizeUnsentVisit,
+  type VisitSummary,
+} from '@/hooks/useVisitHistory';
 import { trapsStore } from '@/stores/resourceStores';
 import type { LogEntry } from '@/types/api';
 
@@ -23,15 +26,10 @@ function useTrapHistory(trapId: string) {
 
   const items = useMemo(
     (): TrapHistoryItem[] => [
-      ...unsentVisits.map(({ id, status, request }): TrapHistoryItem => ({
+      ...unsentVisits.map((item): TrapHistoryItem => ({
         type: 'unsentVisit',
-        id,
-        visit: {
-          ...request,
-          id,
-          status: status === 'pending' ? 'pending' : 'unsent',
-          userName,
-        },
+        id: item.id,
+        visit: summarizeUnsentVisit(item, userName),
       })),
       ...log.items.map((entry): TrapHistoryItem => ({
         type: 'logEntry',

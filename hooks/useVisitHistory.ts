@@ -4,6 +4,7 @@ import { useSession } from '@/hooks/useSession';
 import { useUnsentVisits } from '@/hooks/useUnsentVisits';
 import { useVisitDrafts } from '@/hooks/useVisitDrafts';
 import { useVisits } from '@/hooks/useVisits';
+import type { VisitOutboxItem } from '@/services/outbox/outboxFormat';
 import type { VisitTrapRequest } from '@/types/api';
 
 /** A draft, a visit in the outbox or a stored visit, as a history row shows it. */
@@ -15,6 +16,18 @@ export interface VisitSummary {
   userName: string;
   note?: string | null;
   traps: readonly VisitTrapRequest[];
+}
+
+export function summarizeUnsentVisit(
+  { id, status, request }: VisitOutboxItem,
+  userName: string
+): VisitSummary {
+  return {
+    ...request,
+    id,
+    status: status === 'pending' ? 'pending' : 'unsent',
+    userName,
+  };
 }
 
 /** A customer's visits: those that are only on this phone first, then the stored ones. */
@@ -39,12 +52,7 @@ export function useVisitHistory(customerId: string) {
         })),
       ...unsentVisits
         .filter(item => !storedIds.has(item.id))
-        .map(({ id, status, request }): VisitSummary => ({
-          ...request,
-          id,
-          status: status === 'pending' ? 'pending' : 'unsent',
-          userName,
-        })),
+        .map(item => summarizeUnsentVisit(item, userName)),
       ...storedVisits.map((visit): VisitSummary => ({
         ...visit,
         status: visit.voidedAt ? 'voided' : 'stored',

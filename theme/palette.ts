@@ -39,6 +39,7 @@ export const brandColors = {
   sky: '#4a9eda',
   white: '#ffffff',
   onNavySecondary: '#c8d8e8',
+  onNavyBorder: '#30486a',
 };
 
 const light: Palette = {

@@ -9,7 +9,7 @@ import {
   Touchable,
   type IconName,
 } from '@/components/ui';
-import { spacing } from '@/theme';
+import { brandColors, spacing } from '@/theme';
 import type { Customer, Trap } from '@/types/api';
 import { createEmailUrl, createPhoneUrl } from '@/utils/contactLinks';
 import { formatCount, joinParts } from '@/utils/formatText';
@@ -64,10 +64,11 @@ export function CustomerPanel({
     [addressText, contactText && `Contact: ${contactText}`],
     '\n'
   );
-  if (traps.length === 0 && !details && !phoneUrl && !email) return null;
+  const hasText = traps.length > 0 || details !== '';
+  if (!hasText && !phoneUrl && !email) return null;
 
   return (
-    <NavyPanel>
+    <NavyPanel style={styles.panel}>
       {traps.length > 0 && (
         <AppText variant="metric" style={navyTextStyles.primary}>
           {joinParts(
@@ -86,7 +87,12 @@ export function CustomerPanel({
         </AppText>
       ) : null}
       {phoneUrl || email ? (
-        <View style={styles.links}>
+        <View
+          style={[
+            styles.links,
+            hasText ? styles.linksAfterText : styles.linksAlone,
+          ]}
+        >
           {phone && phoneUrl ? (
             <ContactLink
               icon="call"
@@ -110,19 +116,18 @@ export function CustomerPanel({
 }
 
 const styles = StyleSheet.create({
-  // The links' touch targets are taller than their text.
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-  },
+  // Clips the first link's divider when no text is above it.
+  panel: { overflow: 'hidden' },
+  // The links' touch targets replace the panel's padding.
+  links: { marginBottom: -spacing.lg },
+  linksAlone: { marginTop: -spacing.lg - 1 },
+  linksAfterText: { marginTop: spacing.xs },
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    maxWidth: '100%',
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: brandColors.onNavyBorder,
   },
   linkText: { flexShrink: 1 },
 });
