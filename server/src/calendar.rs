@@ -3,8 +3,8 @@
 use chrono::{DateTime, Datelike, Days, NaiveDate, NaiveTime, TimeDelta, Utc};
 use chrono_tz::{TZ_VARIANTS, Tz};
 
-use crate::error::{ApiError, ApiResult};
-use crate::http::FieldErrorCode;
+use crate::error::ApiResult;
+use crate::http::{FieldErrorCode, Validator};
 
 const SUPPORTED_YEARS: std::ops::RangeInclusive<i32> = 1970..=9998;
 /// Offset changes are multiples of this step.
@@ -48,16 +48,19 @@ pub fn parse_time_zone(name: Option<&str>) -> ApiResult<Tz> {
     let Some(name) = name.map(str::trim).filter(|name| !name.is_empty()) else {
         return Ok(Tz::UTC);
     };
-    TZ_VARIANTS
-        .into_iter()
-        .find(|time_zone| time_zone.name().eq_ignore_ascii_case(name))
-        .ok_or_else(|| {
-            ApiError::invalid_field(
-                "timeZone",
-                FieldErrorCode::Invalid,
-                "must be an IANA name, such as Europe/Copenhagen",
-            )
-        })
+    let mut validator = Validator::default();
+    let time_zone = require_time_zone(&mut validator, name);
+    validator.finish().map(|()| time_zone)
+}
+
+/// Reads the IANA name in the field `timeZone`, regardless of letter case.
+pub fn require_time_zone(validator: &mut Validator, name: &str) -> Tz {
+    let is_named = |time_zone: &Tz| time_zone.name().eq_ignore_ascii_case(name.trim());
+    TZ_VARIANTS.into_iter().find(is_named).unwrap_or_else(|| {
+        let message = "must be an IANA name, such as Europe/Copenhagen";
+        validator.reject("timeZone", FieldErrorCode::Invalid, message);
+        Tz::UTC
+    })
 }
 
 pub fn parse_date(text: &str) -> Option<NaiveDate> {

@@ -1,13 +1,15 @@
 use std::time::Duration;
 
 use anyhow::Context;
-use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::postgres::{PgConnectOptions, PgDatabaseError, PgPoolOptions, PgSeverity};
 use sqlx::{ConnectOptions, Connection, PgPool};
 
 const MAX_CONNECTIONS: u32 = 20;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 /// A connection used more recently than this is not pinged, which saves a round trip per query under load.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+/// Connection exception, transaction rollback, insufficient resources and operator intervention.
+const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
 
 /// Applies the migrations and returns a pool.
 pub async fn connect(database_url: &str) -> anyhow::Result<PgPool> {
@@ -46,6 +48,39 @@ pub async fn connect(database_url: &str) -> anyhow::Result<PgPool> {
             })
         })
         .connect_lazy_with(options))
+}
+
+/// Whether the same statement can succeed later.
+pub fn is_transient(error: &sqlx::Error) -> bool {
+    use sqlx::Error::{Database, Io, PoolClosed, PoolTimedOut, Protocol, Tls};
+    match error {
+        Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed => true,
+        Database(error) => {
+            let error: &PgDatabaseError = error.downcast_ref();
+            // A fatal error ends or refuses the connection.
+            error.severity() == PgSeverity::Fatal
+                || TRANSIENT_SQLSTATE_CLASSES
+                    .iter()
+                    .any(|class| error.code().starts_with(class))
+        }
+        _ => false,
+    }
+}
+
+/// Repeats an idempotent operation once after a transient error, for callers that cannot retry.
+pub async fn retry_once<T, Attempt>(start_attempt: impl Fn() -> Attempt) -> sqlx::Result<T>
+where
+    Attempt: Future<Output = sqlx::Result<T>>,
+{
+    match start_attempt().await {
+        Err(error) if is_transient(&error) => {
+            tracing::warn!(%error, "retrying after a transient database error");
+            // After this delay the pool pings each idle connection, and discards the closed ones.
+            tokio::time::sleep(PING_AFTER_IDLE).await;
+            start_attempt().await
+        }
+        result => result,
+    }
 }
 
 /// Whether `error` is a violation of the constraint or unique index named `constraint`.

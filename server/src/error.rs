@@ -10,7 +10,11 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::database::is_transient;
 use crate::http::validation::{FieldError, FieldErrorCode};
+
+/// The SQLSTATE class of a value that PostgreSQL cannot represent, such as a time in a cursor.
+const DATA_EXCEPTION_CLASS: &str = "22";
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -108,6 +112,11 @@ impl ApiError {
         )
     }
 
+    /// A 404 for an ID in the request's `field`.
+    pub fn reference_not_found(resource: &str, field: &str, id: Uuid) -> Self {
+        Self::not_found(resource, id).with_field(field, FieldErrorCode::NotFound)
+    }
+
     /// A 422 for one field. `message` continues the field's name: "must be positive".
     pub fn invalid_field(field: &str, code: FieldErrorCode, message: &str) -> Self {
         let message = format!("{field} {message}");
@@ -148,29 +157,21 @@ impl From<anyhow::Error> for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        use sqlx::Error::{Io, PoolClosed, PoolTimedOut, Protocol, Tls};
-
         let sqlstate = error.as_database_error().and_then(|error| error.code());
-        let sqlstate_class = sqlstate.as_deref().and_then(|code| code.get(..2));
-        match (&error, sqlstate_class) {
-            // Connection exception, transaction rollback, insufficient resources, operator intervention.
-            (Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed, _)
-            | (_, Some("08" | "40" | "53" | "57")) => {
-                tracing::warn!(%error, "database unavailable");
-                Self::new(
-                    ErrorCode::Unavailable,
-                    "the database is unavailable; retry the request",
-                )
-            }
-            // Data exception: a request value, such as a time in a cursor, that PostgreSQL cannot represent.
-            (_, Some("22")) => {
-                tracing::warn!(%error, "database rejected a value");
-                Self::new(
-                    ErrorCode::Invalid,
-                    "the request contains a value that cannot be stored",
-                )
-            }
-            _ => report_internal_error(error.into()),
+        if is_transient(&error) {
+            tracing::warn!(%error, "database unavailable");
+            Self::new(
+                ErrorCode::Unavailable,
+                "the database is unavailable; retry the request",
+            )
+        } else if sqlstate.is_some_and(|code| code.starts_with(DATA_EXCEPTION_CLASS)) {
+            tracing::warn!(%error, "database rejected a value");
+            Self::new(
+                ErrorCode::Invalid,
+                "the request contains a value that cannot be stored",
+            )
+        } else {
+            report_internal_error(error.into())
         }
     }
 }

@@ -2,7 +2,8 @@ use axum::extract::State;
 use serde::Serialize;
 use sqlx::Connection;
 use utoipa::ToSchema;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use crate::error::ApiResult;
 use crate::http::Json;

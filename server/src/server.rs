@@ -43,10 +43,12 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     tracing::info!("shutting down");
     state.shutdown.cancel();
     state.tasks.close();
-    if tokio::time::timeout(SHUTDOWN_TIMEOUT, state.tasks.wait())
-        .await
-        .is_err()
-    {
+    let drain = async {
+        state.tasks.wait().await;
+        // The clients of other instances must learn what the last requests changed.
+        live::flush_signals(&state).await;
+    };
+    if tokio::time::timeout(SHUTDOWN_TIMEOUT, drain).await.is_err() {
         tracing::warn!(task_count = state.tasks.len(), "shutdown timed out");
     }
     Ok(())

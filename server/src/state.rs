@@ -44,6 +44,12 @@ impl AppState {
             clock,
         })))
     }
+
+    /// Spawns a background task that shutdown cancels.
+    pub fn spawn_until_shutdown(&self, task: impl Future<Output = ()> + Send + 'static) {
+        self.tasks
+            .spawn(self.shutdown.clone().run_until_cancelled_owned(task));
+    }
 }
 
 impl Deref for AppState {

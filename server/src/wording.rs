@@ -18,6 +18,15 @@ pub fn format_duration(duration: TimeDelta) -> String {
     }
 }
 
+/// Returns `None` when no part is present.
+pub fn join_present(
+    parts: impl IntoIterator<Item = Option<String>>,
+    separator: &str,
+) -> Option<String> {
+    let parts: Vec<_> = parts.into_iter().flatten().collect();
+    (!parts.is_empty()).then(|| parts.join(separator))
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;

@@ -1,12 +1,12 @@
 use chrono::{DateTime, Utc};
-use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::auth::model::Role;
+use crate::calendar::require_time_zone;
 use crate::error::ApiResult;
-use crate::http::{FieldErrorCode, MAX_TEXT_LENGTH, Validator, deserialize_patch};
+use crate::http::{MAX_TEXT_LENGTH, Validator, deserialize_patch};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -110,17 +110,9 @@ impl UpdateUserRequest {
             let address = address.filter(|address| !address.trim().is_empty())?;
             Some(validator.require_email("alertEmail", &address))
         });
-        let time_zone = self.time_zone.map(|name| name.trim().to_owned());
-        if time_zone
-            .as_ref()
-            .is_some_and(|name| name.parse::<Tz>().is_err())
-        {
-            validator.reject(
-                "timeZone",
-                FieldErrorCode::Invalid,
-                "must be an IANA time zone, such as Europe/Berlin",
-            );
-        }
+        let time_zone = self
+            .time_zone
+            .map(|name| require_time_zone(&mut validator, &name).name().to_owned());
         validator.finish()?;
         Ok(Self {
             name,

@@ -1,6 +1,7 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::model::{CreateCustomerRequest, Customer, CustomerListParams, UpdateCustomerRequest};
@@ -44,6 +45,7 @@ async fn list_customers(
     })))
 }
 
+/// Creates a customer.
 #[utoipa::path(
     post, path = "/customers", tag = "customers", request_body = CreateCustomerRequest,
     responses((status = 201, body = Customer))
@@ -69,6 +71,7 @@ async fn create_customer(
     Ok((StatusCode::CREATED, Json(customer)))
 }
 
+/// Returns a customer that is not deleted.
 #[utoipa::path(
     get, path = "/customers/{id}", tag = "customers", params(("id" = Uuid, Path)),
     responses((status = 200, body = Customer))
@@ -86,6 +89,7 @@ async fn get_customer(
         .ok_or_else(|| ApiError::not_found("customer", id))
 }
 
+/// Edits a customer.
 #[utoipa::path(
     patch, path = "/customers/{id}", tag = "customers", params(("id" = Uuid, Path)),
     request_body = UpdateCustomerRequest, responses((status = 200, body = Customer))

@@ -23,10 +23,7 @@ pub fn start(state: &AppState) {
         (Channel::Email, MAX_CONCURRENT_MAILS),
         (Channel::Push, MAX_CONCURRENT_PUSHES),
     ] {
-        let worker = run_worker(state.clone(), channel, max_concurrency);
-        state
-            .tasks
-            .spawn(state.shutdown.clone().run_until_cancelled_owned(worker));
+        state.spawn_until_shutdown(run_worker(state.clone(), channel, max_concurrency));
     }
 }
 

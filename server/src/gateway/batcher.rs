@@ -10,6 +10,7 @@ use uuid::Uuid;
 
 use super::ingest::ingest_events;
 use super::model::{EventStatus, IncomingEvent, MAX_EVENTS};
+use crate::database::retry_once;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
@@ -83,8 +84,8 @@ impl IngestBatcher {
     }
 }
 
-/// Returns the statuses of at most [`MAX_EVENTS`] events after their commit. The events are committed even if the
-/// sender disconnects, because LoRaWAN networks do not retry.
+/// Returns the statuses of at most [`MAX_EVENTS`] events after their commit. LoRaWAN networks do
+/// not retry, so ingestion continues if the sender disconnects, and retries a transient error.
 pub async fn submit_events(
     state: &AppState,
     company_id: Uuid,
@@ -104,7 +105,8 @@ async fn run_worker(state: AppState, company_id: Uuid) {
         // A task of its own, so that a panic fails one batch and leaves the worker running.
         let state = state.clone();
         let batch = tokio::spawn(async move {
-            let results = match ingest_events(&state, company_id, &requests).await {
+            let outcome = retry_once(|| ingest_events(&state, company_id, &requests)).await;
+            let results = match outcome {
                 Ok(statuses) => statuses.into_iter().map(Ok).collect(),
                 Err(error) => vec![Err(ApiError::from(error)); replies.len()],
             };

@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::status::record_rejection;
+use crate::database::retry_once;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::extract::get_bearer_token;
 use crate::state::AppState;
@@ -29,12 +30,15 @@ impl FromRequestParts<AppState> for Gateway {
         let reject = |message| ApiError::new(ErrorCode::Unauthenticated, message);
         let key = get_bearer_token(&parts.headers)
             .ok_or_else(|| reject("the Authorization header must be `Bearer <gateway key>`"))?;
-        let row = sqlx::query!(
-            r#"SELECT company_id, key_created_at, last_event_at, key_hash = $1 AS "is_current!"
+        let key_hash = hash_key(key);
+        let row = retry_once(|| {
+            sqlx::query!(
+                r#"SELECT company_id, key_created_at, last_event_at, key_hash = $1 AS "is_current!"
                FROM gateways WHERE key_hash = $1 OR previous_key_hash = $1"#,
-            hash_key(key),
-        )
-        .fetch_optional(&state.pool)
+                key_hash,
+            )
+            .fetch_optional(&state.pool)
+        })
         .await?
         .ok_or_else(|| reject("the gateway key is unknown"))?;
 

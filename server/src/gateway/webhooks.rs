@@ -3,7 +3,8 @@
 use axum::extract::{Request, State};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use super::batcher::submit_events;
 use super::formats::generic::GatewayEvents;

@@ -90,19 +90,6 @@ impl Validator {
         Some(text.to_owned())
     }
 
-    /// Returns the value of an optional text field after a PATCH: absent keeps `current`, null or blank clears it.
-    pub fn patch_text(
-        &mut self,
-        field: &str,
-        patch: Option<Option<String>>,
-        current: Option<String>,
-        max_length: u32,
-    ) -> Option<String> {
-        patch.map_or(current, |value| {
-            self.check_text(field, value.as_deref(), max_length)
-        })
-    }
-
     /// Returns the address trimmed and in lower case.
     pub fn require_email(&mut self, field: &str, value: &str) -> String {
         let address = self

@@ -6,6 +6,7 @@ mod signal_check;
 use anyhow::Context;
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
+pub use server_outages::check_outage;
 pub use signal_check::check_signals;
 
 use crate::state::AppState;
@@ -29,6 +30,8 @@ pub async fn start(state: &AppState) -> anyhow::Result<()> {
         .add(build_job(state, "cleanup", CLEANUP_CRON, run_cleanup)?)
         .await?;
     scheduler.start().await?;
+
+    state.spawn_until_shutdown(server_outages::run_outage_checks(state.clone()));
 
     let shutdown = state.shutdown.clone();
     state.tasks.spawn(async move {

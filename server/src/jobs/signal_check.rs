@@ -4,7 +4,7 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
-use super::server_outages::record_check;
+use super::server_outages::check_outage;
 use crate::notifications::model::NotificationKind;
 use crate::notifications::{NewNotification, announce_notifications, create_notifications};
 use crate::state::AppState;
@@ -17,6 +17,7 @@ const CHUNK_SIZE: usize = 1_000;
 
 /// Returns the number of alerts raised, which is 0 while another check is running on any instance.
 pub async fn check_signals(state: &AppState) -> sqlx::Result<usize> {
+    let outage_ended_at = check_outage(state).await?;
     let mut lock = state.pool.begin().await?;
     let is_locked = sqlx::query_scalar!(
         r#"SELECT pg_try_advisory_xact_lock(hashtext('signal_check')) AS "is_locked!""#
@@ -28,7 +29,7 @@ pub async fn check_signals(state: &AppState) -> sqlx::Result<usize> {
     }
 
     let now = state.clock.now();
-    let outage_ended_at = record_check(&mut lock, now).await?;
+
     let trap_ids_by_company = sqlx::query_scalar!(
         r#"SELECT array_agg(id) AS "ids!" FROM list_silent_traps($1, $2) GROUP BY company_id"#,
         now,

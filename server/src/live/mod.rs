@@ -9,5 +9,5 @@ mod socket;
 
 pub use hub::LiveHub;
 pub use model::{LiveMessage, LiveResource};
-pub use relay::start;
+pub use relay::{flush_signals, start};
 pub use routes::routes;

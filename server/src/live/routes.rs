@@ -1,7 +1,8 @@
 use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::extract::{State, WebSocketUpgrade};
 use axum::response::Response;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use super::socket::serve_socket;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -9,6 +10,8 @@ use crate::state::AppState;
 
 /// Clients send only a token and pings.
 const MAX_MESSAGE_BYTES: usize = 4_096;
+/// Bounds the Pong frames that queue up for a client that sends Ping frames and does not read.
+const MAX_WRITE_BUFFER_BYTES: usize = 65_536;
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(open_live_socket))
@@ -32,6 +35,8 @@ async fn open_live_socket(
     })?;
     Ok(upgrade
         .read_buffer_size(MAX_MESSAGE_BYTES)
+        .write_buffer_size(0)
+        .max_write_buffer_size(MAX_WRITE_BUFFER_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
         .on_upgrade(move |socket| {

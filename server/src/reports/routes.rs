@@ -1,6 +1,7 @@
 use axum::extract::State;
 use sqlx::PgConnection;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::assemble::assemble_report;
@@ -11,7 +12,7 @@ use crate::auth::CurrentUser;
 use crate::customers::model::Customer;
 use crate::customers::queries::require_customer;
 use crate::error::{ApiError, ApiResult};
-use crate::http::{FieldErrorCode, Json, Path, Query};
+use crate::http::{Json, Path, Query};
 use crate::sites::model::Site;
 use crate::sites::queries::find_site;
 use crate::state::AppState;
@@ -61,7 +62,5 @@ async fn require_site(
 ) -> ApiResult<Site> {
     let site = find_site(connection, customer.company_id, site_id).await?;
     site.filter(|site| site.customer_id == customer.id)
-        .ok_or_else(|| {
-            ApiError::not_found("site", site_id).with_field("siteId", FieldErrorCode::NotFound)
-        })
+        .ok_or_else(|| ApiError::reference_not_found("site", "siteId", site_id))
 }

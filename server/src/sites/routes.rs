@@ -1,6 +1,7 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::model::{CreateSiteRequest, Site, SiteListParams, UpdateSiteRequest};
@@ -9,7 +10,7 @@ use crate::auth::CurrentUser;
 use crate::customers::queries::lock_customer;
 use crate::database::collect_column;
 use crate::error::{ApiError, ApiResult};
-use crate::http::{FieldErrorCode, IdsParams, Json, Page, PageParams, PageRequest, Path, Query};
+use crate::http::{IdsParams, Json, Page, PageParams, PageRequest, Path, Query};
 use crate::live::LiveResource;
 use crate::log::model::LogDetails;
 use crate::log::{NewLogEntry, append_entries};
@@ -49,6 +50,7 @@ async fn list_sites(
     ))
 }
 
+/// Creates a site of a customer.
 #[utoipa::path(
     post, path = "/sites", tag = "sites", request_body = CreateSiteRequest, responses((status = 201, body = Site))
 )]
@@ -60,8 +62,11 @@ async fn create_site(
     let fields = request.validate()?;
     let mut transaction = state.pool.begin().await?;
     if !lock_customer(&mut transaction, user.company_id, fields.customer_id).await? {
-        return Err(ApiError::not_found("customer", fields.customer_id)
-            .with_field("customerId", FieldErrorCode::NotFound));
+        return Err(ApiError::reference_not_found(
+            "customer",
+            "customerId",
+            fields.customer_id,
+        ));
     }
     let site = queries::save_site(
         &mut transaction,
@@ -78,6 +83,7 @@ async fn create_site(
     Ok((StatusCode::CREATED, Json(site)))
 }
 
+/// Edits a site.
 #[utoipa::path(
     patch, path = "/sites/{id}", tag = "sites", params(("id" = Uuid, Path)), request_body = UpdateSiteRequest,
     responses((status = 200, body = Site))

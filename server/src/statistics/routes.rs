@@ -1,5 +1,6 @@
 use axum::extract::State;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::model::{CustomerStatistics, StatisticsParams, TrapStatistics};
@@ -18,6 +19,7 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(get_customer_statistics))
 }
 
+/// Counts a trap's activations per week.
 #[utoipa::path(
     get, path = "/traps/{id}/statistics", tag = "statistics", params(("id" = Uuid, Path), StatisticsParams),
     responses((status = 200, body = TrapStatistics))
@@ -41,6 +43,7 @@ async fn get_trap_statistics(
     }))
 }
 
+/// Counts a customer's activations per week, and lists its most active traps.
 #[utoipa::path(
     get, path = "/customers/{id}/statistics", tag = "statistics", params(("id" = Uuid, Path), StatisticsParams),
     responses((status = 200, body = CustomerStatistics))

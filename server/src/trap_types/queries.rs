@@ -30,14 +30,25 @@ pub async fn list_trap_types(
     .await
 }
 
+pub async fn find_trap_type(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<Option<TrapType>> {
+    Ok(
+        list_trap_types(connection, company_id, Some(&[id]), None, None)
+            .await?
+            .pop(),
+    )
+}
+
 pub async fn require_trap_type(
     connection: &mut PgConnection,
     company_id: Uuid,
     id: Uuid,
 ) -> ApiResult<TrapType> {
-    let mut trap_types = list_trap_types(connection, company_id, Some(&[id]), None, None).await?;
-    trap_types
-        .pop()
+    find_trap_type(connection, company_id, id)
+        .await?
         .ok_or_else(|| ApiError::not_found("trap type", id))
 }
 

@@ -1,6 +1,7 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::model::{CreateTrapTypeRequest, TrapType, UpdateTrapTypeRequest};
@@ -12,7 +13,7 @@ use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
 use crate::http::{FieldErrorCode, IdsParams, Json, Page, PageParams, PageRequest, Path, Query};
 use crate::live::LiveResource;
 use crate::state::AppState;
-use crate::traps::uplink_state::clear_counter_baselines;
+use crate::traps::uplink_state::reconcile_uplink_state;
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -45,7 +46,7 @@ async fn list_trap_types(
     Ok(Json(page.build_page(trap_types, |trap_type| trap_type.id)))
 }
 
-/// Owner only.
+/// Creates a trap type.
 #[utoipa::path(
     post, path = "/trap-types", tag = "trapTypes", request_body = CreateTrapTypeRequest,
     responses((status = 201, body = TrapType), (status = 403, body = ErrorBody))
@@ -77,7 +78,7 @@ async fn create_trap_type(
     ))
 }
 
-/// Owner only. A changed `uplinkMapping` clears the counter baselines of the type's traps.
+/// Edits a trap type. A changed `uplinkMapping` clears the counter baselines of the type's traps.
 #[utoipa::path(
     patch, path = "/trap-types/{id}", tag = "trapTypes", params(("id" = Uuid, Path)),
     request_body = UpdateTrapTypeRequest, responses((status = 200, body = TrapType), (status = 403, body = ErrorBody))
@@ -102,11 +103,15 @@ async fn update_trap_type(
     )
     .await
     .map_err(|error| map_save_error(error, &fields.name))?;
-    if fields.uplink_mapping.as_ref() != current.uplink_mapping.as_deref() {
-        clear_counter_baselines(&mut transaction, user.company_id, id).await?;
-    }
-    let trap_type = queries::require_trap_type(&mut transaction, user.company_id, id).await?;
     let trap_ids = queries::list_trap_ids(&mut transaction, user.company_id, id).await?;
+    reconcile_uplink_state(
+        &mut transaction,
+        &trap_ids,
+        current.uplink_mapping.as_deref(),
+        fields.uplink_mapping.as_ref(),
+    )
+    .await?;
+    let trap_type = queries::require_trap_type(&mut transaction, user.company_id, id).await?;
     transaction.commit().await?;
 
     state

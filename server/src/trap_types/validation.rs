@@ -1,6 +1,7 @@
 use std::ops::RangeInclusive;
 
 use super::model::{ConsumableRule, CreateTrapTypeRequest, UplinkMapping};
+use super::uplink_mapping::contains_state;
 use crate::error::ApiResult;
 use crate::http::{FieldErrorCode, MAX_TEXT_LENGTH, Validator};
 
@@ -122,7 +123,7 @@ fn check_state_values(
     }
     if let Some(value) = armed_values
         .iter()
-        .find(|value| contains_value(&triggered_values, value))
+        .find(|value| contains_state(&triggered_values, value))
     {
         let message = format!("must not contain {value:?}, which is in triggeredValues");
         validator.reject(ARMED_FIELD, FieldErrorCode::Duplicate, &message);
@@ -142,17 +143,11 @@ fn check_values(
         .iter()
         .filter_map(|value| validator.check_text(field, Some(value), MAX_TEXT_LENGTH))
     {
-        if !contains_value(&distinct_values, &value) {
+        if !contains_state(&distinct_values, &value) {
             distinct_values.push(value);
         }
     }
     Ok(distinct_values)
-}
-
-fn contains_value(values: &[String], value: &str) -> bool {
-    values
-        .iter()
-        .any(|candidate| candidate.to_lowercase() == value.to_lowercase())
 }
 
 fn check_path(validator: &mut Validator, field: &str, path: Option<&str>) -> Option<String> {

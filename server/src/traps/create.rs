@@ -80,7 +80,9 @@ async fn check_references(
         lock_site(connection, company_id, fields.site_id).await?,
         fields.customer_id,
     )?;
-    require_active_type(connection, company_id, fields.type_id).await
+    Ok(require_active_type(connection, company_id, fields.type_id)
+        .await?
+        .name)
 }
 
 async fn insert_traps(

@@ -6,6 +6,7 @@ use super::model::{Position, TrapFields};
 use super::snapshot::TrapSnapshot;
 use crate::log::NewLogEntry;
 use crate::log::model::LogDetails;
+use crate::wording::join_present;
 
 pub fn describe_creation(
     trap: &TrapSnapshot,
@@ -105,12 +106,4 @@ fn format_distance(meters: f64) -> String {
         ..999.5 => format!("{meters:.0} m"),
         _ => format!("{:.1} km", meters / 1_000.0),
     }
-}
-
-fn join_present(
-    parts: impl IntoIterator<Item = Option<String>>,
-    separator: &str,
-) -> Option<String> {
-    let parts: Vec<_> = parts.into_iter().flatten().collect();
-    (!parts.is_empty()).then(|| parts.join(separator))
 }

@@ -6,10 +6,8 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 use crate::http::FieldErrorCode;
-
-fn reject_reference(resource: &str, field: &str, id: Uuid) -> ApiError {
-    ApiError::not_found(resource, id).with_field(field, FieldErrorCode::NotFound)
-}
+use crate::trap_types::find_trap_type;
+use crate::trap_types::model::TrapType;
 
 pub async fn lock_customer(
     connection: &mut PgConnection,
@@ -24,7 +22,7 @@ pub async fn lock_customer(
     .fetch_optional(connection)
     .await?
     .map(drop)
-    .ok_or_else(|| reject_reference("customer", "customerId", id))
+    .ok_or_else(|| ApiError::reference_not_found("customer", "customerId", id))
 }
 
 /// Returns the site's customer, or `None` when `site_id` is `None`.
@@ -42,7 +40,7 @@ pub async fn lock_site(
     .fetch_optional(connection)
     .await?
     .map(Some)
-    .ok_or_else(|| reject_reference("site", "siteId", id))
+    .ok_or_else(|| ApiError::reference_not_found("site", "siteId", id))
 }
 
 pub fn check_site_customer(site_customer_id: Option<Uuid>, customer_id: Uuid) -> ApiResult<()> {
@@ -56,20 +54,15 @@ pub fn check_site_customer(site_customer_id: Option<Uuid>, customer_id: Uuid) ->
     Ok(())
 }
 
-/// Returns the name of a type that a trap may be given.
+/// Returns a type that a trap may be given.
 pub async fn require_active_type(
     connection: &mut PgConnection,
     company_id: Uuid,
     id: Uuid,
-) -> ApiResult<String> {
-    let trap_type = sqlx::query!(
-        "SELECT name, archived FROM trap_types WHERE company_id = $1 AND id = $2",
-        company_id,
-        id
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| reject_reference("trap type", "typeId", id))?;
+) -> ApiResult<TrapType> {
+    let trap_type = find_trap_type(connection, company_id, id)
+        .await?
+        .ok_or_else(|| ApiError::reference_not_found("trap type", "typeId", id))?;
     if trap_type.archived {
         return Err(ApiError::invalid_field(
             "typeId",
@@ -77,5 +70,5 @@ pub async fn require_active_type(
             "must not be an archived type",
         ));
     }
-    Ok(trap_type.name)
+    Ok(trap_type)
 }

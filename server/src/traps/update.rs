@@ -9,6 +9,7 @@ use super::queries::{lock_row, lock_trap_and_holder, require_row};
 use super::references::{check_site_customer, lock_customer, lock_site, require_active_type};
 use super::requests::TrapPatch;
 use super::snapshot::load_snapshot;
+use super::uplink_state::reconcile_uplink_state;
 use crate::auth::CurrentUser;
 use crate::database::violates_constraint;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -16,6 +17,7 @@ use crate::gateway::quarantine::delete_quarantined_device;
 use crate::http::FieldErrorCode;
 use crate::log::model::LogDetails;
 use crate::log::{NewLogEntry, append_entries};
+use crate::trap_types::require_trap_type;
 
 /// What a write changed, for live updates after its commit.
 #[derive(Default)]
@@ -132,7 +134,16 @@ async fn save_fields(
 ) -> ApiResult<()> {
     let mut new_type_name = None;
     if old.type_id != new.type_id {
-        new_type_name = Some(require_active_type(connection, user.company_id, new.type_id).await?);
+        let old_type = require_trap_type(connection, user.company_id, old.type_id).await?;
+        let new_type = require_active_type(connection, user.company_id, new.type_id).await?;
+        reconcile_uplink_state(
+            connection,
+            &[id],
+            old_type.uplink_mapping.as_deref(),
+            new_type.uplink_mapping.as_deref(),
+        )
+        .await?;
+        new_type_name = Some(new_type.name);
     }
     if old.get_hardware_key() != new.get_hardware_key() {
         clear_device_state(connection, id).await?;
@@ -146,8 +157,7 @@ async fn save_fields(
              customer_id = $2, site_id = $3, type_id = $4, label = $5, hardware_id = $6, hardware_key = $7,
              lat = $8, lng = $9, location_note = $10,
              assigned_at = CASE WHEN (customer_id, site_id) IS DISTINCT FROM ($2, $3) THEN $11 ELSE assigned_at END,
-             monitoring_started_at = coalesce(monitoring_started_at, $12),
-             counter_baseline = CASE WHEN type_id = $4 THEN counter_baseline END
+             monitoring_started_at = coalesce(monitoring_started_at, $12)
          WHERE id = $1",
         id,
         new.customer_id,

@@ -1,18 +1,30 @@
+//! A trap's level and counter baseline are valid only under the mapping that read them.
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-/// Forgets the counter baselines of a type's traps. Call it when the type's uplink mapping changes, because
-/// the old baseline may belong to another field.
-pub async fn clear_counter_baselines(
+use crate::trap_types::model::UplinkMapping;
+
+/// Call it when the mapping of `trap_ids` changes, by an edit of their type or by a new type. The
+/// old baseline may belong to another field, and a level that only `old` reads as triggered would
+/// hide the next activation.
+pub async fn reconcile_uplink_state(
     connection: &mut PgConnection,
-    company_id: Uuid,
-    type_id: Uuid,
+    trap_ids: &[Uuid],
+    old: Option<&UplinkMapping>,
+    new: Option<&UplinkMapping>,
 ) -> sqlx::Result<()> {
+    if old == new {
+        return Ok(());
+    }
+    let keeps_level = old
+        .zip(new)
+        .is_some_and(|(old, new)| old.has_triggers_within(new));
     sqlx::query!(
-        "UPDATE traps SET counter_baseline = NULL
-         WHERE id IN (SELECT id FROM traps WHERE company_id = $1 AND type_id = $2 ORDER BY id FOR NO KEY UPDATE)",
-        company_id,
-        type_id,
+        "UPDATE traps SET counter_baseline = NULL, reported_triggered = reported_triggered AND $2
+         WHERE id IN (SELECT id FROM traps WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE)",
+        trap_ids,
+        keeps_level,
     )
     .execute(connection)
     .await?;

@@ -13,7 +13,6 @@ use crate::auth::CurrentUser;
 use crate::customers::queries::find_customer;
 use crate::database::collect_column;
 use crate::error::{ApiError, ApiResult};
-use crate::http::FieldErrorCode;
 use crate::log::append_visit_entries;
 use crate::traps::emptying::reconcile_emptied_traps;
 
@@ -34,8 +33,7 @@ pub async fn create_visit(
     let customer = find_customer(connection, user.company_id, visit.customer_id)
         .await?
         .ok_or_else(|| {
-            ApiError::not_found("customer", visit.customer_id)
-                .with_field("customerId", FieldErrorCode::NotFound)
+            ApiError::reference_not_found("customer", "customerId", visit.customer_id)
         })?;
     let Some(id) = insert_visit(connection, user, visit, &customer.name, now).await? else {
         // A second statement, because the conflicting insert cannot see a row that committed while it waited.
@@ -57,8 +55,12 @@ pub async fn create_visit(
         .iter()
         .position(|trap| !inserted_trap_ids.contains(&trap.trap_id))
     {
-        let error = ApiError::not_found("trap", visit.traps[index].trap_id);
-        return Err(error.with_field(&format!("traps[{index}].trapId"), FieldErrorCode::NotFound));
+        let field = format!("traps[{index}].trapId");
+        return Err(ApiError::reference_not_found(
+            "trap",
+            &field,
+            visit.traps[index].trap_id,
+        ));
     }
     let action_ids = insert_service_actions(connection, id, visit).await?;
     let created = require_visit(connection, user.company_id, id).await?;

@@ -9,6 +9,7 @@ use super::model::{Finding, ServiceActionKind, Visit, VisitTrap};
 use crate::auth::CurrentUser;
 use crate::log::NewLogEntry;
 use crate::log::model::LogDetails;
+use crate::wording::join_present;
 
 /// Keyed by trap ID and action.
 pub type ServiceActionIds = HashMap<(Uuid, ServiceActionKind), Uuid>;
@@ -35,10 +36,13 @@ pub fn build_visit_entries(
                     .with_detail(detail),
             );
         }
-        if let Some(note) = &trap.note {
+        let notes = [
+            describe_values_without_action(trap),
+            trap.note.as_deref().map(quote_note),
+        ];
+        for note in notes.into_iter().flatten() {
             entries.push(
-                build_trap_entry(visit, trap, LogDetails::Note, "note", user)
-                    .with_detail(quote_note(note)),
+                build_trap_entry(visit, trap, LogDetails::Note, "note", user).with_detail(note),
             );
         }
     }
@@ -128,26 +132,32 @@ fn describe_action(trap: &VisitTrap, action: ServiceActionKind) -> (&'static str
             let amount = trap.bait_amount_grams.map(|grams| format!("{grams} g"));
             (
                 "bait changed",
-                join_details([trap.bait_product.clone(), amount]),
+                join_present([trap.bait_product.clone(), amount], ", "),
             )
         }
         ServiceActionKind::BatteryChanged => ("battery changed", None),
         ServiceActionKind::GasChanged => ("gas canister changed", None),
         ServiceActionKind::Emptied => (
             "emptied",
-            join_details([
-                trap.catch_count.map(describe_catch_count),
-                trap.species.clone(),
-            ]),
+            join_present(
+                [
+                    trap.catch_count.map(describe_catch_count),
+                    trap.species.clone(),
+                ],
+                ", ",
+            ),
         ),
     }
 }
 
-fn join_details(details: [Option<String>; 2]) -> Option<String> {
-    details
+/// Reports count these values, so the log must account for them.
+fn describe_values_without_action(trap: &VisitTrap) -> Option<String> {
+    use ServiceActionKind::{BaitChanged, Emptied, Inspection};
+    let details = [Inspection, BaitChanged, Emptied]
         .into_iter()
-        .flatten()
-        .reduce(|first, second| format!("{first}, {second}"))
+        .filter(|action| !trap.actions.contains(action))
+        .map(|action| describe_action(trap, action).1);
+    join_present(details, "; ")
 }
 
 fn describe_catch_count(catch_count: i32) -> String {

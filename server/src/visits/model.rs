@@ -137,21 +137,22 @@ pub struct CreateVisitRequest {
     pub traps: Vec<VisitTrapRequest>,
 }
 
+/// A value without its action is stored and logged as a note. It does not imply the action.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct VisitTrapRequest {
     pub trap_id: Uuid,
     pub actions: Vec<ServiceActionKind>,
     pub note: Option<String>,
-    /// Requires the action `inspection`.
+    /// Belongs to the action `inspection`.
     pub finding: Option<Finding>,
-    /// Requires the action `emptied`. 0 is a false trigger.
+    /// Belongs to the action `emptied`. 0 is a false trigger.
     pub catch_count: Option<i32>,
-    /// Requires the action `emptied`.
+    /// Belongs to the action `emptied`.
     pub species: Option<String>,
-    /// Requires the action `bait_changed`.
+    /// Belongs to the action `bait_changed`.
     pub bait_product: Option<String>,
-    /// Requires the action `bait_changed`.
+    /// Belongs to the action `bait_changed`.
     pub bait_amount_grams: Option<f64>,
 }
 

@@ -1,6 +1,7 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::create::{self, CreateOutcome};
@@ -79,6 +80,7 @@ async fn create_visit(
     }
 }
 
+/// Returns a visit, void or not.
 #[utoipa::path(
     get, path = "/visits/{id}", tag = "visits", params(("id" = Uuid, Path)), responses((status = 200, body = Visit))
 )]

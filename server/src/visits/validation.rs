@@ -4,7 +4,7 @@ use std::ops::RangeInclusive;
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
-use super::model::{CreateVisitRequest, ServiceActionKind, VisitTrapRequest};
+use super::model::{CreateVisitRequest, VisitTrapRequest};
 use crate::calendar::parse_instant;
 use crate::clock::truncate_to_microseconds;
 use crate::error::ApiResult;
@@ -24,6 +24,7 @@ pub struct NewVisit {
     pub traps: Vec<VisitTrapRequest>,
 }
 
+/// The app stops retrying a visit that is refused, so only content that cannot be stored is.
 pub fn validate_visit(request: CreateVisitRequest, now: DateTime<Utc>) -> ApiResult<NewVisit> {
     Validator::check_item_count("traps", request.traps.len(), TRAP_COUNT)?;
     let mut validator = Validator::default();
@@ -38,9 +39,7 @@ pub fn validate_visit(request: CreateVisitRequest, now: DateTime<Utc>) -> ApiRes
                 "is already listed",
             );
         }
-        let trap = check_trap(&mut validator, &path, trap);
-        check_required_actions(&mut validator, &path, &trap);
-        traps.push(trap);
+        traps.push(check_trap(&mut validator, &path, trap));
     }
 
     let visit = NewVisit {
@@ -50,16 +49,11 @@ pub fn validate_visit(request: CreateVisitRequest, now: DateTime<Utc>) -> ApiRes
         note: validator.check_text("note", request.note.as_deref(), MAX_NOTE_LENGTH),
         traps,
     };
-    if visit.note.is_none()
-        && visit
-            .traps
-            .iter()
-            .all(|trap| trap.actions.is_empty() && trap.note.is_none())
-    {
+    if visit.note.is_none() && visit.traps.is_empty() {
         validator.reject(
             "note",
             FieldErrorCode::Required,
-            "is required when no trap has an action or a note",
+            "is required when traps is empty",
         );
     }
     validator.finish().map(|()| visit)
@@ -114,42 +108,5 @@ fn check_trap(
             MAX_TEXT_LENGTH,
         ),
         ..trap
-    }
-}
-
-/// A value without its action would reach reports with no log entry to account for it.
-fn check_required_actions(validator: &mut Validator, path: &str, trap: &VisitTrapRequest) {
-    let fields = [
-        (
-            "finding",
-            trap.finding.is_some(),
-            ServiceActionKind::Inspection,
-        ),
-        (
-            "catchCount",
-            trap.catch_count.is_some(),
-            ServiceActionKind::Emptied,
-        ),
-        (
-            "species",
-            trap.species.is_some(),
-            ServiceActionKind::Emptied,
-        ),
-        (
-            "baitProduct",
-            trap.bait_product.is_some(),
-            ServiceActionKind::BaitChanged,
-        ),
-        (
-            "baitAmountGrams",
-            trap.bait_amount_grams.is_some(),
-            ServiceActionKind::BaitChanged,
-        ),
-    ];
-    for (name, is_set, action) in fields {
-        if is_set && !trap.actions.contains(&action) {
-            let message = format!("requires the action {}", serde_json::json!(action));
-            validator.reject(&format!("{path}.{name}"), FieldErrorCode::Invalid, &message);
-        }
     }
 }

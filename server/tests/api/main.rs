@@ -4,6 +4,7 @@ mod auth;
 mod companies;
 mod customers;
 mod delivery;
+mod faults;
 mod gateway;
 mod http;
 mod isolation;

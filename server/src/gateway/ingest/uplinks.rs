@@ -9,15 +9,6 @@ use crate::trap_types::model::UplinkMapping;
 const MAX_COUNTER_INCREASE: i64 = 100;
 const MAX_UPLINK_PATHS: usize = 64;
 
-impl UplinkMapping {
-    /// The path of the field that reveals activations.
-    pub fn get_detection_field(&self) -> Option<&str> {
-        self.state_field
-            .as_deref()
-            .or(self.counter_field.as_deref())
-    }
-}
-
 #[derive(Clone, Copy, Debug, PartialEq)]
 enum Report {
     Level { is_triggered: bool },
@@ -83,23 +74,9 @@ fn read_report(mapping: &UplinkMapping, fields: &DecodedFields) -> Option<Report
             .ok()
             .map(|count| Report::Counter(count.into()));
     }
-    let value = normalize_state(value);
-    let is_listed =
-        |values: &[String]| values.iter().any(|listed| normalize_state(listed) == value);
-    let is_triggered = is_listed(&mapping.triggered_values);
-    let is_armed = mapping.armed_values.is_empty() || is_listed(&mapping.armed_values);
-    (is_triggered || is_armed).then_some(Report::Level { is_triggered })
-}
-
-/// Makes "Trapped" equal "trapped", and `true` and "1.0" equal "1".
-fn normalize_state(value: &str) -> String {
-    match value.trim().to_lowercase().as_str() {
-        "true" => "1".to_owned(),
-        "false" => "0".to_owned(),
-        text => text
-            .parse::<f64>()
-            .map_or_else(|_| text.to_owned(), |number| number.to_string()),
-    }
+    mapping
+        .read_level(value)
+        .map(|is_triggered| Report::Level { is_triggered })
 }
 
 /// Returns the number of activations.

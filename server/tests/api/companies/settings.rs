@@ -93,3 +93,16 @@ async fn signal_timeout_outside_15_to_1440_minutes_is_refused(pool: PgPool) {
         response.expect_field_error("signalTimeoutMin", "out_of_range");
     }
 }
+
+#[sqlx::test]
+async fn time_zone_is_accepted_in_any_letter_case(pool: PgPool) {
+    let owner = TestApp::new(pool.clone()).create_owner().await;
+
+    owner
+        .patch("/me", json!({ "timeZone": " europe/oslo " }))
+        .await
+        .expect_status(200);
+
+    let query = sqlx::query_scalar::<_, String>("SELECT time_zone FROM users");
+    assert_eq!(query.fetch_one(&pool).await.unwrap(), "Europe/Oslo");
+}

@@ -171,3 +171,47 @@ async fn changed_mapping_clears_the_baseline(pool: PgPool) {
         json!([0, 1])
     );
 }
+
+#[sqlx::test]
+async fn level_read_under_a_corrected_mapping_does_not_hide_the_next_activation(pool: PgPool) {
+    let inverted_mapping = json!({ "stateField": "sprung", "triggeredValues": ["0"] });
+    let test = create_mapped_trap(pool, inverted_mapping).await;
+    report_values(&test, "sprung", json!([0])).await;
+    set_mapping(
+        &test,
+        json!({ "stateField": "sprung", "triggeredValues": ["1"] }),
+    )
+    .await;
+
+    assert_eq!(report_values(&test, "sprung", json!([1])).await, json!([2]));
+}
+
+#[sqlx::test]
+async fn added_triggered_value_keeps_the_level(pool: PgPool) {
+    let mapping = json!({ "stateField": "sprung", "triggeredValues": ["1"] });
+    let test = create_mapped_trap(pool, mapping).await;
+    report_values(&test, "sprung", json!([1])).await;
+    set_mapping(
+        &test,
+        json!({ "stateField": "sprung", "triggeredValues": ["1", "2"] }),
+    )
+    .await;
+
+    assert_eq!(report_values(&test, "sprung", json!([1])).await, json!([1]));
+}
+
+#[sqlx::test]
+async fn new_type_with_the_same_mapping_keeps_the_baseline(pool: PgPool) {
+    let test = create_counter_trap(pool).await;
+    report_values(&test, "kills", json!([2])).await;
+    let mut request = test.owner.find_trap_type("Snap trap").await;
+    request["name"] = json!("Snap trap, outdoor");
+    let new_type = test
+        .owner
+        .post("/trap-types", request)
+        .await
+        .expect_status(201);
+    test.update(json!({ "typeId": new_type["id"] })).await;
+
+    assert_eq!(report_values(&test, "kills", json!([3])).await, json!([1]));
+}

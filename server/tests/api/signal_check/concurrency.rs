@@ -5,18 +5,6 @@ use trapward_server::jobs::{self, check_signals};
 use crate::delivery::AlertFixture;
 use crate::support::*;
 
-async fn wait_for_blocked_statements(pool: &PgPool, expected_count: i64) {
-    let query = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    let is_reached = async || {
-        sqlx::query_scalar::<_, i64>(query)
-            .fetch_one(pool)
-            .await
-            .unwrap()
-            == expected_count
-    };
-    wait_until("the statements are blocked", is_reached).await;
-}
-
 #[sqlx::test]
 async fn two_concurrent_checks_raise_one_alert(pool: PgPool) {
     let fixture = AlertFixture::new(pool).await;

@@ -13,6 +13,13 @@ use trapward_server::state::AppState;
 
 use super::{Client, FakeClock};
 
+pub const REQUIRED_VARIABLES: [(&str, &str); 4] = [
+    ("DATABASE_URL", "postgres://unused.invalid"),
+    ("JWT_SECRET", "a-test-secret-of-at-least-32-bytes"),
+    ("SMTP_URL", "smtp://unused.invalid"),
+    ("MAIL_FROM", "Trapward <alerts@example.com>"),
+];
+
 /// The application without background tasks. A test starts those that it needs.
 pub struct TestApp {
     pub state: AppState,
@@ -49,14 +56,10 @@ impl TestApp {
     }
 
     pub fn builder(pool: PgPool) -> TestAppBuilder {
-        TestAppBuilder {
-            pool,
-            variables: HashMap::new(),
-        }
-        .with_variable("DATABASE_URL", "postgres://unused.invalid")
-        .with_variable("JWT_SECRET", "a-test-secret-of-at-least-32-bytes")
-        .with_variable("SMTP_URL", "smtp://unused.invalid")
-        .with_variable("MAIL_FROM", "Trapward <alerts@example.com>")
+        let variables = REQUIRED_VARIABLES
+            .map(|(name, value)| (name, value.to_owned()))
+            .into();
+        TestAppBuilder { pool, variables }
     }
 
     pub fn now(&self) -> DateTime<Utc> {

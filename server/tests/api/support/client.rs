@@ -1,6 +1,6 @@
 use axum::Router;
 use axum::body::{Body, to_bytes};
-use axum::http::{HeaderMap, Method, Request, header};
+use axum::http::{HeaderMap, Method, Request, StatusCode, header};
 use serde_json::Value;
 use tower::ServiceExt;
 
@@ -21,6 +21,15 @@ pub struct TestResponse {
 }
 
 impl TestResponse {
+    pub fn new(status: StatusCode, headers: HeaderMap, text: String) -> Self {
+        Self {
+            status: status.as_u16(),
+            headers,
+            body: serde_json::from_str(&text).unwrap_or_default(),
+            text,
+        }
+    }
+
     /// Asserts the status and returns the JSON body.
     #[track_caller]
     pub fn expect_status(self, expected: u16) -> Value {
@@ -67,12 +76,7 @@ impl Client {
             .unwrap();
         let (parts, body) = response.into_parts();
         let text = String::from_utf8(to_bytes(body, usize::MAX).await.unwrap().to_vec()).unwrap();
-        TestResponse {
-            status: parts.status.as_u16(),
-            headers: parts.headers,
-            body: serde_json::from_str(&text).unwrap_or_default(),
-            text,
-        }
+        TestResponse::new(parts.status, parts.headers, text)
     }
 
     pub async fn get(&self, path: &str) -> TestResponse {

@@ -3,6 +3,7 @@ mod app;
 mod client;
 mod clock;
 mod delivery;
+mod live_client;
 mod monitored_trap;
 mod service_fixture;
 mod sign_in;
@@ -10,10 +11,13 @@ mod smtp_sink;
 
 use std::time::Duration;
 
+use sqlx::PgPool;
+
 pub use account::{Account, get_id};
-pub use app::{TestApp, TestAppBuilder};
+pub use app::{REQUIRED_VARIABLES, TestApp, TestAppBuilder};
 pub use client::{Client, TestResponse};
 pub use clock::FakeClock;
+pub use live_client::LiveClient;
 pub use monitored_trap::MonitoredTrap;
 pub use service_fixture::{ServiceFixture, build_service, collect_field};
 pub use sign_in::PASSWORD;
@@ -31,4 +35,16 @@ pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> b
     };
     let result = tokio::time::timeout(WAIT_TIMEOUT, poll).await;
     assert!(result.is_ok(), "timed out waiting until {description}");
+}
+
+pub async fn wait_for_blocked_statements(pool: &PgPool, expected_count: i64) {
+    let query = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    let is_reached = async || {
+        sqlx::query_scalar::<_, i64>(query)
+            .fetch_one(pool)
+            .await
+            .unwrap()
+            == expected_count
+    };
+    wait_until("the statements are blocked", is_reached).await;
 }

@@ -18,7 +18,10 @@ pub struct MonitoredTrap {
 
 impl MonitoredTrap {
     pub async fn create(pool: PgPool) -> Self {
-        let app = TestApp::new(pool);
+        Self::create_in(TestApp::new(pool)).await
+    }
+
+    pub async fn create_in(app: TestApp) -> Self {
         let owner = app.create_owner().await;
         let gateway = app.create_gateway(&owner).await;
         let customer = owner.create_customer("Harbour Bakery").await;

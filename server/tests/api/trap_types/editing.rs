@@ -177,3 +177,15 @@ async fn mapping_is_normalized(pool: PgPool) {
         json!(["trapped"])
     );
 }
+
+#[sqlx::test]
+async fn armed_value_must_not_be_another_spelling_of_a_triggered_value(pool: PgPool) {
+    let owner = TestApp::new(pool).create_owner().await;
+    let mut request = owner.find_trap_type("Snap trap").await;
+    request["uplinkMapping"] =
+        json!({ "stateField": "sprung", "triggeredValues": ["true"], "armedValues": ["1"] });
+
+    let response = owner.post("/trap-types", request).await;
+
+    response.expect_field_error("uplinkMapping.armedValues", "duplicate");
+}

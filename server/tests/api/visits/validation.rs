@@ -86,12 +86,6 @@ async fn invalid_trap_fields_are_named(pool: PgPool) {
             "species",
             "too_long",
         ),
-        (
-            "inspection",
-            json!({ "catchCount": 1 }),
-            "catchCount",
-            "invalid",
-        ),
         ("polished", json!({}), "actions[0]", "invalid"),
     ] {
         let response = fixture
@@ -133,4 +127,45 @@ async fn trap_of_another_company_is_named_and_nothing_is_stored(pool: PgPool) {
 
     assert_eq!(error["fieldErrors"]["traps[1].trapId"]["code"], "not_found");
     assert_eq!(fixture.owner.list("/visits").await.len(), 0);
+}
+
+#[sqlx::test]
+async fn value_without_its_action_is_stored_and_logged(pool: PgPool) {
+    let fixture = ServiceFixture::new(pool).await;
+    let trap = fixture.create_trap("T-01", "Snap trap").await;
+    let values = json!({ "finding": "damaged", "catchCount": 1, "species": "Brown rat" });
+
+    let visit = fixture
+        .create_visit(json!({ "traps": [build_service(&trap, &["bait_changed"], values)] }))
+        .await;
+
+    assert_eq!(visit["traps"][0]["catchCount"], 1);
+    assert_eq!(
+        fixture.list_log_texts("kind=note").await,
+        json!(["T-01 note: Trap damaged; 1 catch, Brown rat"])
+    );
+}
+
+#[sqlx::test]
+async fn catch_count_does_not_imply_emptying(pool: PgPool) {
+    let fixture = ServiceFixture::new(pool).await;
+    let trap = fixture.create_trap("T-01", "Snap trap").await;
+    fixture.activate_trap(&trap, 1).await;
+    let service = build_service(&trap, &["inspection"], json!({ "catchCount": 1 }));
+
+    fixture.create_visit(json!({ "traps": [service] })).await;
+
+    assert_eq!(fixture.owner.reload_trap(&trap).await["state"], "activated");
+}
+
+#[sqlx::test]
+async fn visit_that_only_lists_a_trap_is_stored(pool: PgPool) {
+    let fixture = ServiceFixture::new(pool).await;
+    let trap = fixture.create_trap("T-01", "Snap trap").await;
+
+    let visit = fixture
+        .create_visit(json!({ "traps": [build_service(&trap, &[], json!({}))] }))
+        .await;
+
+    assert_eq!(visit["trapIds"], json!([trap["id"]]));
 }

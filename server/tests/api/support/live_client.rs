@@ -6,9 +6,9 @@ use tokio::net::TcpStream;
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
-use crate::support::{Client, WAIT_TIMEOUT};
+use super::{Client, WAIT_TIMEOUT};
 
-pub struct LiveClient(WebSocketStream<MaybeTlsStream<TcpStream>>);
+pub struct LiveClient(pub WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl LiveClient {
     pub async fn connect(address: SocketAddr) -> Self {
@@ -50,6 +50,19 @@ impl LiveClient {
                 _ => {}
             }
         }
+    }
+
+    /// Returns the next change of `resource`.
+    pub async fn receive_change(&mut self, resource: &str) -> Value {
+        let search = async {
+            loop {
+                let message = self.receive().await;
+                if message["resource"] == resource {
+                    return message;
+                }
+            }
+        };
+        tokio::time::timeout(WAIT_TIMEOUT, search).await.unwrap()
     }
 
     /// Returns the messages before `expected`.
