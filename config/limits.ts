@@ -12,3 +12,6 @@ export const MAX_ACTIVATION_CAPACITY = 100_000;
 export const MAX_BATCH_TRAP_COUNT = 200;
 export const MAX_PAGE_SIZE = 500;
 export const MAX_IDS_PER_REQUEST = 100;
+
+/** The app's own limit: about 80 pages, which a phone's web view lays out in one piece. */
+export const MAX_PDF_ROW_COUNT = 2000;

@@ -35,6 +35,18 @@ export function setSessionToken(token: string | null): void {
   sessionToken = token;
 }
 
+function createHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/** The address and headers of a GET whose body native code writes to a file. */
+export function createDownloadRequest(url: string, params: object) {
+  return {
+    url: axiosClient.getUri({ baseURL: getAppConfig().apiUrl, url, params }),
+    headers: createHeaders(sessionToken),
+  };
+}
+
 function reportFailure(error: ApiError, token: string | null): ApiError {
   if (error.code !== 'cancelled') {
     reachabilityEvents.emit(!isConnectionError(error));
@@ -55,7 +67,7 @@ export async function sendRequest<Body = void>(
       method,
       url,
       baseURL: getAppConfig().apiUrl,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers: createHeaders(token),
     })
     .catch((error: unknown) => {
       throw reportFailure(createTransportError(error), token);

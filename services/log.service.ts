@@ -1,8 +1,6 @@
-import { sendRequest, type RequestOptions } from '@/services/httpClient';
+import { createDownloadRequest } from '@/services/httpClient';
 import { fetchPage, type PageQuery } from '@/services/pagination';
 import type { LogEntry, LogKind, Page } from '@/types/api';
-
-const EXPORT_TIMEOUT_MS = 300_000;
 
 export interface LogFilter {
   customerId?: string;
@@ -26,16 +24,6 @@ export function fetchLogPage(
   return fetchPage('/log', toLogParams(query), signal);
 }
 
-/** Resolves to bytes, because decoding the body as text would strip its BOM. */
-export function fetchLogCsv(
-  filter: LogFilter,
-  options: Pick<RequestOptions, 'signal' | 'onDownloadProgress'> = {}
-): Promise<ArrayBuffer> {
-  return sendRequest('GET', '/log/export', {
-    ...options,
-    params: toLogParams(filter),
-    responseType: 'arraybuffer',
-    timeout: EXPORT_TIMEOUT_MS,
-    isExpectedBody: (_body, contentType) => contentType.startsWith('text/csv'),
-  });
+export function getLogCsvRequest(filter: LogFilter) {
+  return createDownloadRequest('/log/export', toLogParams(filter));
 }

@@ -37,6 +37,7 @@ export const brandColors = {
   navy: '#182d49',
   gold: '#e9ad14',
   sky: '#4a9eda',
+  plum: '#8b4a9c',
   white: '#ffffff',
   onNavySecondary: '#c8d8e8',
   onNavyBorder: '#30486a',

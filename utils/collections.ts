@@ -32,3 +32,13 @@ export function reuseIfEqual<Value>(
     ? previous
     : next;
 }
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkSize) },
+    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize)
+  );
+}

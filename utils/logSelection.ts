@@ -1,7 +1,8 @@
 import type { LogFilter } from '@/services/log.service';
 import type { LogKind } from '@/types/api';
 
-import { resolvePeriod, type Period } from './period';
+import { formatCount } from './formatText';
+import { describePeriod, resolvePeriod, type Period } from './period';
 
 export interface LogType {
   label: string;
@@ -71,4 +72,27 @@ export function createLogFilter(
     ...(period && resolvePeriod(period, now)),
     timeZone,
   };
+}
+
+interface FilterDescription {
+  name: LogFilterName;
+  label: string;
+  valueText: string | undefined;
+}
+
+export function describeFilters(selection: LogSelection): FilterDescription[] {
+  const { customer, site, trap, types = [], period } = selection;
+  const typesText =
+    types.length > 1 ? formatCount(types.length, 'type') : types[0]?.label;
+  return [
+    { name: 'customer', label: 'Customer', valueText: customer?.label },
+    { name: 'site', label: 'Site', valueText: site?.label },
+    { name: 'trap', label: 'Trap', valueText: trap?.label },
+    { name: 'types', label: 'Type', valueText: typesText },
+    {
+      name: 'period',
+      label: 'Date',
+      valueText: period && describePeriod(period),
+    },
+  ];
 }

@@ -16,6 +16,13 @@ class WebSocket extends ws.WebSocket {
 module.exports = class NetworkEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
 
+  constructor(config, context) {
+    super(config, context);
+    // A test has only a copy of `process.env`, so it names its time zone in `@jest-environment-options`.
+    process.env.TZ =
+      config.projectConfig.testEnvironmentOptions.timeZone ?? 'UTC';
+  }
+
   async setup() {
     await super.setup();
     this.global.nodeGlobals = { fetch, WebSocket, URL, TextDecoder };

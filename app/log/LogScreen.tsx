@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   PageHeader,
   PendingContent,
@@ -8,8 +10,10 @@ import { Button, EmptyState } from '@/components/ui';
 import { useLogEntries } from '@/hooks/useLogEntries';
 import { useLogSelection } from '@/hooks/useLogSelection';
 import { useNow } from '@/hooks/useNow';
+import { useRequireConnection } from '@/hooks/useRequireConnection';
 import type { TabScreenProps } from '@/types/navigation';
 
+import { LogExportSheet } from './LogExportSheet';
 import { LogFilters } from './LogFilters';
 import { LogTimeline } from './LogTimeline';
 
@@ -21,6 +25,8 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
   );
   const log = useLogEntries(filter);
   const hasEntries = log.items.length > 0;
+  const requireConnection = useRequireConnection();
+  const [isExportOpen, setIsExportOpen] = useState(false);
 
   function renderContent() {
     if (log.status !== 'ready') {
@@ -72,13 +78,31 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
   return (
     <Screen
       header={
-        <PageHeader title="Log" subtitle="Everything that happened, in order" />
+        <PageHeader
+          title="Log"
+          subtitle="Everything that happened, in order"
+          action={
+            <Button
+              variant="secondary"
+              icon="share-outline"
+              label="Export"
+              disabled={!hasEntries && !log.isFromCache}
+              onPress={() => setIsExportOpen(requireConnection('Export'))}
+            />
+          }
+        />
       }
       toolbar={
         <LogFilters selection={selection} now={now} onChange={setSelection} />
       }
     >
       {renderContent()}
+      {isExportOpen && (
+        <LogExportSheet
+          selection={selection}
+          onClose={() => setIsExportOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

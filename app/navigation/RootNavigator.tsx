@@ -19,6 +19,7 @@ import { AdjustPositionScreen } from '@/app/map/AdjustPositionScreen';
 import { PickPositionScreen } from '@/app/map/PickPositionScreen';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
 import { OutboxScreen } from '@/app/outbox/OutboxScreen';
+import { CustomerReportScreen } from '@/app/reports/CustomerReportScreen';
 import { MemberScreen } from '@/app/settings/MemberScreen';
 import { NotificationSettingsScreen } from '@/app/settings/NotificationSettingsScreen';
 import { PasswordScreen } from '@/app/settings/PasswordScreen';
@@ -77,6 +78,10 @@ export function RootNavigator() {
               <Stack.Screen
                 name="CustomerForm"
                 component={CustomerFormScreen}
+              />
+              <Stack.Screen
+                name="CustomerReport"
+                component={CustomerReportScreen}
               />
               <Stack.Screen name="SiteForm" component={SiteFormScreen} />
               <Stack.Screen

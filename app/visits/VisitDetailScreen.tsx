@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VisitReportFooter } from '@/app/reports/VisitReportFooter';
 import {
   ListContent,
   PendingContent,
@@ -46,7 +47,7 @@ export function VisitDetailScreen({
   }
 
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={<VisitReportFooter visit={visit} />}>
       <ListContent
         // Voiding returns to the top, where the notice is.
         key={visit.voidedAt}

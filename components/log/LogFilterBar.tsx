@@ -2,37 +2,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Chip } from '@/components/ui';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/formatText';
-import type { LogFilterName, LogSelection } from '@/utils/logSelection';
-import { describePeriod } from '@/utils/period';
+import {
+  describeFilters,
+  type LogFilterName,
+  type LogSelection,
+} from '@/utils/logSelection';
 
 interface LogFilterBarProps {
   selection: LogSelection;
   onOpen: (name: LogFilterName) => void;
   onChange: (selection: LogSelection) => void;
-}
-
-interface FilterChip {
-  name: LogFilterName;
-  label: string;
-  valueText: string | undefined;
-}
-
-function listChips(selection: LogSelection): FilterChip[] {
-  const { customer, site, trap, types = [], period } = selection;
-  const typesText =
-    types.length > 1 ? formatCount(types.length, 'type') : types[0]?.label;
-  return [
-    { name: 'customer', label: 'Customer', valueText: customer?.label },
-    { name: 'site', label: 'Site', valueText: site?.label },
-    { name: 'trap', label: 'Trap', valueText: trap?.label },
-    { name: 'types', label: 'Type', valueText: typesText },
-    {
-      name: 'period',
-      label: 'Date',
-      valueText: period && describePeriod(period),
-    },
-  ];
 }
 
 /** Active filters come first, so that none of them hides beyond the edge. */
@@ -41,7 +20,7 @@ export function LogFilterBar({
   onOpen,
   onChange,
 }: LogFilterBarProps) {
-  const chips = listChips(selection);
+  const chips = describeFilters(selection);
   const activeChips = chips.filter(chip => chip.valueText);
 
   return (

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/types';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles, browserPrinter, browserSharing } from './browserExports';
 import { browserPushSender } from './browserPushSender';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserLocation } from './browserLocation';
@@ -9,8 +10,11 @@ import { browserMap } from './map/browserMap';
 export const adapters: Adapters = {
   crashReporter: { reportError: console.error },
   DatePicker: BrowserDatePicker,
+  files: browserFiles,
   location: browserLocation,
   map: browserMap,
+  printer: browserPrinter,
   pushSender: browserPushSender,
   secureStorage: browserSecureStorage,
+  sharing: browserSharing,
 };
