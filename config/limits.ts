@@ -13,5 +13,5 @@ export const MAX_BATCH_TRAP_COUNT = 200;
 export const MAX_PAGE_SIZE = 500;
 export const MAX_IDS_PER_REQUEST = 100;
 
-/** The app's own limit: about 80 pages, which a phone's web view lays out in one piece. */
+/** The app's own limit: about 70 pages, which a phone's web view lays out in one piece. */
 export const MAX_PDF_ROW_COUNT = 2000;

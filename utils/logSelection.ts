@@ -86,7 +86,6 @@ export function describeFilters(selection: LogSelection): FilterDescription[] {
     types.length > 1 ? formatCount(types.length, 'type') : types[0]?.label;
   return [
     { name: 'customer', label: 'Customer', valueText: customer?.label },
-    { name: 'site', label: 'Site', valueText: site?.label },
     { name: 'trap', label: 'Trap', valueText: trap?.label },
     { name: 'types', label: 'Type', valueText: typesText },
     {
@@ -94,5 +93,6 @@ export function describeFilters(selection: LogSelection): FilterDescription[] {
       label: 'Date',
       valueText: period && describePeriod(period),
     },
+    { name: 'site', label: 'Site', valueText: site?.label },
   ];
 }

@@ -5,9 +5,9 @@ import {
   ExportProgressRow,
 } from '@/components/reports/ExportStatus';
 import { Button, Card, ListGroup, ListRow, Notice } from '@/components/ui';
+import { MAX_PDF_ROW_COUNT } from '@/config/limits';
 import { useLogExport } from '@/hooks/useLogExport';
 import { formatNumber, joinParts } from '@/utils/formatText';
-import { MAX_PDF_ROW_COUNT } from '@/config/limits';
 import { describeFilters, type LogSelection } from '@/utils/logSelection';
 
 interface LogExportSheetProps {
@@ -59,13 +59,13 @@ export function LogExportSheet({ selection, onClose }: LogExportSheetProps) {
           <ListRow
             icon="grid-outline"
             title="CSV"
-            subtitle="For spreadsheets. Any number of entries."
+            subtitle="For spreadsheets, of any length"
             onPress={() => shareLog('csv')}
           />
           <ListRow
             icon="document-text-outline"
             title="PDF"
-            subtitle={`For reading and printing. Up to ${rowLimitText} entries.`}
+            subtitle={`For print, up to ${rowLimitText} entries`}
             onPress={() => shareLog('pdf')}
           />
         </ListGroup>

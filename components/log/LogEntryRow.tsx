@@ -69,6 +69,7 @@ export function LogEntryRow({
         ', '
       )}
       title={title}
+      titleLineCount={3}
       subtitle={subtitle}
       // Only a visit's entries have a screen that shows their whole text.
       subtitleLineCount={entry.visitId ? 3 : 0}
@@ -82,7 +83,6 @@ export function LogEntryRow({
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={2}
             style={styles.byline}
           >
             {byline}

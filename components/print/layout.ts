@@ -33,8 +33,6 @@ export interface Column<Row> {
   renderCell: (row: Row) => HtmlValue;
 }
 
-const MAX_FOOTER_LENGTH = 110;
-
 /** "8 Jan 2027, 14:12". Paper has no "Today". */
 export function formatPrintedTime(instant: string | Date): string {
   return format(instant, 'd MMM yyyy, HH:mm');
@@ -53,17 +51,17 @@ function renderLogo(): Html {
 
 function renderPageRule(footerText: string): Html {
   const font = markup`font: 8.5px ${FONT_FAMILY}; color: ${palettes.light.textTertiary};`;
-  const shortText = [...footerText].slice(0, MAX_FOOTER_LENGTH).join('');
   return markup`
     @page {
       size: A4;
-      @bottom-left { ${font} content: ${createCssString(shortText)}; }
+      @bottom-left { ${font} content: ${createCssString(footerText)}; }
       @bottom-right { ${font} content: "Page " counter(page) " of " counter(pages); }
     }`;
 }
 
 export function renderDocument(parts: DocumentParts): Html {
   const { companyName, documentName, title, subtitle, now, body } = parts;
+  const documentTitle = joinParts([documentName, title]);
   const facts = [
     ...parts.facts,
     ['Time zone', getDeviceTimeZone()],
@@ -72,8 +70,8 @@ export function renderDocument(parts: DocumentParts): Html {
   return markup`<!doctype html>
     <html lang="en-GB">
     <meta charset="utf-8">
-    <title>${joinParts([documentName, title])}</title>
-    <style>${documentStyles}${renderPageRule(joinParts([documentName, title, companyName]))}</style>
+    <title>${documentTitle}</title>
+    <style>${documentStyles}${renderPageRule(documentTitle)}</style>
     <header>
       <div class="company">${renderLogo()}${companyName}</div>
       <p class="label">${documentName}</p>

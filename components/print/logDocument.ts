@@ -1,20 +1,11 @@
-import { PAGE_CONTENT_PX } from '@/theme/page';
 import type { LogEntry, LogKind } from '@/types/api';
 import { formatNumber, joinParts } from '@/utils/formatText';
-import { markup, type Html } from '@/utils/html';
+import type { Html } from '@/utils/html';
 import type { LogSelection } from '@/utils/logSelection';
 import { formatDayRange, resolvePeriod } from '@/utils/period';
 
-import {
-  formatPrintedTime,
-  renderDocument,
-  renderMutedLine,
-  renderTable,
-  renderTag,
-  renderUserText,
-  type Column,
-} from './layout';
-import { LINE_HEIGHT_PX, ROW_PADDING_PX } from './styles';
+import { formatPrintedTime, renderDocument } from './layout';
+import { renderPagedTable, type TextColumn } from './pagedTable';
 
 interface LogDocumentInput {
   companyName: string;
@@ -39,94 +30,30 @@ const kindLabels: Record<LogKind, string> = {
   trap_deleted: 'Trap',
 };
 
-const widths = {
-  time: 112,
-  kind: 66,
-  trap: 58,
-  text: 244,
-  customer: 114,
-  user: 92,
-};
-
-const columns: Column<LogEntry>[] = [
-  {
-    heading: 'Time',
-    width: widths.time,
-    renderCell: ({ at }) => formatPrintedTime(at),
-  },
-  {
-    heading: 'Type',
-    width: widths.kind,
-    renderCell: ({ kind }) => kindLabels[kind],
-  },
-  {
-    heading: 'Trap',
-    width: widths.trap,
-    renderCell: ({ trapLabel }) => markup`<b>${trapLabel}</b>`,
-  },
-  {
-    heading: 'Entry',
-    width: widths.text,
-    renderCell: ({ text, voided }) =>
-      renderUserText([voided && renderTag('Void'), text]),
-  },
-  {
-    heading: 'Customer',
-    width: widths.customer,
-    renderCell: ({ customerName, siteName }) => [
-      customerName,
-      renderMutedLine(siteName),
-    ],
-  },
-  { heading: 'By', width: widths.user, renderCell: ({ userName }) => userName },
-];
-
-const CELL_PADDING_PX = 12;
-/** Above the average, to allow for the space that word wrapping leaves. */
-const CHARACTER_WIDTH_PX = 5.7;
-const WIDE_CHARACTERS = /[\u2e80-\ud7ff]/g;
-/** The heading row, and a margin for rows that are taller than their estimate. */
-const RESERVED_HEIGHT_PX = 60;
-const MASTHEAD_HEIGHT_PX = 260;
-
-function estimateLineCount(text: string | null, columnWidth: number): number {
-  const charactersPerLine =
-    (columnWidth - CELL_PADDING_PX) / CHARACTER_WIDTH_PX;
-  return (text?.split('\n') ?? []).reduce((lineCount, line) => {
-    const characterCount = line.replace(WIDE_CHARACTERS, '..').length;
-    return (
-      lineCount + Math.max(1, Math.ceil(characterCount / charactersPerLine))
-    );
-  }, 0);
-}
-
-function estimateRowHeight(entry: LogEntry): number {
-  const lineCount = Math.max(
-    estimateLineCount(entry.trapLabel, widths.trap),
-    estimateLineCount(entry.text, widths.text),
-    estimateLineCount(entry.customerName, widths.customer) +
-      estimateLineCount(entry.siteName, widths.customer),
-    estimateLineCount(entry.userName, widths.user)
-  );
-  return lineCount * LINE_HEIGHT_PX + ROW_PADDING_PX;
-}
-
-/** WebKit does not repeat a table's header when it prints, so each page gets its own table. */
-function splitIntoPages(entries: readonly LogEntry[]): LogEntry[][] {
-  const pages: LogEntry[][] = [];
-  let page: LogEntry[] = [];
-  let usedHeight = RESERVED_HEIGHT_PX + MASTHEAD_HEIGHT_PX;
-  for (const entry of entries) {
-    const rowHeight = estimateRowHeight(entry);
-    if (page.length > 0 && usedHeight + rowHeight > PAGE_CONTENT_PX.height) {
-      pages.push(page);
-      page = [];
-      usedHeight = RESERVED_HEIGHT_PX;
-    }
-    page.push(entry);
-    usedHeight += rowHeight;
-  }
-  return [...pages, page];
+/** In the log of one customer, the rows name only their site. */
+function createColumns(isCustomerShown: boolean): TextColumn<LogEntry>[] {
+  return [
+    { heading: 'Time', width: 116, getText: ({ at }) => formatPrintedTime(at) },
+    { heading: 'Type', width: 66, getText: ({ kind }) => kindLabels[kind] },
+    {
+      heading: 'Trap',
+      width: 62,
+      getText: ({ trapLabel }) => trapLabel,
+      isBold: true,
+    },
+    {
+      heading: 'Entry',
+      width: isCustomerShown ? 228 : 256,
+      getText: ({ text, voided }) => joinParts([voided && '[Void]', text], ' '),
+    },
+    {
+      heading: isCustomerShown ? 'Customer' : 'Site',
+      width: isCustomerShown ? 120 : 92,
+      getText: ({ customerName, siteName }) =>
+        joinParts([isCustomerShown && customerName, siteName], ', '),
+    },
+    { heading: 'By', width: 94, getText: ({ userName }) => userName },
+  ];
 }
 
 export function renderLogDocument({
@@ -139,7 +66,7 @@ export function renderLogDocument({
   return renderDocument({
     companyName,
     documentName: 'Log',
-    title: customer?.label ?? 'All customers',
+    title: customer?.label ?? (site || trap ? 'Log extract' : 'All customers'),
     subtitle: joinParts([
       site?.label ?? 'All sites',
       trap ? `Trap ${trap.label}` : 'All traps',
@@ -153,9 +80,6 @@ export function renderLogDocument({
       ['Entries', `${formatNumber(entries.length)}, newest first`],
     ],
     now,
-    body: splitIntoPages(entries).map(
-      (pageEntries, index) =>
-        markup`<div class="${index > 0 && 'new-page'}">${renderTable(columns, pageEntries)}</div>`
-    ),
+    body: renderPagedTable(createColumns(!customer), entries),
   });
 }

@@ -16,7 +16,7 @@ export const ROW_PADDING_PX = 9;
 export const documentStyles = markup`
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { width: ${PAGE_CONTENT_PX.width}px; color: ${textPrimary}; overflow-wrap: anywhere;
+  body { width: ${PAGE_CONTENT_PX.width}px; color: ${textPrimary}; overflow-wrap: anywhere; text-rendering: geometricPrecision;
     font: 10.5px/${LINE_HEIGHT_PX}px ${FONT_FAMILY}; }
   b { font-weight: 600; }
   svg { display: block; }

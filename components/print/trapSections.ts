@@ -16,6 +16,8 @@ import { renderTrapPlan, type NumberedTrap, type PlacedTrap } from './trapPlan';
 
 /** More markers than this do not stay readable on one page. */
 const MAX_TRAPS_PER_PLAN = 300;
+/** Up to this count, a site's plan and list stay on one page. */
+const MAX_UNBROKEN_TRAP_COUNT = 15;
 
 function isPlaced(trap: NumberedTrap): trap is PlacedTrap {
   return trap.lat !== null && trap.lng !== null;
@@ -25,7 +27,7 @@ const columns: Column<NumberedTrap>[] = [
   { heading: 'No.', width: 38, renderCell: trap => trap.number },
   {
     heading: 'Trap',
-    width: 84,
+    width: 96,
     renderCell: trap => markup`<b>${trap.label}</b>`,
   },
   { heading: 'Type', width: 136, renderCell: trap => trap.typeName },
@@ -58,16 +60,13 @@ const columns: Column<NumberedTrap>[] = [
   },
 ];
 
-function renderSite(heading: string, siteTraps: readonly ReportTrap[]): Html {
-  const traps = sortNaturally(siteTraps, trap => trap.label).map(
-    (trap, index) => ({ ...trap, number: index + 1 })
-  );
+function renderSite(heading: string, traps: readonly NumberedTrap[]): Html {
   const [firstPlan, ...laterPlans] = splitIntoChunks(
     traps.filter(isPlaced),
     MAX_TRAPS_PER_PLAN
   ).map(renderTrapPlan);
   return markup`
-    <section>
+    <section class="${traps.length <= MAX_UNBROKEN_TRAP_COUNT && 'unbroken'}">
       <div class="unbroken">
         <h2>${heading}<small>${formatCount(traps.length, 'trap')}</small></h2>
         ${firstPlan}
@@ -77,20 +76,22 @@ function renderSite(heading: string, siteTraps: readonly ReportTrap[]): Html {
     </section>`;
 }
 
-/** A plan and a list for each site, then for the traps without one. Numbers restart at each site. */
+/** A plan and a list for each site, then for the traps without one. Numbers run through the report. */
 export function renderTrapSections(traps: readonly ReportTrap[]): Html[] {
   if (traps.length === 0) return [renderTableSection('Traps', columns, [])];
 
-  const trapsBySite = groupBy(traps, trap => trap.siteName);
-  const siteNames = sortNaturally(
-    [...trapsBySite.keys()].filter(name => name !== null),
-    name => name
+  const sortedTraps = sortNaturally(traps, trap => trap.label);
+  const siteTraps = sortNaturally(
+    sortedTraps.filter(trap => trap.siteName),
+    trap => trap.siteName ?? ''
   );
-  return [...siteNames, null].flatMap(siteName => {
-    const siteTraps = trapsBySite.get(siteName);
-    const qualifier = siteName ?? (siteNames.length > 0 && 'No site');
-    return siteTraps
-      ? renderSite(joinParts(['Traps', qualifier]), siteTraps)
-      : [];
-  });
+  const numberedTraps = [
+    ...siteTraps,
+    ...sortedTraps.filter(trap => !trap.siteName),
+  ].map((trap, index) => ({ ...trap, number: index + 1 }));
+  const noSiteLabel = siteTraps.length > 0 && 'No site';
+  return [...groupBy(numberedTraps, trap => trap.siteName)].map(
+    ([siteName, group]) =>
+      renderSite(joinParts(['Traps', siteName ?? noSiteLabel]), group)
+  );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  Badge,
   Card,
   ListGroup,
   ListRow,
@@ -12,7 +13,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/theme';
 import type { CustomerReport, DurationSummary } from '@/types/api';
-import { formatCount, formatNumber, joinParts } from '@/utils/formatText';
+import { formatCount, formatNumber } from '@/utils/formatText';
 import { formatDayRange } from '@/utils/period';
 
 import { MonthlyChart } from './MonthlyChart';
@@ -25,14 +26,9 @@ import {
 
 function describeDurations(durations: DurationSummary): string {
   const { count, medianMinutes, maxMinutes, openCount } = durations;
-  const text = joinParts([
-    count > 0 && `median ${formatResponseTime(medianMinutes)}`,
-    count > 0 && `longest ${formatResponseTime(maxMinutes)}`,
-    openCount > 0 && `${formatNumber(openCount)} still open`,
-  ]).toLowerCase();
-  return text
-    ? text.charAt(0).toUpperCase() + text.slice(1)
-    : 'None in this period';
+  if (count === 0)
+    return openCount > 0 ? 'None completed yet' : 'None in this period';
+  return `Median ${formatResponseTime(medianMinutes)}\nLongest ${formatResponseTime(maxMinutes)}`;
 }
 
 export function ReportPreview({ report }: { report: CustomerReport }) {
@@ -85,9 +81,16 @@ export function ReportPreview({ report }: { report: CustomerReport }) {
         {listResponseTimes(report).map(durations => (
           <ListRow
             key={durations.label}
-            icon="timer-outline"
             title={durations.label}
             subtitle={describeDurations(durations)}
+            trailing={
+              durations.openCount > 0 && (
+                <Badge
+                  tone="warning"
+                  label={`${formatNumber(durations.openCount)} open`}
+                />
+              )
+            }
           />
         ))}
       </ListGroup>

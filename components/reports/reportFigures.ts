@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { brandColors } from '@/theme/palette';
 import type { CustomerReport, ReportMonth, ReportSummary } from '@/types/api';
-import { formatDuration } from '@/utils/formatTime';
+import { formatCount, joinParts } from '@/utils/formatText';
 
 export const MONTHS_PER_CHART = 12;
 
@@ -44,7 +44,15 @@ export function listResponseTimes(report: CustomerReport) {
   ];
 }
 
+/** "4 h 12 min" or "3 days 5 h": finer than on screens, because auditors compare it with a target. */
 export function formatResponseTime(minutes: number | null): string {
   if (minutes === null) return '–';
-  return minutes < 1 ? 'Under 1 min' : formatDuration(minutes);
+  if (minutes < 1) return '< 1 min';
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
+  const parts =
+    days > 0
+      ? [formatCount(days, 'day'), hours % 24 > 0 && `${hours % 24} h`]
+      : [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`];
+  return joinParts(parts, ' ');
 }

@@ -55,7 +55,7 @@ it('loads the next page at the end of the list', async () => {
   await openLog(backend, account);
 
   await waitFor(() => {
-    const list = screen.UNSAFE_getAllByProps({ testID: 'log-timeline' })[0];
+    const list = screen.UNSAFE_getByProps({ testID: 'log-timeline' });
     list.props.onEndReached();
     const items: LogItem[] = list.props.data;
     expect(items.filter(item => item.type === 'entry')).toHaveLength(60);

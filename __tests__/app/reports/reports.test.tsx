@@ -80,7 +80,7 @@ describe('the customer report', () => {
       'Morgan Pest Control',
       '2 Traps 1 Activations 2 Catches 1 Visits',
       '1 T-01 Snap trap Dry store 1 2',
-      'Alert to emptying Under 1 min',
+      'Alert to emptying < 1 min',
       'Brown rat 2',
       'Nara block 1 20 g',
       `Alex Morgan ${NOTE}`,
