@@ -6,7 +6,7 @@ import {
   createTransportError,
   isJsonObject,
 } from '@/services/httpErrors';
-import { isConnectionError, type ApiError } from '@/types/errors';
+import { ApiError, isConnectionError } from '@/types/errors';
 import { createEventChannel } from '@/utils/eventChannel';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -61,6 +61,7 @@ export async function sendRequest<Body = void>(
   url: string,
   { isExpectedBody, token = sessionToken, ...options }: RequestOptions = {}
 ): Promise<Body> {
+  const isSessionRequest = token !== null && token === sessionToken;
   const response = await axiosClient
     .request<Body>({
       ...options,
@@ -72,6 +73,14 @@ export async function sendRequest<Body = void>(
     .catch((error: unknown) => {
       throw reportFailure(createTransportError(error), token);
     });
+
+  // The caller would otherwise put one user's data into the next user's stores.
+  if (isSessionRequest && sessionToken !== null && sessionToken !== token) {
+    throw new ApiError({
+      code: 'cancelled',
+      message: `${url} answered after another session started`,
+    });
+  }
 
   const hasExpectedBody = isExpectedBody
     ? isExpectedBody(response.data, String(response.headers['content-type']))

@@ -55,9 +55,9 @@ let secureStorage: SecureStorage;
 let profileRevision = 0;
 
 async function openSession({ token, user, company }: Session): Promise<void> {
+  setSessionToken(token);
   await Promise.all(userStores.map(store => store.open(user.id)));
   await removeQueuedDrafts();
-  setSessionToken(token);
   sessionStore.setState({
     status: 'signedIn',
     profile: { user, company },
