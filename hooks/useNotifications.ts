@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useLoadState } from '@/hooks/useResource';
-import { isPending, outboxStore } from '@/stores/outboxStore';
+import { getPendingIds, outboxStore } from '@/stores/outboxStore';
 import { notificationsStore } from '@/stores/resourceStores';
 import type { Notification } from '@/types/api';
 
@@ -11,10 +11,8 @@ export function useNotifications() {
   const items = useStore(notificationsStore, state => state.items);
   const outboxItems = useStore(outboxStore, state => state.values);
   const notifications = useMemo(() => {
-    const queuedIds = new Set(
-      outboxItems.filter(isPending).map(item => item.id)
-    );
-    return items.filter(item => !queuedIds.has(item.id));
+    const pendingIds = getPendingIds(outboxItems);
+    return items.filter(item => !pendingIds.has(item.id));
   }, [items, outboxItems]);
   return { notifications, ...useLoadState(notificationsStore) };
 }

@@ -8,10 +8,11 @@ import { senderStore } from '@/stores/outboxSender';
 import {
   isPending,
   outboxStore,
+  removeOutboxItem,
   setOutboxItemStatus,
 } from '@/stores/outboxStore';
 import { synchronizeNow } from '@/stores/synchronizer';
-import { discardVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
+import { visitDraftsStore } from '@/stores/visitDraftsStore';
 
 export interface UnreadableItem {
   kind: 'unreadable';
@@ -27,11 +28,10 @@ function useUnreadableItems<Value>(
   return records.map(record => ({ ...record, kind: 'unreadable', store }));
 }
 
-async function removeItem(item: OutboxItem | UnreadableItem): Promise<void> {
-  if (item.kind === 'unreadable') return item.store.removeValue(item.id);
-  // A correction in progress is a draft with the visit's clientId.
-  await discardVisitDraft(item.id);
-  return outboxStore.removeValue(item.id);
+function removeItem(item: OutboxItem | UnreadableItem): Promise<void> {
+  return item.kind === 'unreadable'
+    ? item.store.removeValue(item.id)
+    : removeOutboxItem(item);
 }
 
 export function useOutbox() {

@@ -8,6 +8,7 @@ import {
 import {
   isPending,
   outboxStore,
+  removeOutboxItem,
   setOutboxItemStatus,
 } from '@/stores/outboxStore';
 import { notificationsStore, visitsStore } from '@/stores/resourceStores';
@@ -66,11 +67,11 @@ async function applyResult(
     case 'visit_stored':
       visitsStore.putRecords([result.visit]);
       await visitsStore.flushCache();
-      return outboxStore.removeValue(item.id);
+      return removeOutboxItem(item);
     default:
       notificationsStore.removeRecords([item.id]);
       await notificationsStore.flushCache();
-      return outboxStore.removeValue(item.id);
+      return removeOutboxItem(item);
   }
 }
 
@@ -94,8 +95,11 @@ export function startOutboxSender(): OutboxSender {
       error instanceof ApiError ? (error.retryAfterMs ?? 0) : 0;
     const minDelayMs = Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
     earliestRetryAt = Date.now() + minDelayMs;
-    senderStore.setState({ failure: { itemId: item.id, error } });
     retryTimer.schedule(minDelayMs);
+    // An item that was deferred or discarded during its attempt holds nothing up.
+    if (item.id === getNextItem()?.id) {
+      senderStore.setState({ failure: { itemId: item.id, error } });
+    }
   }
 
   /** Resolves to whether the next item may follow. */

@@ -18,6 +18,10 @@ export function isPending(item: OutboxItem): boolean {
   return item.status === 'pending';
 }
 
+export function getPendingIds(items: readonly OutboxItem[]): Set<string> {
+  return new Set(items.filter(isPending).map(item => item.id));
+}
+
 // The order comes from a counter, because the phone's clock can move backwards.
 function createPendingFields(items: readonly OutboxItem[], offset = 0) {
   return {
@@ -54,18 +58,25 @@ export async function enqueueVisit(request: CreateVisitRequest): Promise<void> {
       trapLabels: getTrapLabels(request),
     },
   ]);
-  // The visit is safe by now, and removeQueuedDrafts handles a leftover draft.
+  // The visit is safe by now, and a leftover draft goes with its outbox item.
   await discardVisitDraft(request.clientId).catch(() => undefined);
+}
+
+/**
+ * Removes a leftover draft first: saved later, it would repeat a clientId, and
+ * the server would ignore its content.
+ */
+export async function removeOutboxItem({
+  id,
+  kind,
+}: OutboxItem): Promise<void> {
+  if (kind === 'visit') await discardVisitDraft(id);
+  await outboxStore.removeValue(id);
 }
 
 /** Removes the drafts that an interrupted enqueueVisit left behind. */
 export async function removeQueuedDrafts(): Promise<void> {
-  const queuedIds = new Set(
-    outboxStore
-      .getState()
-      .values.filter(isPending)
-      .map(item => item.id)
-  );
+  const queuedIds = new Set(outboxStore.getState().values.map(item => item.id));
   const drafts = visitDraftsStore
     .getState()
     .values.filter(draft => queuedIds.has(draft.clientId));
@@ -79,7 +90,7 @@ export function enqueueConfirmations(
   notifications: readonly Notification[]
 ): Promise<void> {
   return outboxStore.saveValues(items => {
-    const pendingIds = new Set(items.filter(isPending).map(item => item.id));
+    const pendingIds = getPendingIds(items);
     return notifications
       .filter(({ id }) => !pendingIds.has(id))
       .map(({ id, trapLabel, customerName }, index) => ({

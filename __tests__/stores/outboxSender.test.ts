@@ -1,13 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { sendOutboxItem } from '@/services/outbox/sendOutboxItem';
-import { startOutboxSender, type OutboxSender } from '@/stores/outboxSender';
+import {
+  senderStore,
+  startOutboxSender,
+  type OutboxSender,
+} from '@/stores/outboxSender';
 import {
   enqueueVisit,
   outboxStore,
   setOutboxItemStatus,
 } from '@/stores/outboxStore';
+import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
+import type { Visit } from '@/types/api';
 import { ApiError } from '@/types/errors';
+import { createVisitDraft } from '@/utils/visitDraft';
 
 import { buildVisitRequest } from '../support/visitRequest';
 
@@ -41,6 +48,7 @@ beforeEach(async () => {
   sendMock.mockReset();
   await AsyncStorage.clear();
   await outboxStore.open('user-1');
+  await visitDraftsStore.open('user-1');
   sender = startOutboxSender();
 });
 
@@ -106,4 +114,30 @@ it('makes no attempt after it is stopped', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(sendMock).toHaveBeenCalledTimes(1);
+});
+
+it('reports no failure for an item that is deferred during its attempt', async () => {
+  sendMock.mockImplementation(async ({ id }) => {
+    await setOutboxItemStatus(id, 'deferred');
+    return { outcome: 'failed', error: new Error('timeout') };
+  });
+
+  await enqueueVisits('first');
+
+  expect(senderStore.getState().failure).toBeNull();
+});
+
+it('removes a leftover draft when its visit is delivered', async () => {
+  const { clientId, customerId, at } = buildVisitRequest();
+  failEveryAttempt();
+  await enqueueVisits(clientId);
+  await saveVisitDraft(createVisitDraft({ clientId, customerId, at }));
+  sendMock.mockResolvedValue({
+    outcome: 'visit_stored',
+    visit: { id: 'visit', at } as Visit,
+  });
+
+  await sender.sendNow();
+
+  expect(visitDraftsStore.getState().values).toEqual([]);
 });

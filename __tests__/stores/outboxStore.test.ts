@@ -5,6 +5,7 @@ import {
   enqueueVisit,
   outboxStore,
   removeQueuedDrafts,
+  setOutboxItemStatus,
 } from '@/stores/outboxStore';
 import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import { StorageError } from '@/types/errors';
@@ -122,12 +123,16 @@ describe('drafts', () => {
     expect(visitDraftsStore.getState().values).toEqual([]);
   });
 
-  it('removes a draft that an interrupted save left behind', async () => {
-    await enqueueVisit(buildVisitRequest({ clientId: draft.clientId }));
-    await saveVisitDraft(draft);
+  it.each(['pending', 'deferred', 'rejected'] as const)(
+    'removes the leftover draft of a %s visit',
+    async status => {
+      await enqueueVisit(buildVisitRequest({ clientId: draft.clientId }));
+      await setOutboxItemStatus(draft.clientId, status);
+      await saveVisitDraft(draft);
 
-    await removeQueuedDrafts();
+      await removeQueuedDrafts();
 
-    expect(visitDraftsStore.getState().values).toEqual([]);
-  });
+      expect(visitDraftsStore.getState().values).toEqual([]);
+    }
+  );
 });
