@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useToast } from '@/contexts/ToastContext';
 import { enqueueConfirmations } from '@/stores/outboxStore';
@@ -7,16 +7,24 @@ import { describeError } from '@/utils/describeError';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 const SECOND_TAP_TIMEOUT_MS = 6000;
+/** The next alert moves under the finger, where a double tap would confirm it unseen. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function useConfirmAlerts() {
   const showToast = useToast();
+  const lastTapAt = useRef(-Infinity);
+
   return useCallback(
-    (notifications: readonly Notification[]) =>
-      enqueueConfirmations(notifications).then(
+    async (notifications: readonly Notification[]) => {
+      const now = performance.now();
+      if (now - lastTapAt.current < DOUBLE_TAP_INTERVAL_MS) return;
+      lastTapAt.current = now;
+      await enqueueConfirmations(notifications).then(
         playSuccessHaptic,
         (error: unknown) =>
           showToast({ message: describeError(error), tone: 'danger' })
-      ),
+      );
+    },
     [showToast]
   );
 }

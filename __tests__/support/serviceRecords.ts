@@ -1,6 +1,7 @@
 import type {
   ConsumableKind,
   ConsumableStatus,
+  Notification,
   ServiceNeed,
   ServiceNeedKind,
   Trap,
@@ -96,5 +97,26 @@ export function buildTrapOption(
     label,
     trap: buildTrap(label, fields),
     offeredActions: getOfferedActions(trapType),
+  };
+}
+
+export function buildNotification(id = 'notification'): Notification {
+  return {
+    id,
+    companyId: 'company',
+    trapId: 'trap',
+    customerId: 'customer',
+    kind: 'signal_lost',
+    createdAt: '2027-01-08T09:00:00Z',
+    occurredAt: '2027-01-08T09:00:00Z',
+    trapLabel: 'K-12',
+    customerName: 'Quayside Hotel',
+    siteName: null,
+    locationNote: 'Cellar stairs',
+    signalRestoredAt: null,
+    confirmedAt: null,
+    confirmedBy: null,
+    confirmedByName: null,
+    emailStatus: 'off',
   };
 }
