@@ -14,11 +14,17 @@ export function useLogSelection(params: TabParamList['Log'], now: Date) {
   const { trapsById } = useTraps();
 
   function readParams(): LogSelection {
-    const customer = customersById.get(params?.customerId ?? '');
-    const trap = trapsById.get(params?.trapId ?? '');
+    const { customerId, trapId } = params ?? {};
     return {
-      customer: customer && { id: customer.id, label: customer.name },
-      trap: trap && { id: trap.id, label: trap.label },
+      customer: customerId
+        ? {
+            id: customerId,
+            label: customersById.get(customerId)?.name ?? 'Deleted customer',
+          }
+        : undefined,
+      trap: trapId
+        ? { id: trapId, label: trapsById.get(trapId)?.label ?? 'Deleted trap' }
+        : undefined,
     };
   }
 

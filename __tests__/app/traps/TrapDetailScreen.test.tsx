@@ -5,6 +5,7 @@ import { addTechnician } from '@/dev/backend/teamAccounts';
 import type { Trap } from '@/types/api';
 
 import { setUpBackend } from '../../support/backend';
+import { expectLogTitles } from '../../support/logSteps';
 import { fillField, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import {
@@ -202,4 +203,14 @@ it('says so when the trap is deleted meanwhile', async () => {
   await account.api.delete(`/traps/${trap.id}`);
 
   expect(await screen.findByText('This trap was deleted')).toBeOnTheScreen();
+});
+
+it('opens only the log of a deleted trap', async () => {
+  const { account, trap } = await renderTrapDetail();
+  await account.createTrap({ customerId: trap.customerId, label: 'T-02' });
+  await account.api.delete(`/traps/${trap.id}`);
+
+  await pressButton('Open its log');
+
+  await expectLogTitles(['T-01 deleted', 'T-01 added']);
 });
