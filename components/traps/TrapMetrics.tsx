@@ -1,4 +1,3 @@
-import { isBefore } from 'date-fns/isBefore';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Badge, Card, Icon, type IconName } from '@/components/ui';
@@ -53,8 +52,14 @@ function getLastVisitMetric({ lastVisitAt }: Trap, now: Date): Metric {
   };
 }
 
-function getInspectionMetric(inspectionDueAt: string, now: Date): Metric {
-  const isDue = isBefore(inspectionDueAt, now);
+function getInspectionMetric(
+  { serviceNeeds }: Trap,
+  inspectionDueAt: string,
+  now: Date
+): Metric {
+  const isDue = serviceNeeds.some(
+    ({ kind, status }) => kind === 'inspection' && status === 'due'
+  );
   return {
     label: 'Inspect by',
     value: formatDate(inspectionDueAt, now),
@@ -96,7 +101,8 @@ function getMetrics(trap: Trap, now: Date): Metric[] {
     ? []
     : [getBatteryMetric(trap), getHeartbeatMetric(trap, now)];
   if (isManual || inspectionDueAt) metrics.push(getLastVisitMetric(trap, now));
-  if (inspectionDueAt) metrics.push(getInspectionMetric(inspectionDueAt, now));
+  if (inspectionDueAt)
+    metrics.push(getInspectionMetric(trap, inspectionDueAt, now));
   return metrics;
 }
 
