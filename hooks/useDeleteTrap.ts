@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { deleteTrap } from '@/services/traps.service';
@@ -7,7 +7,7 @@ import type { Trap } from '@/types/api';
 
 /** Returns a function that asks, deletes `trap` and closes its screen. */
 export function useDeleteTrap(trap: Trap): () => Promise<void> {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { confirmDeletion } = useConfirmDeletion();
 
   return () =>
@@ -17,7 +17,7 @@ export function useDeleteTrap(trap: Trap): () => Promise<void> {
         'It leaves the lists and the map, and sends no more alerts. Its history stays in the log.',
       deleteRecord: async () => {
         await deleteTrap(trap.id);
-        if (navigation.isFocused()) navigation.goBack();
+        closeScreen();
         trapsStore.removeRecords([trap.id]);
       },
     });

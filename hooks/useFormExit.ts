@@ -1,19 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import type { DialogOptions } from '@/components/modals/ConfirmDialog';
 
 import { useToast } from '@/contexts/ToastContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 /** Guards a form's unsaved input, and closes the form after a save. */
-export function useFormExit(hasUnsavedInput: boolean) {
-  const navigation = useNavigation();
+export function useFormExit(
+  hasUnsavedInput: boolean,
+  dialogOptions?: DialogOptions
+) {
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
-  const allowLeaving = useDiscardGuard(hasUnsavedInput);
+  const allowLeaving = useDiscardGuard(hasUnsavedInput, dialogOptions);
 
   function close(): void {
     allowLeaving();
-    // The user may have left while the request was under way.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   function closeAfterSave(message: string): void {

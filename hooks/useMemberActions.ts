@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useDialog } from '@/contexts/DialogContext';
 import { useAction } from '@/hooks/useAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useProfile } from '@/hooks/useProfile';
 import { transferOwnership } from '@/services/company.service';
 import { removeMember, updateMember } from '@/services/members.service';
@@ -10,7 +9,7 @@ import { putProfile } from '@/stores/sessionStore';
 import type { Member, UpdateMemberRequest } from '@/types/api';
 
 export function useMemberActions(member: Member) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showDialog = useDialog();
   const { runAction, isRunning } = useAction();
   const { user, company, saveUser } = useProfile();
@@ -48,7 +47,7 @@ export function useMemberActions(member: Member) {
     if (!isConfirmed) return;
     await runAction(async () => {
       await removeMember(member.id);
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
       membersStore.removeRecords([member.id]);
     }, `${member.name} was removed`);
   }

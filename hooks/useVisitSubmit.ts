@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { DialogOptions } from '@/components/modals/ConfirmDialog';
 import { describeReactivation } from '@/components/visits/visitWording';
 import { useDialog } from '@/contexts/DialogContext';
-import { useToast } from '@/contexts/ToastContext';
 import { useConnection } from '@/hooks/useConnection';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
+import { useFormExit } from '@/hooks/useFormExit';
 import type { VisitDraftState } from '@/hooks/useVisitDraft';
 import { enqueueVisit } from '@/stores/outboxStore';
 import { updatePreferences } from '@/stores/preferencesStore';
 import { discardVisitDraft } from '@/stores/visitDraftsStore';
 import type { CreateVisitRequest } from '@/types/api';
 import { describeError } from '@/utils/describeError';
-import { playSuccessHaptic } from '@/utils/haptics';
 import { findReactivatedTraps, hasContent } from '@/utils/visitDraft';
 import { createVisitRequest } from '@/utils/visitRequest';
 import { getFirstError, validateVisitDraft } from '@/utils/visitValidation';
@@ -50,9 +47,7 @@ export function useVisitSubmit(
   { draft, selectedOptions, isChanged, rejectedVisit }: VisitDraftState,
   onDiscarded: () => void
 ) {
-  const navigation = useNavigation();
   const showDialog = useDialog();
-  const showToast = useToast();
   const { isOnline } = useConnection();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -62,7 +57,7 @@ export function useVisitSubmit(
   // original, and the server would then ignore it as a repeated clientId.
   const autosave = useDraftAutosave(draft, isChanged && !rejectedVisit);
   const isDraftKept = !rejectedVisit && !autosave.hasFailed;
-  const allowLeaving = useDiscardGuard(
+  const { closeAfterSave } = useFormExit(
     isChanged && hasContent(draft),
     isDraftKept ? LEAVE_DRAFT_DIALOG : undefined
   );
@@ -95,14 +90,11 @@ export function useVisitSubmit(
       return;
     }
     rememberBait(request);
-    playSuccessHaptic();
-    showToast({
-      message: isOnline
+    closeAfterSave(
+      isOnline
         ? 'Visit saved'
-        : 'Visit saved. It is sent when you are back online.',
-    });
-    allowLeaving();
-    navigation.goBack();
+        : 'Visit saved. It is sent when you are back online.'
+    );
   }
 
   async function discardDraft(): Promise<void> {

@@ -1,4 +1,5 @@
 import { MissingTrapScreen } from '@/app/traps/MissingTrapScreen';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useTrapPosition } from '@/hooks/useTrapPosition';
 import { useTrap } from '@/hooks/useTraps';
 import type { RootScreenProps } from '@/types/navigation';
@@ -7,10 +8,10 @@ import { getPosition } from '@/utils/map/region';
 import { PositionEditor } from './PositionEditor';
 
 export function AdjustPositionScreen({
-  navigation,
   route,
 }: RootScreenProps<'AdjustPosition'>) {
   const { trapId } = route.params;
+  const closeScreen = useCloseScreen();
   const trap = useTrap(trapId);
   const { savePosition, isSaving } = useTrapPosition(trapId);
 
@@ -26,7 +27,7 @@ export function AdjustPositionScreen({
       }}
       isSaving={isSaving}
       savePosition={savePosition}
-      onDone={() => navigation.goBack()}
+      onDone={closeScreen}
     />
   );
 }

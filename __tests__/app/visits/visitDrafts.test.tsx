@@ -1,11 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setUpBackend } from '../../support/backend';
 import { waitUntilStored } from '../../support/offlineSteps';
 import { renderApp } from '../../support/renderApp';
 import { openCustomer, signUpWithCustomer } from '../../support/trapSteps';
 import { fillField, openTab, pressButton } from '../../support/userActions';
-import { saveVisit, toggleCheckbox } from '../../support/visitSteps';
+import {
+  saveVisit,
+  toggleCheckbox,
+  waitForVisit,
+} from '../../support/visitSteps';
 
 const backend = setUpBackend();
 
@@ -94,4 +98,17 @@ it('returns to the open form when a second one is requested', async () => {
 
   expect(await screen.findByDisplayValue('Wax block')).toBeOnTheScreen();
   expect(screen.queryByText('Continuing your draft')).toBeNull();
+});
+
+it('closes only the form after a double tap on Save', async () => {
+  const { account } = await startDraft();
+  const saveButton = screen.getByRole('button', { name: /^Save visit/ });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await waitForVisit(account);
+  expect(
+    await screen.findByRole('button', { name: 'Customer actions' })
+  ).toBeOnTheScreen();
 });
