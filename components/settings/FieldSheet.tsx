@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { TextField } from '@/components/forms';
 import type { InputBoxProps } from '@/components/forms/InputBox';
 import { BottomSheet } from '@/components/modals';
-import { Button, Chip, ChipRow } from '@/components/ui';
+import { Button, Chip, ChipRow, Notice } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { ApiError, type ApiErrorCode } from '@/types/errors';
 import { describeError, describeFieldError } from '@/utils/describeError';
@@ -57,14 +57,27 @@ export function FieldSheet<Value>({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hasTypedText =
+    text.trim() !== '' &&
+    text !== initialText &&
+    !presets?.some(preset => preset.text === text);
 
   function changeText(nextText: string) {
     setText(nextText);
     setError(undefined);
+    setIsConfirmingDiscard(false);
+  }
+
+  function requestClose() {
+    if (isSaving) return;
+    if (hasTypedText) setIsConfirmingDiscard(true);
+    else onClose();
   }
 
   async function submit() {
     if (isSaving) return;
+    setIsConfirmingDiscard(false);
     const result = schema.safeParse(text);
     setError(result.error?.issues[0]?.message);
     if (!result.success) return;
@@ -83,9 +96,26 @@ export function FieldSheet<Value>({
   return (
     <BottomSheet
       title={title}
-      onClose={() => !isSaving && onClose()}
+      onClose={requestClose}
       footer={
-        <Button label={submitLabel} isLoading={isSaving} onPress={submit} />
+        // The question is inline, because the sheet would cover a dialog.
+        isConfirmingDiscard ? (
+          <Notice
+            tone="danger"
+            icon="trash-outline"
+            title="Discard your changes?"
+            message="What you entered here has not been saved."
+          >
+            <Button
+              variant="outline"
+              label="Keep editing"
+              onPress={() => setIsConfirmingDiscard(false)}
+            />
+            <Button variant="outline" label="Discard" onPress={onClose} />
+          </Notice>
+        ) : (
+          <Button label={submitLabel} isLoading={isSaving} onPress={submit} />
+        )
       }
     >
       <TextField

@@ -46,6 +46,8 @@ test('team', async ({ app, demo, page }) => {
   await expect(page.getByText('already on your team')).toBeVisible();
   await app.capture('team-invite-refused');
   await pressButton(page, 'Close');
+  await app.capture('team-invite-discard');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, 'Tom');
   await app.capture('team-member');

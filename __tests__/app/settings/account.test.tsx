@@ -35,6 +35,38 @@ it('changes the name', async () => {
   expect(await screen.findByLabelText('Name, Alex Vale')).toBeOnTheScreen();
 });
 
+describe('closing the name sheet', () => {
+  async function closeNameSheet(text: string) {
+    await renderApp(backend, { account });
+    await openSetting('Alex Morgan');
+    await pressButton(/^Name/);
+    await fillField('Your name', text);
+    await pressButton('Close');
+  }
+
+  it('keeps typed text when the user declines to discard it', async () => {
+    await closeNameSheet('Alex Vale');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex Vale');
+  });
+
+  it('discards typed text after a confirmation', async () => {
+    await closeNameSheet('Alex Vale');
+
+    await pressButton('Discard');
+
+    expect(screen.queryByLabelText('Your name')).toBeNull();
+  });
+
+  it('asks nothing when the text is unchanged', async () => {
+    await closeNameSheet('Alex Morgan');
+
+    expect(screen.queryByLabelText('Your name')).toBeNull();
+  });
+});
+
 it('changes the password', async () => {
   await submitPasswordChange(account.password);
 
