@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
@@ -18,6 +19,9 @@ interface ToastProps extends ToastOptions {
   onDismiss: () => void;
 }
 
+/** Clears the tab bar and a footer button. At the top, a toast would cover Back. */
+const BOTTOM_OFFSET = 84;
+
 export function Toast({
   message,
   tone = 'success',
@@ -31,34 +35,41 @@ export function Toast({
 
   return (
     <Animated.View
-      entering={FadeInUp}
+      entering={FadeInDown}
       exiting={FadeOut}
-      style={[styles.frame, { top: insets.top + spacing.sm }]}
+      pointerEvents="box-none"
+      style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <Touchable
-        accessibilityLabel={message}
-        onPress={() => {
-          onDismiss();
-          onPress?.();
-        }}
-        style={[
-          styles.toast,
-          {
-            backgroundColor: palette.tones[tone].text,
-            boxShadow: palette.floatingShadow,
-          },
-        ]}
-      >
-        <Icon name={icon ?? defaultIcon} size={22} color="onPrimary" />
-        <AppText variant="bodyStrong" color="onPrimary" style={styles.message}>
-          {message}
-        </AppText>
-        <Icon
-          name={onPress ? 'chevron-forward' : 'close'}
-          size={18}
-          color="onPrimary"
-        />
-      </Touchable>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <Touchable
+          accessibilityLabel={message}
+          onPress={() => {
+            onDismiss();
+            onPress?.();
+          }}
+          style={[
+            styles.toast,
+            {
+              backgroundColor: palette.tones[tone].text,
+              boxShadow: palette.floatingShadow,
+            },
+          ]}
+        >
+          <Icon name={icon ?? defaultIcon} size={22} color="onPrimary" />
+          <AppText
+            variant="bodyStrong"
+            color="onPrimary"
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+          <Icon
+            name={onPress ? 'chevron-forward' : 'close'}
+            size={18}
+            color="onPrimary"
+          />
+        </Touchable>
+      </KeyboardStickyView>
     </Animated.View>
   );
 }
