@@ -59,6 +59,23 @@ describe('registration', () => {
     await waitForPushTokens(account, ['second-token']);
   });
 
+  it('reports no failure after an offline start', async () => {
+    const app = await renderApp(backend, { account });
+    await waitForPushTokens(account, ['first-token']);
+    await screen.findByText('No traps yet');
+    app.unmount();
+    app.device.setOnline(false);
+    jest
+      .mocked(Notifications.getDevicePushTokenAsync)
+      .mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+
+    await renderApp(backend, { device: app.device });
+    await openSetting('Notifications');
+
+    await screen.findByText('Push notifications');
+    expect(screen.queryByText('No alerts while the app is closed')).toBeNull();
+  });
+
   it('falls back to a local notification when the phone has no token', async () => {
     jest
       .mocked(Notifications.getDevicePushTokenAsync)
