@@ -19,6 +19,8 @@ export function useSetupSteps(): SetupStep[] {
   const { isCovered } = useDeliveryCoverage();
   if (customersStatus !== 'ready' || trapsStatus !== 'ready' || !gateway)
     return [];
+  // A technician who joins a working company has nothing to set up for it.
+  if (!isOwner && traps.length > 0) return [];
 
   function addCustomer() {
     if (requireConnection('Adding a customer'))

@@ -6,7 +6,7 @@ interface GatewaySetup {
 }
 
 const MAPPING_STEP =
-  'Add each trap here with its DevEUI as the hardware ID, and set up activation detection for its trap type.';
+  'In Trapward, add each trap with its DevEUI as the hardware ID, and set up activation detection for its trap type.';
 
 /** The keys are the last segment of each network's endpoint. */
 export const gatewaySetups: Record<GatewayNetwork, GatewaySetup> = {
@@ -33,7 +33,7 @@ export const gatewaySetups: Record<GatewayNetwork, GatewaySetup> = {
     steps: [
       'Have your traps’ cloud POST each event as JSON to the address, with the header.',
       'Send hardwareId, kind (activation, heartbeat or battery) and deviceTime. batteryPct is optional.',
-      'Add each trap here with the same hardware ID.',
+      'In Trapward, add each trap with the same hardware ID.',
     ],
   },
 };

@@ -22,9 +22,7 @@ export function TrapLocationCard({ trap }: TrapLocationCardProps) {
   const { map } = useAdapters();
   const requireConnection = useRequireConnection();
   const position = getPosition(trap);
-  const coordinates = position
-    ? formatCoordinates(position)
-    : 'Not on the map yet';
+  const coordinates = position ? formatCoordinates(position) : 'Not placed yet';
 
   return (
     <Card isPadded={false} style={styles.card}>

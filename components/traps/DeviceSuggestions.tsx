@@ -33,7 +33,7 @@ export function DeviceSuggestions({
 
   return (
     <>
-      <SectionLabel title="Devices without a trap" />
+      <SectionLabel title="Unknown devices" />
       <ListGroup>
         {suggestions.map(({ hardwareId, lastSeenAt, eventCount }) => (
           <ListRow

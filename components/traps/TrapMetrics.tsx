@@ -25,7 +25,7 @@ interface Metric {
 function getBatteryMetric({ batteryPct, batteryLow }: Trap): Metric {
   const label = 'Battery';
   if (batteryPct === null) {
-    return { label, value: 'No data', icon: 'battery-dead', tone: 'muted' };
+    return { label, value: 'No reading', icon: 'battery-dead', tone: 'muted' };
   }
   const value = `${batteryPct}%`;
   return batteryLow

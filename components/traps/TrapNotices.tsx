@@ -67,7 +67,7 @@ export function TrapNotices({ trap, now, onFixDetection }: TrapNoticesProps) {
           tone={signalLostAt ? 'warning' : 'info'}
           icon="radio-outline"
           title="Waiting for first signal"
-          message={`Nothing has arrived from ${trap.hardwareId} yet. Switch the trap on, and check that this ID matches its label.`}
+          message={`Nothing has arrived from ${trap.hardwareId} yet. Switch the trap on, and check that this ID matches the one printed on it.`}
         />
       )}
     </>
