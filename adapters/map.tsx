@@ -62,10 +62,16 @@ function NativeMapView({
   children,
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
+  // Android rebuilds the map each time its screen returns, and drops a camera
+  // move that arrives before the new map is ready.
+  const requestedRegion = useRef<MapRegion | null>(null);
   useImperativeHandle(
     ref,
     () => ({
-      animateToRegion: region => mapRef.current?.animateToRegion(region),
+      animateToRegion(region) {
+        requestedRegion.current = region;
+        mapRef.current?.animateToRegion(region);
+      },
     }),
     []
   );
@@ -86,7 +92,14 @@ function NativeMapView({
       showsMyLocationButton={false}
       showsUserLocation={showsUserLocation}
       toolbarEnabled={false}
-      onRegionChangeComplete={region => onRegionChange?.(region)}
+      onMapReady={() => {
+        if (requestedRegion.current)
+          mapRef.current?.animateToRegion(requestedRegion.current);
+      }}
+      onRegionChangeComplete={(region, { isGesture }) => {
+        if (isGesture) requestedRegion.current = null;
+        onRegionChange?.(region);
+      }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press')
           onPress?.(toPosition(nativeEvent.coordinate));
