@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useInsertionEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -16,24 +16,35 @@ interface ListContentProps<Item> extends Omit<
   'onRefresh'
 > {
   onRefresh?: () => Promise<unknown>;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
-// FlashList holds the scroll position, which would put a new first row off-screen.
-const scrollAnchoring = { disabled: true };
+/** Up to this offset into its first row, a list counts as being at the top. */
+const TOP_THRESHOLD = spacing.xl;
 
+/** Scrolled rows stay in position when `data` changes. At the top, a new first row comes into view. */
 export function ListContent<Item>({
   onRefresh,
   ...listProps
 }: ListContentProps<Item>) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  // FlashList corrects its offset in a layout effect, and only an insertion effect runs earlier.
+  useInsertionEffect(() => {
+    const list = listRef.current;
+    if (!list) return;
+    const offset =
+      list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+    // This skips the correction for one render.
+    if (offset <= TOP_THRESHOLD) list.prepareForLayoutAnimationRender();
+  }, [listProps.data]);
   return (
     <FlashList
+      ref={listRef}
       contentContainerStyle={padding}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={scrollAnchoring}
       refreshControl={refreshControl}
       {...listProps}
     />
