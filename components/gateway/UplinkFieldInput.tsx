@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useController } from 'react-hook-form';
 
 import { FormTextField, InputButton } from '@/components/forms';
@@ -41,10 +40,7 @@ export function UplinkFieldInput({
             <InputButton
               icon="chevron-down"
               accessibilityLabel={`Choose ${fieldProps.label.toLowerCase()}`}
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsPicking(true);
-              }}
+              onPress={() => setIsPicking(true)}
             />
           )
         }

@@ -1,7 +1,15 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, IconButton } from '@/components/ui';
@@ -18,6 +26,16 @@ interface BottomSheetProps extends PropsWithChildren {
   hasList?: boolean;
 }
 
+export const SHEET_OPEN_DURATION_MS = 220;
+
+// An `entering` animation would pin the sheet to the position that it had at
+// the start, although the keyboard or loaded content may have moved it since.
+const openAnimation = {
+  animationName: { from: { transform: [{ translateY: '100%' }] } },
+  animationDuration: SHEET_OPEN_DURATION_MS,
+  animationTimingFunction: 'ease-out',
+} as const;
+
 /**
  * Open while it is mounted. It covers toasts and dialogs, so it shows its own
  * errors, and iOS cannot open another sheet in the render that closes it.
@@ -32,9 +50,16 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // A tapped notification can cover the screen. iOS would keep the sheet on
+  // top of the new screen, and Android would drop it without `onRequestClose`.
+  const isScreenFocused = useIsFocused();
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -48,10 +73,11 @@ export function BottomSheet({
         style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}
       >
         <Animated.View
-          entering={SlideInDown.duration(220)}
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             hasList && styles.expanded,
+            !isMotionReduced && openAnimation,
             { paddingBottom: insets.bottom + spacing.lg },
           ]}
         >

@@ -54,7 +54,12 @@ export function ConfirmDialog({
 
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
-      <View role="alertdialog" aria-modal style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        onAccessibilityEscape={() => onClose(false)}
+        style={styles.dialog}
+      >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size={64} shape="disc" />
           <AppText role="heading" variant="panelTitle" style={styles.title}>

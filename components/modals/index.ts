@@ -1,3 +1,3 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
-export { BottomSheet } from './BottomSheet';
+export { BottomSheet, SHEET_OPEN_DURATION_MS } from './BottomSheet';
 export { OptionSheet, type SheetOption } from './OptionSheet';

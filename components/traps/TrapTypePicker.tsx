@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { FieldFrame, SelectField } from '@/components/forms';
 import { useControlStyles } from '@/components/forms/controlStyles';
@@ -78,10 +78,7 @@ export function TrapTypePicker({
         icon={icon}
         hint={hint}
         error={error}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <BottomSheet

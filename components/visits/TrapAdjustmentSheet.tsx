@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { FieldFrame, TextField } from '@/components/forms';
 import { BottomSheet } from '@/components/modals';
@@ -7,7 +8,7 @@ import type {
   DraftDetails,
   DraftTrap,
 } from '@/services/outbox/visitDraftFormat';
-import { spacing } from '@/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme';
 import { addActions, setAction, type TrapOption } from '@/utils/visitDraft';
 import { validateNote } from '@/utils/visitValidation';
 
@@ -25,6 +26,9 @@ interface TrapAdjustmentSheetProps {
   onAdjust: (option: TrapOption) => void;
   onClose: () => void;
 }
+
+/** Keeps the focused field above the sheet's buttons, which sit on the keyboard. */
+const KEYBOARD_OFFSET = TOUCH_TARGET_SIZE + 2 * spacing.xxl;
 
 /** Each change applies at once, so closing the sheet in any way loses nothing. */
 export function TrapAdjustmentSheet({
@@ -57,7 +61,8 @@ export function TrapAdjustmentSheet({
         </View>
       }
     >
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
         key={option.id}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
@@ -88,7 +93,7 @@ export function TrapAdjustmentSheet({
           error={validateNote(note)}
           onChangeText={text => onChange({ note: text })}
         />
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </BottomSheet>
   );
 }
