@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -18,7 +19,7 @@ import { ToastProvider } from '@/contexts/ToastContext';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useSessionStatus } from '@/hooks/useSession';
 import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
-import { fontAssets } from '@/theme';
+import { fontAssets, palettes } from '@/theme';
 
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -29,7 +30,7 @@ interface AppRootProps {
 void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot({ adapters }: AppRootProps) {
-  const { colorScheme } = useAppearance();
+  const { colorScheme, preference } = useAppearance();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   useSessionLifecycle(adapters.secureStorage);
   const isSessionRestored = useSessionStatus() !== 'restoring';
@@ -39,11 +40,20 @@ export function AppRoot({ adapters }: AppRootProps) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  // The system's own pickers, menus and share sheet follow the app's choice.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference
+    );
+  }, [preference]);
+
   if (!isReady) return null;
   return (
     <AdaptersContext value={adapters}>
       <ColorSchemeContext value={colorScheme}>
-        <GestureHandlerRootView>
+        <GestureHandlerRootView
+          style={{ flex: 1, backgroundColor: palettes[colorScheme].page }}
+        >
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />

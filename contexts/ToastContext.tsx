@@ -6,9 +6,9 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastOptions } from '@/components/modals/Toast';
+import { announceMessage } from '@/components/ui/useAnnouncement';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -29,7 +29,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const showToast = useCallback<ShowToast>(options => {
     lastToastId.current += 1;
     setToast({ id: lastToastId.current, options });
-    AccessibilityInfo.announceForAccessibility(options.message);
+    announceMessage(options.message);
   }, []);
 
   useEffect(() => {

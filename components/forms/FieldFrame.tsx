@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, useAnnouncement } from '@/components/ui';
 import { spacing } from '@/theme';
+import { joinParts } from '@/utils/formatText';
 
 export interface FieldFrameProps {
   label: string;
@@ -11,6 +12,15 @@ export interface FieldFrameProps {
   isOptional?: boolean;
   hint?: string;
   error?: string;
+}
+
+/** What a screen reader adds after the control's label and value. */
+export function getFieldHint({
+  isOptional,
+  hint,
+  error,
+}: Omit<FieldFrameProps, 'label'>): string {
+  return error || joinParts([isOptional && 'Optional', hint], '. ');
 }
 
 /** The label above a control, and its error or hint under it. */

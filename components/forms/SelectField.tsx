@@ -4,7 +4,7 @@ import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { useControlStyles } from './controlStyles';
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { FieldFrame, getFieldHint, type FieldFrameProps } from './FieldFrame';
 
 interface SelectFieldProps extends FieldFrameProps {
   valueText: string | null | undefined;
@@ -33,6 +33,7 @@ export function SelectField({
     <FieldFrame {...frameProps}>
       <Touchable
         accessibilityLabel={`${frameProps.label}, ${displayText}`}
+        accessibilityHint={getFieldHint(frameProps)}
         disabled={disabled}
         onPress={() => onPress()}
         style={[

@@ -5,7 +5,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { FieldFrame, getFieldHint, type FieldFrameProps } from './FieldFrame';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 type TextFieldProps = FieldFrameProps & InputBoxProps;
@@ -28,6 +28,7 @@ export function TextField({
     >
       <InputBox
         accessibilityLabel={label}
+        accessibilityHint={getFieldHint({ isOptional, hint, error })}
         isInvalid={Boolean(error)}
         {...inputProps}
       />

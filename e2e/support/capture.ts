@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { z } from 'zod';
 
 import { SCREENSHOT_DIRECTORY } from './paths';
+import { EMULATION_SUFFIX } from './phoneEmulation';
 
 const VIEWPORTS = {
   '390': { width: 390, height: 844 },
@@ -44,7 +45,7 @@ export async function captureVariants(
       await page.screenshot({
         path: path.join(
           SCREENSHOT_DIRECTORY,
-          `${name}.${viewport.width}.${colorScheme}.png`
+          `${name}.${viewport.width}.${colorScheme}${EMULATION_SUFFIX}.png`
         ),
       });
     }

@@ -9,6 +9,7 @@ import { DEMO_OWNER } from '@/dev/demo/logins';
 import { createAppDriver, type AppDriver } from './appDriver';
 import { getLaunchOptions } from './chromium';
 import { DEMO_TEMPLATE_NAME } from './demoTemplate';
+import { emulatePhone } from './phoneEmulation';
 import { API_HOST, servePreview } from './preview';
 
 // The demo traps send no heartbeats here, so a check would report them all.
@@ -76,6 +77,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   app: async ({ page, previewUrl }, use) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
+    await emulatePhone(page);
     await use(createAppDriver(page, previewUrl));
     expect(pageErrors).toEqual([]);
   },
