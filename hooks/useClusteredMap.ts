@@ -47,6 +47,7 @@ export function useClusteredMap(
   return {
     mapRef,
     initialRegion,
+    region,
     onRegionChange: setRegion,
     clusters,
     showPositions,

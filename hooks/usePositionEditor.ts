@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { LocationFix } from '@/adapters/location';
 import type { Position, Trap } from '@/types/api';
-import { getPositions } from '@/utils/map/region';
+import { getPositions, getWidthMeters } from '@/utils/map/region';
 
 import { useClusteredMap } from './useClusteredMap';
 import { useCurrentLocation } from './useCurrentLocation';
@@ -15,6 +15,10 @@ export interface PositionSubject {
   label: string;
   position: Position | null;
 }
+
+/** In a wider view, a fingertip covers more than a building. */
+const MAX_PLACEMENT_WIDTH_METERS = 2000;
+const TAP_ZOOM_FACTOR = 8;
 
 /** Where to open the map: at the trap, or else as near to it as other traps suggest. */
 function getStartPositions(
@@ -44,13 +48,31 @@ export function usePositionEditor(subject: PositionSubject) {
     getStartPositions(subject, otherTraps, allTraps)
   );
   const [choice, setChoice] = useState<LocationFix | null>(null);
+  const [choiceTrapId, setChoiceTrapId] = useState(subject.trapId);
+  if (choiceTrapId !== subject.trapId) {
+    setChoiceTrapId(subject.trapId);
+    setChoice(null);
+  }
 
   const location = useCurrentLocation(fix => {
     setChoice(fix);
     camera.showPositions([fix.position]);
   });
 
-  const { latitude, longitude } = camera.initialRegion;
+  const widthMeters = getWidthMeters(camera.region);
+  const isZoomedOut = widthMeters > MAX_PLACEMENT_WIDTH_METERS;
+
+  function movePin(position: Position): void {
+    setChoice({ position, accuracyMeters: null });
+  }
+
+  function pressMap(position: Position): void {
+    if (isZoomedOut)
+      camera.showPositions([position], widthMeters / TAP_ZOOM_FACTOR);
+    else movePin(position);
+  }
+
+  const { latitude, longitude } = camera.region;
   return {
     ...camera,
     trapsById,
@@ -59,7 +81,8 @@ export function usePositionEditor(subject: PositionSubject) {
     choice,
     pinPosition: choice?.position ??
       subject.position ?? { lat: latitude, lng: longitude },
-    movePin: (position: Position) =>
-      setChoice({ position, accuracyMeters: null }),
+    isZoomedOut,
+    movePin,
+    pressMap,
   };
 }

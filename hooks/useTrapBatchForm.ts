@@ -52,7 +52,7 @@ export function useTrapBatchForm(customerId: string) {
       firstLabel: suggestions.label,
       trapCount: DEFAULT_TRAP_COUNT,
       typeId: suggestions.typeId,
-      siteId: null,
+      siteId: suggestions.siteId,
     },
   });
   const { closeAfterSave } = useFormExit(form.formState.isDirty);

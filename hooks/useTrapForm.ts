@@ -47,12 +47,13 @@ export function useTrapForm(
   const suggestFields = useTrapSuggestions();
   const [defaultValues] = useState<TrapFormValues>(() => {
     if (original) return toFormValues(original);
-    const { customerId = '', hardwareId = '', siteId = null } = params;
+    const { customerId = '', hardwareId = '', siteId } = params;
+    const suggestions = suggestFields(customerId);
     return {
-      ...suggestFields(customerId),
+      ...suggestions,
       customerId,
       hardwareId,
-      siteId,
+      siteId: siteId ?? suggestions.siteId,
       locationNote: '',
       position: null,
     };
@@ -84,6 +85,7 @@ export function useTrapForm(
 
     const previousSuggestions = suggestFields(previousCustomerId);
     const suggestions = suggestFields(customerId);
+    setValue('siteId', suggestions.siteId);
     for (const name of ['label', 'typeId'] as const) {
       if (form.getValues(name) !== previousSuggestions[name]) continue;
       setValue(name, suggestions[name]);

@@ -1,17 +1,16 @@
 import { setTrapPosition } from '@/services/traps.service';
 import { trapsStore } from '@/stores/resourceStores';
-import type { Position } from '@/types/api';
+import type { Position, Trap } from '@/types/api';
 
 import { useAction } from './useAction';
 
-export function useTrapPosition(trapId: string) {
+export function useTrapPosition({ id, label }: Trap) {
   const { runAction, isRunning } = useAction();
 
   function savePosition(position: Position): Promise<boolean> {
     return runAction(
-      async () =>
-        trapsStore.putRecords([await setTrapPosition(trapId, position)]),
-      'Position saved'
+      async () => trapsStore.putRecords([await setTrapPosition(id, position)]),
+      `Position of ${label} saved`
     );
   }
 

@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { Position, SignupGrant } from './api';
+import type { Position, SignupGrant, Visit } from './api';
 
 export type CodeRequestPurpose = 'signIn' | 'signUp' | 'passwordReset' | 'join';
 
@@ -56,10 +56,16 @@ export type RootStackParamList = {
     pickedPosition?: Position;
   };
   TrapBatchForm: { customerId: string };
+  /** Starts at `trapId`, and continues with the customer's next manual trap. */
+  HardwareIdForm: { trapId: string };
   TrapEvents: { trapId: string };
   CounterReset: { trapId: string };
 
-  AdjustPosition: { trapId: string };
+  AdjustPosition: {
+    trapId: string;
+    /** Continues with the customer's next unplaced trap after each save. */
+    isSequence?: boolean;
+  };
   PickPosition: {
     customerId?: string;
     trapId?: string;
@@ -74,6 +80,8 @@ export type RootStackParamList = {
     selectDue?: boolean;
     /** The `clientId` of a rejected visit to correct. */
     rejectedClientId?: string;
+    /** Prefills the form, to register this visit again without its mistake. */
+    voidedVisit?: Visit;
   };
   VisitDetail: { visitId: string };
   CustomerVisits: { customerId: string };

@@ -1,6 +1,8 @@
 import { ActionSheet } from '@/components/modals';
 import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
+import { useTrapSetup } from '@/hooks/useTrapSetup';
 import type { Customer } from '@/types/api';
+import { formatCount } from '@/utils/formatText';
 
 interface CustomerMenuProps {
   customer: Customer;
@@ -9,6 +11,14 @@ interface CustomerMenuProps {
 
 export function CustomerMenu({ customer, onClose }: CustomerMenuProps) {
   const links = useCustomerNavigation(customer.id);
+  const { manualTraps, enterHardwareIds } = useTrapSetup(customer.id);
+  const hardwareIdAction = {
+    label: 'Enter hardware IDs',
+    description: `${formatCount(manualTraps.length, 'trap')} without one`,
+    icon: 'hardware-chip-outline',
+    onPress: enterHardwareIds,
+  } as const;
+
   return (
     <ActionSheet
       title={customer.name}
@@ -25,6 +35,7 @@ export function CustomerMenu({ customer, onClose }: CustomerMenuProps) {
           icon: 'layers-outline',
           onPress: links.openTrapBatchForm,
         },
+        ...(manualTraps.length > 0 ? [hardwareIdAction] : []),
         {
           label: 'Add a site',
           description: 'For a customer with several addresses',

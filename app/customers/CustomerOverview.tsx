@@ -13,6 +13,7 @@ import { spacing } from '@/theme';
 import type { Customer } from '@/types/api';
 
 import { CustomerActivity } from './CustomerActivity';
+import { UnplacedTrapsNotice } from './UnplacedTrapsNotice';
 
 export type CustomerSegment = 'traps' | 'visits' | 'activity';
 
@@ -73,6 +74,7 @@ export function CustomerOverview({
         selectedValue={segment}
         onChange={onSelectSegment}
       />
+      {segment === 'traps' && <UnplacedTrapsNotice customerId={customer.id} />}
       {segment === 'visits' && <RecentVisits customerId={customer.id} />}
       {segment === 'activity' && <CustomerActivity customerId={customer.id} />}
     </View>

@@ -1,25 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { MissingTrapScreen } from '@/app/traps/MissingTrapScreen';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useTrapPosition } from '@/hooks/useTrapPosition';
 import { useTrap } from '@/hooks/useTraps';
+import { useTrapSequence } from '@/hooks/useTrapSequence';
+import type { Trap } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 import { getPosition } from '@/utils/map/region';
+import { isUnplaced } from '@/utils/trapSetup';
 
 import { PositionEditor } from './PositionEditor';
 
-export function AdjustPositionScreen({
-  route,
-}: RootScreenProps<'AdjustPosition'>) {
-  const { trapId } = route.params;
-  const closeScreen = useCloseScreen();
-  const trap = useTrap(trapId);
-  const { savePosition, isSaving } = useTrapPosition(trapId);
+type AdjustPositionScreenProps = RootScreenProps<'AdjustPosition'>;
 
-  if (!trap) return <MissingTrapScreen trapId={trapId} />;
+interface TrapPositionEditorProps {
+  trap: Trap;
+  isSequence: boolean;
+}
+
+export function AdjustPositionScreen({ route }: AdjustPositionScreenProps) {
+  const { trapId, isSequence = false } = route.params;
+  const trap = useTrap(trapId);
+  return trap ? (
+    <TrapPositionEditor trap={trap} isSequence={isSequence} />
+  ) : (
+    <MissingTrapScreen trapId={trapId} />
+  );
+}
+
+function TrapPositionEditor({ trap, isSequence }: TrapPositionEditorProps) {
+  const navigation = useNavigation<AdjustPositionScreenProps['navigation']>();
+  const closeScreen = useCloseScreen();
+  const { savePosition, isSaving } = useTrapPosition(trap);
+  const { nextTrap, remainingCount } = useTrapSequence(trap, isUnplaced);
+
   return (
     <PositionEditor
       subject={{
-        trapId,
+        trapId: trap.id,
         customerId: trap.customerId,
         siteId: trap.siteId,
         label: trap.label,
@@ -27,6 +46,17 @@ export function AdjustPositionScreen({
       }}
       isSaving={isSaving}
       savePosition={savePosition}
+      sequence={
+        isSequence
+          ? {
+              remainingCount,
+              // The editor stays mounted, so that the map keeps its camera.
+              onNext:
+                nextTrap &&
+                (() => navigation.setParams({ trapId: nextTrap.id })),
+            }
+          : undefined
+      }
       onDone={closeScreen}
     />
   );

@@ -11,6 +11,7 @@ import { MapOverlay } from '@/components/map/MapOverlay';
 import { MapUnavailable } from '@/components/map/MapUnavailable';
 import { PositionSummary } from '@/components/map/PositionSummary';
 import { SelectedMarker, TrapMarkers } from '@/components/map/TrapMarkers';
+import { SequenceButtons } from '@/components/traps/SequenceButtons';
 import { Button, Notice } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useCustomer } from '@/hooks/useCustomers';
@@ -21,13 +22,15 @@ import {
 } from '@/hooks/usePositionEditor';
 import { spacing } from '@/theme';
 import type { Position } from '@/types/api';
-import { joinParts } from '@/utils/formatText';
+import { formatNumber, joinParts } from '@/utils/formatText';
 
 interface PositionEditorProps {
   subject: PositionSubject;
   isSaving?: boolean;
   /** Resolves to whether the position was accepted. */
   savePosition?: (position: Position) => Promise<boolean>;
+  /** With `onNext`, a save leads to the next trap in place of `onDone`. */
+  sequence?: { remainingCount: number; onNext?: () => void };
   onDone: (position: Position) => void;
 }
 
@@ -35,8 +38,9 @@ const OTHER_TRAP_OPACITY = 0.7;
 
 export function PositionEditor({
   subject,
-  isSaving,
+  isSaving = false,
   savePosition,
+  sequence,
   onDone,
 }: PositionEditorProps) {
   const { map } = useAdapters();
@@ -46,6 +50,10 @@ export function PositionEditor({
 
   async function confirmPosition(position: Position) {
     if (savePosition && !(await savePosition(position))) return;
+    if (sequence?.onNext) {
+      sequence.onNext();
+      return;
+    }
     allowLeaving();
     onDone(position);
   }
@@ -53,10 +61,20 @@ export function PositionEditor({
   return (
     <Screen
       header={
-        <StackHeader
-          title={subject.position ? 'Adjust position' : 'Place trap'}
-          subtitle={joinParts([subject.label, customer?.name])}
-        />
+        sequence ? (
+          <StackHeader
+            title={`Place ${subject.label}`}
+            subtitle={joinParts([
+              `${formatNumber(sequence.remainingCount)} to go`,
+              customer?.name,
+            ])}
+          />
+        ) : (
+          <StackHeader
+            title={subject.position ? 'Adjust position' : 'Place trap'}
+            subtitle={joinParts([subject.label, customer?.name])}
+          />
+        )
       }
       footer={
         <Footer>
@@ -64,13 +82,15 @@ export function PositionEditor({
             position={choice?.position ?? subject.position}
             accuracyMeters={choice?.accuracyMeters ?? null}
           />
-          <Button
-            label="Confirm position"
-            icon="checkmark"
-            disabled={choice === null}
-            isLoading={isSaving}
-            onPress={() => choice && void confirmPosition(choice.position)}
-          />
+          <SequenceButtons onSkip={sequence?.onNext} isSaving={isSaving}>
+            <Button
+              label="Confirm position"
+              icon="checkmark"
+              disabled={choice === null}
+              isLoading={isSaving}
+              onPress={() => choice && void confirmPosition(choice.position)}
+            />
+          </SequenceButtons>
         </Footer>
       }
     >
@@ -81,7 +101,7 @@ export function PositionEditor({
             initialRegion={editor.initialRegion}
             showsUserLocation={location.hasPermission}
             onRegionChange={editor.onRegionChange}
-            onPress={editor.movePin}
+            onPress={editor.pressMap}
           >
             <TrapMarkers
               clusters={editor.clusters}
@@ -95,12 +115,16 @@ export function PositionEditor({
               onDragEnd={editor.movePin}
             />
           </map.View>
-          {choice === null && (
+          {(choice === null || editor.isZoomedOut) && (
             <View pointerEvents="none" style={styles.hint}>
               <Notice
                 tone="info"
                 icon="hand-left-outline"
-                message="Tap the map where the trap stands, or hold the pin and drag it."
+                message={
+                  editor.isZoomedOut
+                    ? 'Use your location, or tap the map to zoom in until you see the building.'
+                    : 'Tap the map where the trap stands, or hold the pin and drag it.'
+                }
               />
             </View>
           )}

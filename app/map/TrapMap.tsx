@@ -153,7 +153,10 @@ export function TrapMap({ focus, onChangeFocus }: TrapMapProps) {
           actionLabel="Place"
           onSelect={trap => {
             if (requireConnection('Placing a trap'))
-              navigation.navigate('AdjustPosition', { trapId: trap.id });
+              navigation.navigate('AdjustPosition', {
+                trapId: trap.id,
+                isSequence: true,
+              });
           }}
           onClose={() => setOpenSheet(null)}
         />

@@ -26,6 +26,7 @@ import { PasswordScreen } from '@/app/settings/PasswordScreen';
 import { ProfileScreen } from '@/app/settings/ProfileScreen';
 import { TeamScreen } from '@/app/settings/TeamScreen';
 import { CounterResetScreen } from '@/app/traps/CounterResetScreen';
+import { HardwareIdFormScreen } from '@/app/traps/HardwareIdFormScreen';
 import { TrapBatchFormScreen } from '@/app/traps/TrapBatchFormScreen';
 import { TrapDetailScreen } from '@/app/traps/TrapDetailScreen';
 import { TrapEventsScreen } from '@/app/traps/TrapEventsScreen';
@@ -91,6 +92,10 @@ export function RootNavigator() {
               <Stack.Screen
                 name="TrapBatchForm"
                 component={TrapBatchFormScreen}
+              />
+              <Stack.Screen
+                name="HardwareIdForm"
+                component={HardwareIdFormScreen}
               />
               <Stack.Screen name="TrapDetail" component={TrapDetailScreen} />
               <Stack.Screen name="TrapEvents" component={TrapEventsScreen} />

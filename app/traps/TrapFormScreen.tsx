@@ -4,16 +4,14 @@ import { useWatch } from 'react-hook-form';
 import { FormSection, FormTextField, SelectField } from '@/components/forms';
 import { getNextFieldProps } from '@/components/forms/focusChain';
 import { FormScreen, StackHeader } from '@/components/layout';
-import { DeviceSuggestions } from '@/components/traps/DeviceSuggestions';
 import { Button, Notice } from '@/components/ui';
 import { useCustomers } from '@/hooks/useCustomers';
-import { useNow } from '@/hooks/useNow';
-import { useQuarantinedDevices } from '@/hooks/useQuarantinedDevices';
 import { useTrapForm } from '@/hooks/useTrapForm';
 import { useTrap } from '@/hooks/useTraps';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatCoordinates } from '@/utils/formatText';
 
+import { HardwareIdField } from './HardwareIdField';
 import { MissingTrapScreen } from './MissingTrapScreen';
 import { CustomerField, SiteField, TrapTypeField } from './trapFields';
 
@@ -27,13 +25,11 @@ export function TrapFormScreen({
   const { form, selectCustomer, submit, isSubmitting, submitError } =
     useTrapForm(original, route.params);
   const { control } = form;
-  const [customerId, hardwareId, position] = useWatch({
+  const [customerId, position] = useWatch({
     control,
-    name: ['customerId', 'hardwareId', 'position'],
+    name: ['customerId', 'position'],
   });
   const { customers } = useCustomers();
-  const { quarantinedDevices } = useQuarantinedDevices();
-  const now = useNow();
   if (trapId && !original) return <MissingTrapScreen trapId={trapId} />;
 
   const pickPosition = () =>
@@ -87,31 +83,11 @@ export function TrapFormScreen({
           name="typeId"
           currentTypeId={original?.typeId}
         />
-        <FormTextField
+        <HardwareIdField
           control={control}
           name="hardwareId"
-          label="Hardware ID"
           isOptional
-          placeholder="As printed on the device"
-          hint={
-            hardwareId.trim()
-              ? 'Letter case, spaces, colons and dashes do not matter.'
-              : 'Without one, this is a manual trap that sends no alerts.'
-          }
-          autoCapitalize="characters"
-          autoCorrect={false}
           {...getNextFieldProps(form, 'locationNote')}
-        />
-        <DeviceSuggestions
-          devices={quarantinedDevices}
-          query={hardwareId}
-          now={now}
-          onSelect={selectedId =>
-            form.setValue('hardwareId', selectedId, {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
         />
       </FormSection>
 

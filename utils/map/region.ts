@@ -68,6 +68,13 @@ export function fitRegion(
   };
 }
 
+export function getWidthMeters({
+  latitude,
+  longitudeDelta,
+}: MapRegion): number {
+  return longitudeDelta * getLongitudeScale(latitude) * METERS_PER_DEGREE;
+}
+
 /** The Web Mercator zoom level, with a fraction. */
 export function getZoom(region: MapRegion, viewport: Viewport): number {
   return Math.log2(

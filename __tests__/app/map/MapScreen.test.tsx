@@ -137,7 +137,7 @@ it('leads from an unplaced trap to the position editor', async () => {
   fireEvent.press(await screen.findByRole('button', { name: '1 not placed' }));
   fireEvent.press(await screen.findByRole('button', { name: /^Place T-1/ }));
   expect(
-    await screen.findByRole('heading', { name: 'Place trap' })
+    await screen.findByRole('heading', { name: 'Place T-1' })
   ).toBeOnTheScreen();
 });
 
