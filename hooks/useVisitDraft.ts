@@ -6,6 +6,7 @@ import { useTrapOptions } from '@/hooks/useTrapOptions';
 import { useUnsentVisits, useWaitingTrapIds } from '@/hooks/useUnsentVisits';
 import { useVisitDrafts } from '@/hooks/useVisitDrafts';
 import type { VisitDraft } from '@/services/outbox/visitDraftFormat';
+import type { Visit } from '@/types/api';
 import type { RootStackParamList } from '@/types/navigation';
 import { SERVICE_ACTIONS } from '@/utils/serviceActions';
 import {
@@ -33,7 +34,14 @@ function addDepartedTraps(
     : options;
 }
 
-/** The visit form's state. It starts from a rejected visit, a stored draft or nothing. */
+function copyVisit(visit: Visit): VisitDraft {
+  return createDraftFromRequest(
+    { ...visit, clientId: randomUUID() },
+    Object.fromEntries(visit.traps.map(trap => [trap.trapId, trap.trapLabel]))
+  );
+}
+
+/** The visit form's state. It starts from a rejected visit, a stored draft, a voided visit or nothing. */
 export function useVisitDraft(params: VisitFormParams) {
   const { customerId, trapIds = [], selectDue, rejectedClientId } = params;
   const customerOptions = useTrapOptions(customerId);
@@ -43,6 +51,7 @@ export function useVisitDraft(params: VisitFormParams) {
   const { preferences } = usePreferences();
 
   function createNewDraft(): VisitDraft {
+    if (params.voidedVisit) return copyVisit(params.voidedVisit);
     const draft = createVisitDraft({
       clientId: randomUUID(),
       customerId,

@@ -101,6 +101,32 @@ export function createVisitRequest(draft: VisitDraft): CreateVisitRequest {
   };
 }
 
+/** The values on which all traps with the field's action agree. */
+function findSharedDetails(traps: readonly DraftTrap[]): DraftDetails {
+  const entries = Object.entries(DETAIL_ACTIONS).flatMap(([field, action]) => {
+    const values = new Set(
+      traps
+        .filter(trap => trap.actions.includes(action))
+        .map(trap => trap.details[field as keyof DraftDetails])
+    );
+    const [value] = values;
+    return values.size === 1 && value !== undefined ? [[field, value]] : [];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Moves each common value to `sharedDetails`, where one edit corrects every trap. */
+function shareCommonDetails(draft: VisitDraft): VisitDraft {
+  const sharedDetails = findSharedDetails(Object.values(draft.traps));
+  const traps = Object.entries(draft.traps).map(([trapId, trap]) => {
+    const ownDetails = Object.entries(trap.details).filter(
+      ([field]) => !(field in sharedDetails)
+    );
+    return [trapId, { ...trap, details: Object.fromEntries(ownDetails) }];
+  });
+  return { ...draft, sharedDetails, traps: Object.fromEntries(traps) };
+}
+
 export function createDraftFromRequest(
   { clientId, customerId, at, note, traps }: CreateVisitRequest,
   trapLabels: Record<string, string>
@@ -121,11 +147,13 @@ export function createDraftFromRequest(
       },
     },
   ]);
-  return createVisitDraft({
-    clientId,
-    customerId,
-    at,
-    note: note ?? '',
-    traps: Object.fromEntries(draftTraps),
-  });
+  return shareCommonDetails(
+    createVisitDraft({
+      clientId,
+      customerId,
+      at,
+      note: note ?? '',
+      traps: Object.fromEntries(draftTraps),
+    })
+  );
 }

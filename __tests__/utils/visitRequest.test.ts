@@ -95,6 +95,20 @@ describe('createVisitRequest', () => {
 
     expect(createVisitRequest(draft)).toEqual(request);
   });
+
+  it('restores a value that all traps have as the shared value', () => {
+    const request = createVisitRequest(
+      buildDraft([{}, {}], { sharedDetails: { baitAmountGrams: '200' } })
+    );
+    const draft = createDraftFromRequest(request, {});
+
+    const { traps } = createVisitRequest({
+      ...draft,
+      sharedDetails: { baitAmountGrams: '20' },
+    });
+
+    expect(traps.map(trap => trap.baitAmountGrams)).toEqual([20, 20]);
+  });
 });
 
 describe('validateVisitDraft', () => {

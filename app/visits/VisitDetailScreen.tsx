@@ -12,6 +12,7 @@ import { FieldSheet } from '@/components/settings/FieldSheet';
 import { Button, GroupedItem, SectionHeader } from '@/components/ui';
 import { VisitSummaryCard } from '@/components/visits/VisitSummaryCard';
 import { VisitTrapRow } from '@/components/visits/VisitTrapRow';
+import { useCustomer } from '@/hooks/useCustomers';
 import { useNow } from '@/hooks/useNow';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
 import { useTraps } from '@/hooks/useTraps';
@@ -35,6 +36,7 @@ export function VisitDetailScreen({
   const { visit, error, refresh, canVoid, markVoid } = useVisitDetail(
     route.params.visitId
   );
+  const customer = useCustomer(visit?.customerId);
   const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
 
   const header = <StackHeader title="Visit" subtitle={visit?.customerName} />;
@@ -49,29 +51,37 @@ export function VisitDetailScreen({
   return (
     <Screen header={header} footer={<VisitReportFooter visit={visit} />}>
       <ListContent
-        // Voiding returns to the top, where the notice is.
-        key={visit.voidedAt}
         data={visit.traps}
         keyExtractor={trap => trap.trapId}
         onRefresh={refresh}
         ListHeaderComponent={
           <View style={styles.header}>
             <VisitSummaryCard visit={visit} now={now} />
+            {canVoid && (
+              <Button
+                variant="outline"
+                icon="ban"
+                label="Void this visit"
+                onPress={() =>
+                  setIsVoidSheetOpen(requireConnection('Voiding a visit'))
+                }
+              />
+            )}
+            {visit.voidedAt && customer && (
+              <Button
+                variant="outline"
+                icon="create-outline"
+                label="Correct and register again"
+                onPress={() =>
+                  navigation.replace('VisitForm', {
+                    customerId: customer.id,
+                    voidedVisit: visit,
+                  })
+                }
+              />
+            )}
             {visit.traps.length > 0 && <SectionHeader title="Traps" />}
           </View>
-        }
-        ListFooterComponent={
-          canVoid ? (
-            <Button
-              variant="danger"
-              icon="ban"
-              label="Void this visit"
-              onPress={() =>
-                setIsVoidSheetOpen(requireConnection('Voiding a visit'))
-              }
-              style={styles.voidButton}
-            />
-          ) : null
         }
         renderItem={({ item: { trapId }, item, index }) => (
           <GroupedItem
@@ -110,5 +120,4 @@ export function VisitDetailScreen({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  voidButton: { marginTop: spacing.xl },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Account } from '@/dev/backend/apiAccount';
 import { addTechnician } from '@/dev/backend/teamAccounts';
@@ -7,7 +7,7 @@ import { setUpBackend } from '../../support/backend';
 import { renderApp } from '../../support/renderApp';
 import { openCustomer, signUpWithCustomer } from '../../support/trapSteps';
 import { fillField, openTab, pressButton } from '../../support/userActions';
-import { postVisit } from '../../support/visitSteps';
+import { postVisit, saveVisit } from '../../support/visitSteps';
 
 const backend = setUpBackend();
 
@@ -38,6 +38,29 @@ it('brings back the need for emptying when the visit is voided', async () => {
   await pressButton(/^T-01,/);
 
   expect(await screen.findAllByText('Needs emptying')).not.toHaveLength(0);
+});
+
+it('prefills a new visit from the voided one', async () => {
+  const account = await arrangeVisit();
+  await openVisit(account);
+  await pressButton('Void this visit');
+  await fillField('Reason', 'Forgot the catch');
+  await pressButton('Void visit');
+
+  await pressButton('Correct and register again');
+  await fillField('Catches', '2');
+  await saveVisit(account);
+
+  await waitFor(async () =>
+    expect(await account.api.listAll('/visits')).toContainEqual(
+      expect.objectContaining({
+        voidedAt: null,
+        traps: [
+          expect.objectContaining({ actions: ['emptied'], catchCount: 2 }),
+        ],
+      })
+    )
+  );
 });
 
 it('requires a reason to void', async () => {
