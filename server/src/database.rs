@@ -6,8 +6,12 @@ use sqlx::{ConnectOptions, Connection, PgPool};
 
 const MAX_CONNECTIONS: u32 = 20;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
-/// A connection used more recently than this is not pinged, which saves a round trip per query under load.
+/// A connection used more recently than this is not pinged, which saves a round trip per query
+/// under load.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+/// JIT compilation takes longer than any of this server's queries. The timeout releases the locks
+/// of an instance whose machine has failed, which would otherwise block the remaining instances.
+const SESSION_SETTINGS: &str = "SET jit = off; SET idle_in_transaction_session_timeout = '1min'";
 /// Connection exception, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
 
@@ -38,10 +42,9 @@ pub async fn connect(database_url: &str) -> anyhow::Result<PgPool> {
                 Ok(true)
             })
         })
-        // JIT compilation takes longer than any of this server's queries.
         .after_connect(|connection, _| {
             Box::pin(async move {
-                sqlx::query("SET jit = off")
+                sqlx::raw_sql(SESSION_SETTINGS)
                     .execute(connection)
                     .await
                     .map(drop)

@@ -1,4 +1,5 @@
-//! Trapward's HTTP API. Each feature module has `routes` (HTTP), `model` (types) and `queries` (SQL).
+//! Trapward's HTTP API. Each feature module has `routes` (HTTP), `model` (types) and `queries`
+//! (SQL).
 
 pub mod auth;
 pub mod calendar;
@@ -9,6 +10,7 @@ pub mod customers;
 pub mod database;
 pub mod delivery;
 pub mod error;
+pub mod formatting;
 pub mod gateway;
 pub mod health;
 pub mod http;
@@ -26,4 +28,3 @@ pub mod statistics;
 pub mod trap_types;
 pub mod traps;
 pub mod visits;
-pub mod wording;

@@ -53,7 +53,8 @@ pub fn build_router(state: AppState) -> Router {
     let compression = CompressionLayer::new()
         .quality(CompressionLevel::Fastest)
         .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES.into()));
-    // The span leaves out the query string and headers, which can hold personal data and credentials.
+    // The span leaves out the query string and headers, which can hold personal data and
+    // credentials.
     let trace = TraceLayer::new_for_http().make_span_with(
         |request: &Request| tracing::info_span!("request", method = %request.method(), path = request.uri().path()),
     );

@@ -39,7 +39,8 @@ pub async fn sign_in_by_code(
         return Ok(CodeVerification::Signup(grant));
     };
 
-    // Whoever registered the address with a password may not have owned it, so they lose all access.
+    // Whoever registered the address with a password may not have owned it, so they lose all
+    // access.
     let is_first_proof = account.email_verified_at.is_none();
     if is_first_proof {
         sqlx::query!(

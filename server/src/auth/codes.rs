@@ -31,7 +31,8 @@ const CODE_FAILURES: Throttle = Throttle {
 /// Short, because the user waits for the response.
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 
-/// Replaces the address's code and mails it. The mail bypasses the delivery queue, which would store the code.
+/// Replaces the address's code and mails it. The mail bypasses the delivery queue, which would
+/// store the code.
 pub async fn send_code(state: &AppState, email: &str) -> ApiResult<()> {
     let now = state.clock.now();
     let code = format!("{:0CODE_LENGTH$}", rand::random_range(0..1_000_000));
@@ -92,7 +93,8 @@ pub fn normalize_code(validator: &mut Validator, typed_code: &SecretString) -> S
     code.into()
 }
 
-/// Returns an open transaction that has consumed the code, so that a sign-in that fails leaves it usable.
+/// Returns an open transaction that has consumed the code, so that a sign-in that fails leaves it
+/// usable.
 pub async fn consume_code(
     state: &AppState,
     email: &str,

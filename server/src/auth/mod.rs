@@ -37,7 +37,8 @@ impl AuthState {
     }
 }
 
-/// Deletes expired sessions, codes and throttle counters. No rule depends on it, because readers check expiry.
+/// Deletes expired sessions, codes and throttle counters. No rule depends on it, because readers
+/// check expiry.
 pub async fn delete_expired_records(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM sessions WHERE last_used_at <= $1",

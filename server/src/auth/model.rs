@@ -28,7 +28,8 @@ pub struct Session {
     pub company: Company,
 }
 
-/// Takes `email` and `password`, or `signupToken`; and `companyName`, or `inviteId` with a `signupToken`.
+/// Takes `email` and `password`, or `signupToken`; and `companyName`, or `inviteId` with a
+/// `signupToken`.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SignupRequest {
@@ -92,7 +93,8 @@ pub enum CodeVerification {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SetPasswordRequest {
-    /// Required unless the user has no password or the session began by code in the last 15 minutes.
+    /// Required unless the user has no password or the session began by code in the last 15
+    /// minutes.
     #[schema(value_type = Option<String>, nullable = false)]
     pub current_password: Option<SecretString>,
     #[schema(value_type = String)]

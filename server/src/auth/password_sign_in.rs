@@ -102,7 +102,8 @@ pub async fn replace_password(
     )
     .execute(&mut *transaction)
     .await?;
-    // Read under the user's row lock: the first proof of the address may have ended the session during hashing.
+    // Read under the user's row lock: the first proof of the address may have ended the session
+    // during hashing.
     sqlx::query_scalar!("SELECT id FROM sessions WHERE id = $1", user.session_id)
         .fetch_optional(&mut *transaction)
         .await?

@@ -114,7 +114,8 @@ pub async fn start_session(
     })
 }
 
-/// Ends the user's sessions, and with them their push tokens. The caller revalidates the company's WebSockets.
+/// Ends the user's sessions, and with them their push tokens. The caller revalidates the company's
+/// WebSockets.
 pub async fn end_sessions(
     connection: &mut PgConnection,
     user_id: Uuid,

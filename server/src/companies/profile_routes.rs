@@ -37,7 +37,9 @@ async fn update_profile(
     get_profile(State(state), user).await
 }
 
-/// Deletes the user's account. The log keeps their name. An owner must be the company's last member.
+/// Deletes the user's account.
+///
+/// The log keeps their name. An owner must be the company's last member.
 #[utoipa::path(delete, path = "/me", tag = "profile", responses((status = 204)))]
 async fn delete_account(State(state): State<AppState>, user: CurrentUser) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;

@@ -186,7 +186,8 @@ pub async fn transfer_ownership(
 
 /// Must run in a transaction, which the caller rolls back on an error.
 pub async fn delete_account(connection: &mut PgConnection, user: &CurrentUser) -> ApiResult<()> {
-    // The role is read again, because ownership may have been transferred since the request was authenticated.
+    // The role is read again, because ownership may have been transferred since the request was
+    // authenticated.
     let role = sqlx::query_scalar!(
         r#"DELETE FROM users WHERE id = $1 RETURNING role AS "role: Role""#,
         user.id
@@ -209,7 +210,8 @@ pub async fn delete_account(connection: &mut PgConnection, user: &CurrentUser) -
         let message = "the company has other members; transfer the ownership or remove them first";
         return Err(ApiError::new(ErrorCode::OwnerHasMembers, message));
     }
-    // Nobody is left to see an alert, so the gateway must get an error instead of an acknowledgement.
+    // Nobody is left to see an alert, so the gateway must get an error instead of an
+    // acknowledgement.
     sqlx::query!(
         "DELETE FROM gateways WHERE company_id = $1",
         user.company_id

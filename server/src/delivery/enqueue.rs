@@ -33,7 +33,8 @@ pub async fn enqueue_alerts(
     groups: &[AlertGroup],
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<EmailStatus>> {
-    // A message is a slice of `notification_ids`, because SQL has no ragged arrays. Its bounds are 1-based.
+    // A message is a slice of `notification_ids`, because SQL has no ragged arrays. Its bounds are
+    // 1-based.
     let mut notification_ids = Vec::new();
     let (mut company_ids, mut first_indexes, mut last_indexes) =
         (Vec::new(), Vec::new(), Vec::new());

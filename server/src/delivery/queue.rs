@@ -1,4 +1,5 @@
-//! Leases. A delivery whose worker dies is attempted again when its lease ends, so each is sent at least once.
+//! Leases. A delivery whose worker dies is attempted again when its lease ends, so each is sent at
+//! least once.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;

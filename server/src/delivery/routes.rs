@@ -15,7 +15,8 @@ use crate::error::ApiResult;
 use crate::http::{FieldErrorCode, Json, Validator};
 use crate::state::AppState;
 
-/// Several times the length of an APNs or FCM token, and within PostgreSQL's limit for an index entry.
+/// Several times the length of an APNs or FCM token, and within PostgreSQL's limit for an index
+/// entry.
 const MAX_TOKEN_LENGTH: u32 = 1_024;
 const TEST_ALERTS: Throttle = Throttle {
     scope: "test alerts",

@@ -1,6 +1,6 @@
-//! Merges a company's concurrent requests into one transaction, because networks post one event per request and a
-//! transaction's round trips cost more than its rows. A request waits only while all of its company's workers are
-//! busy, so an idle server adds no delay.
+//! Merges a company's concurrent requests into one transaction, because networks post one event per
+//! request and a transaction's round trips cost more than its rows. A request waits only while all
+//! of its company's workers are busy, so an idle server adds no delay.
 
 use std::collections::{HashMap, VecDeque};
 use std::sync::{Mutex, MutexGuard, PoisonError};
@@ -59,7 +59,8 @@ impl IngestBatcher {
         Ok(needs_worker)
     }
 
-    /// Takes whole requests of up to [`MAX_EVENTS`] events in total. `None` retires the calling worker.
+    /// Takes whole requests of up to [`MAX_EVENTS`] events in total. `None` retires the calling
+    /// worker.
     fn take_batch(&self, company_id: Uuid) -> Option<(Vec<Vec<IncomingEvent>>, Vec<Reply>)> {
         let mut queues = self.lock_queues();
         let queue = queues.get_mut(&company_id)?;

@@ -1,5 +1,5 @@
-//! Events from trap gateways. A request is parsed by one of the `formats`, merged with the company's concurrent
-//! requests by the `batcher`, and committed by `ingest`.
+//! Events from trap gateways. A request is parsed by one of the `formats`, merged with the
+//! company's concurrent requests by the `batcher`, and committed by `ingest`.
 
 mod batcher;
 pub mod decoded_fields;

@@ -5,8 +5,8 @@ use crate::state::AppState;
 
 const RETENTION: TimeDelta = TimeDelta::days(30);
 
-/// Deletes heartbeat and battery events, and quarantined devices and their events, after 30 days. Activations are
-/// permanent.
+/// Deletes heartbeat and battery events, and quarantined devices and their events, after 30 days.
+/// Activations are permanent.
 pub async fn delete_expired_events(state: &AppState) -> sqlx::Result<()> {
     let cutoff = state.clock.now() - RETENTION;
     sqlx::query!(

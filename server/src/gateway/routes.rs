@@ -33,7 +33,9 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(list_uplink_fields))
 }
 
-/// Creates or replaces the company's gateway key. This response is the only place where the key appears.
+/// Creates or replaces the company's gateway key.
+///
+/// This response is the only place where the key appears.
 #[utoipa::path(post, path = "/company/gateway-key", tag = "gateway",
     responses((status = 201, body = GatewayKey), (status = 403, body = ErrorBody)))]
 async fn create_gateway_key(

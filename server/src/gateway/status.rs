@@ -1,4 +1,5 @@
-//! What Settings shows about a company's gateway. It is diagnostic, so a failed write never fails a request.
+//! What Settings shows about a company's gateway. It is diagnostic, so a failed write never fails a
+//! request.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};

@@ -26,7 +26,9 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(post_chirpstack_event))
 }
 
-/// Ingests one event or up to 500. An invalid event in an array does not affect the others; a single one is a 422.
+/// Ingests one event or up to 500.
+///
+/// An invalid event in an array does not affect the others; a single one is a 422.
 #[utoipa::path(post, path = "/gateway/events", tag = "gateway", security(("gatewayKey" = [])),
     request_body = GatewayEvents, responses((status = 200, body = EventResults)))]
 async fn post_gateway_events(

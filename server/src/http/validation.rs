@@ -49,8 +49,8 @@ impl FieldError {
     }
 }
 
-/// Normalizes a request's fields and collects the first error of each. The returned values are valid
-/// only if [`Validator::finish`] succeeds.
+/// Normalizes a request's fields and collects the first error of each. The returned values are
+/// valid only if [`Validator::finish`] succeeds.
 #[derive(Default)]
 pub struct Validator {
     errors: BTreeMap<String, FieldError>,
@@ -114,7 +114,8 @@ impl Validator {
         value
     }
 
-    /// Checks the length of an array. Returns early, so that an oversized array is not validated item by item.
+    /// Checks the length of an array. Returns early, so that an oversized array is not validated
+    /// item by item.
     pub fn check_item_count(
         field: &str,
         item_count: usize,

@@ -1,18 +1,19 @@
-//! Raises one alert for each trap whose silence exceeds its timeout. `list_silent_traps`, in the migrations,
-//! holds that rule.
+//! Raises one alert for each trap whose silence exceeds its timeout. `list_silent_traps`, in the
+//! migrations, holds that rule.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::server_outages::check_outage;
+use crate::formatting::format_duration;
 use crate::notifications::model::NotificationKind;
 use crate::notifications::{NewNotification, announce_notifications, create_notifications};
 use crate::state::AppState;
+use crate::traps::locks::lock_traps;
 use crate::traps::snapshot::TrapSnapshot;
-use crate::wording::format_duration;
 
-/// Traps per transaction, which bounds how long ingestion waits for their locks. A larger company is not split,
-/// so that its alerts commit with one summary.
+/// Traps per transaction, which bounds how long ingestion waits for their locks. A larger company
+/// is not split, so that its alerts commit with one summary.
 const CHUNK_SIZE: usize = 1_000;
 
 /// Returns the number of alerts raised, which is 0 while another check is running on any instance.
@@ -64,13 +65,9 @@ async fn raise_alerts(
     outage_ended_at: Option<DateTime<Utc>>,
 ) -> sqlx::Result<usize> {
     let mut transaction = state.pool.begin().await?;
-    // The rule is applied again under the row locks, so a trap that has reported meanwhile raises no alert.
-    sqlx::query!(
-        "SELECT FROM traps WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE",
-        trap_ids
-    )
-    .execute(&mut *transaction)
-    .await?;
+    // The rule is applied again under the row locks, so a trap that has reported meanwhile raises
+    // no alert.
+    lock_traps(&mut transaction, trap_ids).await?;
     let notifications = sqlx::query!(
         r#"WITH lost AS (
                UPDATE traps t SET signal_lost_at = $2

@@ -7,7 +7,8 @@ use uuid::Uuid;
 use super::model::{LiveResource, Signal};
 use crate::http::pagination::MAX_IDS;
 
-/// A socket that falls further behind is told to refresh everything, so a slow client holds no growing queue.
+/// A socket that falls further behind is told to refresh everything, so a slow client holds no
+/// growing queue.
 const SIGNAL_BUFFER_SIZE: usize = 64;
 
 /// Unsent signals, merged per company and resource, which bounds their size.
@@ -30,7 +31,8 @@ fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
 }
 
 impl LiveHub {
-    /// Announces that rows of `resource` changed. Call it after the commit. Without IDs it does nothing.
+    /// Announces that rows of `resource` changed. Call it after the commit. Without IDs it does
+    /// nothing.
     pub fn publish(
         &self,
         company_id: Uuid,
@@ -61,7 +63,8 @@ impl LiveHub {
         self.outgoing_changed.notify_one();
     }
 
-    /// Makes the company's WebSockets check their sessions. Call it after deleting a session or a user.
+    /// Makes the company's WebSockets check their sessions. Call it after deleting a session or a
+    /// user.
     pub fn revalidate_sessions(&self, company_id: Uuid) {
         lock(&self.outgoing).session_company_ids.insert(company_id);
         self.outgoing_changed.notify_one();

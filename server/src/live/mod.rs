@@ -1,5 +1,5 @@
-//! Live updates. A change goes from [`LiveHub::publish`] through PostgreSQL's `NOTIFY` to the WebSockets of
-//! every server instance. It is only a hint: clients fetch the data itself over HTTP.
+//! Live updates. A change goes from [`LiveHub::publish`] through PostgreSQL's `NOTIFY` to the
+//! WebSockets of every server instance. It is only a hint: clients fetch the data itself over HTTP.
 
 mod hub;
 mod model;

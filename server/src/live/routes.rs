@@ -17,7 +17,9 @@ pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(open_live_socket))
 }
 
-/// Opens a WebSocket whose first message is `{token}`. The server's messages have the schema `LiveMessage`.
+/// Opens a WebSocket whose first message is `{token}`.
+///
+/// The server's messages have the schema `LiveMessage`.
 #[utoipa::path(get, path = "/live", tag = "live", security(()),
     responses((status = 101, description = "The connection is now a WebSocket")))]
 async fn open_live_socket(

@@ -132,7 +132,8 @@ async fn find_company(state: &AppState, token: &str) -> Result<Uuid, CloseCause>
     }
 }
 
-/// A database outage leaves the socket open: its session is checked again when the database is back.
+/// A database outage leaves the socket open: its session is checked again when the database is
+/// back.
 async fn check_session(state: &AppState, token: &str) -> Result<(), CloseCause> {
     match find_company(state, token).await {
         Err(CloseCause::Unauthenticated) => Err(CloseCause::Unauthenticated),

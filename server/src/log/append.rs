@@ -98,8 +98,8 @@ impl NewLogEntry {
     }
 }
 
-/// Writes `entries` in one statement of the caller's transaction. Among entries with the same `at`, a later
-/// element is the newer one.
+/// Writes `entries` in one statement of the caller's transaction. Among entries with the same `at`,
+/// a later element is the newer one.
 pub async fn append_entries(
     connection: &mut PgConnection,
     entries: &[NewLogEntry],

@@ -1,4 +1,5 @@
-//! The log as CSV. It is read in keyset batches, so a slow download holds one batch and no connection.
+//! The log as CSV. It is read in keyset batches, so a slow download holds one batch and no
+//! connection.
 
 use axum::body::Body;
 use chrono::{DateTime, SecondsFormat, Utc};
@@ -17,8 +18,8 @@ const HEADER: &str = "\u{FEFF}time,kind,trap,text,customer,user,site,recorded,vo
 /// Spreadsheets evaluate a cell that starts with one of these.
 const FORMULA_PREFIXES: [char; 6] = ['=', '+', '-', '@', '\t', '\r'];
 
-/// Reads the first batch before it returns, so that an early failure gets an error status. A later failure
-/// aborts the response, which a client cannot mistake for its end.
+/// Reads the first batch before it returns, so that an early failure gets an error status. A later
+/// failure aborts the response, which a client cannot mistake for its end.
 pub async fn stream_csv(pool: PgPool, filter: LogFilter) -> anyhow::Result<Body> {
     let (first_chunk, next_key) = read_chunk(&pool, &filter, None).await?;
     let later_chunks = stream::try_unfold((pool, filter, next_key), async |(pool, filter, key)| {

@@ -1,7 +1,7 @@
 //! Reads a page of the log in a time that depends on neither its depth nor the log's size.
 //!
-//! The statement is built per request, because a generic plan of `$1 IS NULL OR ...` scans. It is a union of
-//! branches that each follow one index in order and stop at the page's limit.
+//! The statement is built per request, because a generic plan of `$1 IS NULL OR ...` scans. It is a
+//! union of branches that each follow one index in order and stop at the page's limit.
 
 use chrono::{DateTime, Utc};
 use sqlx::{PgPool, Postgres, QueryBuilder};
@@ -46,7 +46,8 @@ pub async fn list_entries(
         .push(") branches ORDER BY at DESC, id DESC LIMIT ")
         .push_bind(limit)
         .push(") e ORDER BY at DESC, id DESC");
-    // An unnamed statement is planned with its values, so the rarer of two filters chooses the index.
+    // An unnamed statement is planned with its values, so the rarer of two filters chooses the
+    // index.
     query
         .builder
         .build_query_as()
@@ -116,14 +117,16 @@ impl PageQuery<'_> {
         }
     }
 
-    /// Ends a branch with the time range, cursor, order and limit, on the columns of the table `alias`.
+    /// Ends a branch with the time range, cursor, order and limit, on the columns of the table
+    /// `alias`.
     fn push_keyset(&mut self, alias: &'static str) {
         if let Some(start) = self.filter.start {
             self.builder
                 .push(format!(" AND {alias}.at >= "))
                 .push_bind(start);
         }
-        // With two upper bounds, an index scan may start at the higher one and skip every earlier page.
+        // With two upper bounds, an index scan may start at the higher one and skip every earlier
+        // page.
         let end_key = self.filter.end.map(|end| (end, Uuid::nil()));
         if let Some((at, id)) = [self.before, end_key].into_iter().flatten().min() {
             self.builder

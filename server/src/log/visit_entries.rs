@@ -4,8 +4,8 @@ use uuid::Uuid;
 
 use super::append::{NewLogEntry, append_entries};
 
-/// Appends entries of one visit that share their `at`, and adds those without a trap to the history of each
-/// trap and site that the visit covered.
+/// Appends entries of one visit that share their `at`, and adds those without a trap to the history
+/// of each trap and site that the visit covered.
 pub async fn append_visit_entries(
     connection: &mut PgConnection,
     visit_id: Uuid,

@@ -6,9 +6,9 @@ use super::model::{Notification, NotificationKind};
 use super::queries::require_notification;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::formatting::format_duration;
 use crate::log::model::LogDetails;
 use crate::log::{NewLogEntry, append_entries};
-use crate::wording::format_duration;
 
 /// The first confirmation wins. Repeating its `client_id` succeeds and changes nothing.
 pub async fn confirm_notification(

@@ -22,12 +22,13 @@ pub struct NewNotification {
     pub counter: i32,
     /// The log entry's second line.
     pub detail: String,
-    /// A company's notifications with the same index come from one request or check, and may be summarized.
+    /// A company's notifications with the same index come from one request or check, and may be
+    /// summarized.
     pub group_index: usize,
 }
 
-/// Writes the notifications with their log entries and deliveries. The caller holds the traps' row locks, and
-/// calls [`announce_notifications`] after the commit.
+/// Writes the notifications with their log entries and deliveries. The caller holds the traps' row
+/// locks, and calls [`announce_notifications`] after the commit.
 pub async fn create_notifications(
     connection: &mut PgConnection,
     notifications: &[NewNotification],

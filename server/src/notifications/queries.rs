@@ -19,7 +19,7 @@ enum StatusFilter {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-pub struct NotificationFilter {
+pub struct NotificationListParams {
     /// `open`, the default, lists the unconfirmed ones.
     #[serde(default)]
     #[param(inline)]
@@ -31,7 +31,7 @@ pub struct NotificationFilter {
 pub async fn list_notifications(
     pool: &PgPool,
     company_id: Uuid,
-    filter: &NotificationFilter,
+    params: &NotificationListParams,
     ids: Option<Vec<Uuid>>,
     page: &PageRequest<Uuid>,
 ) -> sqlx::Result<Page<Notification>> {
@@ -40,10 +40,10 @@ pub async fn list_notifications(
         .push_bind(company_id)
         .push(" AND id < ")
         .push_bind(page.after.unwrap_or(Uuid::max()));
-    if filter.status == StatusFilter::Open {
+    if params.status == StatusFilter::Open {
         query.push(" AND confirmed_at IS NULL");
     }
-    if let Some(trap_id) = filter.trap_id {
+    if let Some(trap_id) = params.trap_id {
         query.push(" AND trap_id = ").push_bind(trap_id);
     }
     if let Some(ids) = ids {

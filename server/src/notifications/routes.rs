@@ -6,7 +6,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::model::Notification;
-use super::queries::NotificationFilter;
+use super::queries::NotificationListParams;
 use super::{confirm, queries};
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
@@ -29,22 +29,24 @@ pub fn routes() -> OpenApiRouter<AppState> {
 }
 
 /// Lists notifications, newest first.
-#[utoipa::path(get, path = "/notifications", tag = "notifications", params(PageParams, IdsParams, NotificationFilter),
+#[utoipa::path(get, path = "/notifications", tag = "notifications", params(PageParams, IdsParams, NotificationListParams),
     responses((status = 200, body = Page<Notification>)))]
 async fn list_notifications(
     State(state): State<AppState>,
     user: CurrentUser,
     page: PageRequest<Uuid>,
     Query(ids): Query<IdsParams>,
-    Query(filter): Query<NotificationFilter>,
+    Query(params): Query<NotificationListParams>,
 ) -> ApiResult<Json<Page<Notification>>> {
     Ok(Json(
-        queries::list_notifications(&state.pool, user.company_id, &filter, ids.parse()?, &page)
+        queries::list_notifications(&state.pool, user.company_id, &params, ids.parse()?, &page)
             .await?,
     ))
 }
 
-/// Confirms a notification. 409 `already_confirmed`, with `confirmedByName`, when another `clientId` came first.
+/// Confirms a notification.
+///
+/// 409 `already_confirmed`, with `confirmedByName`, when another `clientId` came first.
 #[utoipa::path(post, path = "/notifications/{id}/confirm", tag = "notifications", params(("id" = Uuid, Path)),
     responses((status = 200, body = Notification)))]
 async fn confirm_notification(

@@ -76,7 +76,8 @@ fn list_months(
     months.collect()
 }
 
-/// A visit or an activation may predate its trap's record, so a record in the period also lists the trap.
+/// A visit or an activation may predate its trap's record, so a record in the period also lists the
+/// trap.
 fn list_traps(
     traps: Vec<AssignedTrap>,
     activations: &[Activation],

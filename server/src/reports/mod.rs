@@ -1,5 +1,5 @@
-//! The figures of a customer report. They come from events and from visits that are not void, never from a
-//! trap's resettable counter.
+//! The figures of a customer report. They come from events and from visits that are not void, never
+//! from a trap's resettable counter.
 
 mod assemble;
 mod durations;

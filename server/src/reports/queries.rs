@@ -165,8 +165,8 @@ async fn list_trap_results(
     .await
 }
 
-/// Reaches past both ends of the period: its first activation may have been received just before it, by a
-/// fast device clock, and its last may have been emptied after it.
+/// Reaches past both ends of the period: its first activation may have been received just before
+/// it, by a fast device clock, and its last may have been emptied after it.
 async fn list_emptying_times(
     connection: &mut PgConnection,
     scope: &ReportScope,

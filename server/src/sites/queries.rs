@@ -5,6 +5,7 @@ use uuid::Uuid;
 use super::model::{CreateSiteRequest, Site, SiteListParams};
 use crate::error::{ApiError, ApiResult};
 use crate::http::PageRequest;
+use crate::traps::locks::lock_traps;
 
 pub async fn list_sites(
     connection: &mut PgConnection,
@@ -100,15 +101,20 @@ pub async fn delete_site(
     site: &Site,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<Uuid>> {
+    let trap_ids = sqlx::query_scalar!(
+        "SELECT id FROM traps WHERE customer_id = $1 AND site_id = $2 AND deleted_at IS NULL",
+        site.customer_id,
+        site.id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    lock_traps(connection, &trap_ids).await?;
     sqlx::query_scalar!(
         "WITH site AS (UPDATE sites SET deleted_at = $3 WHERE id = $2)
          UPDATE traps SET site_id = NULL, assigned_at = $3
-         WHERE id IN (
-             SELECT id FROM traps WHERE customer_id = $1 AND site_id = $2 AND deleted_at IS NULL
-             ORDER BY id FOR NO KEY UPDATE
-         )
+         WHERE id = ANY($1) AND site_id = $2 AND deleted_at IS NULL
          RETURNING id",
-        site.customer_id,
+        &trap_ids,
         site.id,
         now,
     )

@@ -39,8 +39,8 @@ pub struct ConsumableRule {
     pub activation_capacity: Option<i32>,
 }
 
-/// How a LoRaWAN uplink's decoded fields reveal activations. Fields are dotted paths, and exactly one of
-/// `stateField` and `counterField` is set.
+/// How a LoRaWAN uplink's decoded fields reveal activations. Fields are dotted paths, and exactly
+/// one of `stateField` and `counterField` is set.
 #[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UplinkMapping {

@@ -1,4 +1,5 @@
-//! The types that a new company starts with. The figures are editable defaults, not manufacturer data.
+//! The types that a new company starts with. The figures are editable defaults, not manufacturer
+//! data.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;

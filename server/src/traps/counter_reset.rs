@@ -19,8 +19,8 @@ pub struct CounterResetRequest {
     reason: String,
 }
 
-/// Sets the counter to 0 and logs its value under the trap's lock, so that the counter plus the logged values
-/// equals the number of activations. A repeated `clientId` changes nothing.
+/// Sets the counter to 0 and logs its value under the trap's lock, so that the counter plus the
+/// logged values equals the number of activations. A repeated `clientId` changes nothing.
 pub async fn reset_counter(
     connection: &mut PgConnection,
     user: &CurrentUser,

@@ -1,24 +1,25 @@
-//! The effect of the service action `emptied` on a trap. It covers the activations received at or before the
-//! visit time, so neither a late upload nor a slow device clock hides a catch.
+//! The effect of the service action `emptied` on a trap. It covers the activations received at or
+//! before the visit time, so neither a late upload nor a slow device clock hides a catch.
 
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-/// Recomputes the pending activation, the need for emptying and the reported level of the traps that the
-/// visit marks as emptied. Call it in the transaction that inserts or voids the visit, after that change.
+use super::locks::lock_traps;
+
+/// Recomputes the pending activation, the need for emptying and the reported level of the traps
+/// that the visit marks as emptied. Call it in the transaction that inserts or voids the visit,
+/// after that change.
 pub async fn reconcile_emptied_traps(
     connection: &mut PgConnection,
     visit_id: Uuid,
 ) -> sqlx::Result<()> {
-    // A separate statement, so that the update sees every activation committed before the locks were granted.
     let trap_ids = sqlx::query_scalar!(
-        "SELECT id FROM traps
-         WHERE id IN (SELECT trap_id FROM service_actions WHERE visit_id = $1 AND action = 'emptied')
-         ORDER BY id FOR NO KEY UPDATE",
+        "SELECT trap_id FROM service_actions WHERE visit_id = $1 AND action = 'emptied'",
         visit_id,
     )
     .fetch_all(&mut *connection)
     .await?;
+    lock_traps(connection, &trap_ids).await?;
 
     sqlx::query!(
         "WITH last_emptying AS (

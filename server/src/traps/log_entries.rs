@@ -4,9 +4,9 @@ use chrono::{DateTime, Utc};
 
 use super::model::{Position, TrapFields};
 use super::snapshot::TrapSnapshot;
+use crate::formatting::join_present;
 use crate::log::NewLogEntry;
 use crate::log::model::LogDetails;
-use crate::wording::join_present;
 
 pub fn describe_creation(
     trap: &TrapSnapshot,
@@ -31,7 +31,8 @@ pub struct TrapVersion {
     pub snapshot: TrapSnapshot,
 }
 
-/// `new_type_name` is set when the type changed. No entry names another customer, because customers get exports.
+/// `new_type_name` is set when the type changed. No entry names another customer, because customers
+/// get exports.
 pub fn describe_update(
     before: &TrapVersion,
     after: &TrapVersion,

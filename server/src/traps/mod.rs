@@ -5,6 +5,7 @@ mod create;
 pub mod emptying;
 mod events;
 pub mod hardware_id;
+pub mod locks;
 mod log_entries;
 pub mod model;
 mod queries;

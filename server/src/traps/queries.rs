@@ -55,7 +55,7 @@ impl TrapRow {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-pub struct TrapFilter {
+pub struct TrapListParams {
     customer_id: Option<Uuid>,
     /// Lists only deleted traps.
     #[serde(default)]
@@ -68,7 +68,7 @@ pub type TrapKey = (String, Uuid);
 pub async fn list_keys(
     connection: &mut PgConnection,
     company_id: Uuid,
-    filter: &TrapFilter,
+    params: &TrapListParams,
     ids: Option<&[Uuid]>,
     page: &PageRequest<TrapKey>,
 ) -> sqlx::Result<Vec<TrapKey>> {
@@ -81,8 +81,8 @@ pub async fn list_keys(
         company_id,
         after_label,
         after_id,
-        filter.deleted,
-        filter.customer_id,
+        params.deleted,
+        params.customer_id,
         ids,
         page.get_fetch_limit(),
     )
@@ -125,8 +125,8 @@ pub async fn require_row(
         .ok_or_else(|| ApiError::not_found("trap", id))
 }
 
-/// Locks the trap `id` and the holder of `hardware_key`, in ID order like ingestion. Returns that holder if it is
-/// another trap.
+/// Locks the trap `id` and the holder of `hardware_key`, in ID order like ingestion. Returns that
+/// holder if it is another trap.
 pub async fn lock_trap_and_holder(
     connection: &mut PgConnection,
     company_id: Uuid,

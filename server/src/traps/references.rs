@@ -1,5 +1,6 @@
-//! Checks the customer, site and type that a request names. Customers and sites are locked before any trap,
-//! in the order of their own deletion, so that a trap cannot join one that is being deleted.
+//! Checks the customer, site and type that a request names. Customers and sites are locked before
+//! any trap, in the order of their own deletion, so that a trap cannot join one that is being
+//! deleted.
 
 use sqlx::PgConnection;
 use uuid::Uuid;

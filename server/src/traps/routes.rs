@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::counter_reset::{CounterResetRequest, reset_counter};
 use super::events::{TrapEvent, list_events};
 use super::model::{Position, Trap};
-use super::queries::{TrapFilter, TrapKey, list_keys, require_row};
+use super::queries::{TrapKey, TrapListParams, list_keys, require_row};
 use super::requests::{CreateTrapBatchRequest, CreateTrapRequest, UpdateTrapRequest};
 use super::response::{load_traps, require_trap};
 use super::update::ChangedTraps;
@@ -29,21 +29,21 @@ pub fn routes() -> OpenApiRouter<AppState> {
 }
 
 /// Lists traps in the natural order of their labels.
-#[utoipa::path(get, path = "/traps", tag = "traps", params(PageParams, IdsParams, TrapFilter),
+#[utoipa::path(get, path = "/traps", tag = "traps", params(PageParams, IdsParams, TrapListParams),
     responses((status = 200, body = Page<Trap>)))]
 async fn list_traps(
     State(state): State<AppState>,
     user: CurrentUser,
     page: PageRequest<TrapKey>,
     Query(ids): Query<IdsParams>,
-    Query(filter): Query<TrapFilter>,
+    Query(params): Query<TrapListParams>,
 ) -> ApiResult<Json<Page<Trap>>> {
     let ids = ids.parse()?;
     let mut connection = state.pool.acquire().await?;
     let keys = list_keys(
         &mut connection,
         user.company_id,
-        &filter,
+        &params,
         ids.as_deref(),
         &page,
     )

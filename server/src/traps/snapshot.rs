@@ -14,7 +14,8 @@ pub struct TrapSnapshot {
     pub location_note: Option<String>,
 }
 
-/// Returns the traps among `trap_ids`, deleted ones included, in label order. The caller checks `company_id`.
+/// Returns the traps among `trap_ids`, deleted ones included, in label order. The caller checks
+/// `company_id`.
 pub async fn load_snapshots(
     connection: &mut PgConnection,
     trap_ids: &[Uuid],

@@ -94,7 +94,8 @@ pub async fn delete_trap(
     Ok(append_entries(connection, &[entry], now).await?)
 }
 
-/// Frees `hardware_key` for another trap: takes it from its locked holder, if allowed, and from the quarantine.
+/// Frees `hardware_key` for another trap: takes it from its locked holder, if allowed, and from the
+/// quarantine.
 pub async fn claim_hardware_id(
     connection: &mut PgConnection,
     user: &CurrentUser,
@@ -188,7 +189,8 @@ async fn save_fields(
     Ok(append_entries(connection, &entries, now).await?)
 }
 
-/// Forgets what the previous device reported. The counter, the history and a pending activation stay with the trap.
+/// Forgets what the previous device reported. The counter, the history and a pending activation
+/// stay with the trap.
 async fn clear_device_state(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE traps SET

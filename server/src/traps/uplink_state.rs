@@ -3,6 +3,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::locks::lock_traps;
 use crate::trap_types::model::UplinkMapping;
 
 /// Call it when the mapping of `trap_ids` changes, by an edit of their type or by a new type. The
@@ -20,9 +21,10 @@ pub async fn reconcile_uplink_state(
     let keeps_level = old
         .zip(new)
         .is_some_and(|(old, new)| old.has_triggers_within(new));
+    lock_traps(connection, trap_ids).await?;
     sqlx::query!(
         "UPDATE traps SET counter_baseline = NULL, reported_triggered = reported_triggered AND $2
-         WHERE id IN (SELECT id FROM traps WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE)",
+         WHERE id = ANY($1)",
         trap_ids,
         keeps_level,
     )

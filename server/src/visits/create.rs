@@ -22,8 +22,9 @@ pub enum CreateOutcome {
     Repeated(Visit),
 }
 
-/// Writes the visit, its log entries and its effect on traps in the caller's transaction. Deleted customers and
-/// deleted or moved traps are accepted, because the work may have been queued before they changed.
+/// Writes the visit, its log entries and its effect on traps in the caller's transaction. Deleted
+/// customers and deleted or moved traps are accepted, because the work may have been queued before
+/// they changed.
 pub async fn create_visit(
     connection: &mut PgConnection,
     user: &CurrentUser,
@@ -36,7 +37,8 @@ pub async fn create_visit(
             ApiError::reference_not_found("customer", "customerId", visit.customer_id)
         })?;
     let Some(id) = insert_visit(connection, user, visit, &customer.name, now).await? else {
-        // A second statement, because the conflicting insert cannot see a row that committed while it waited.
+        // A second statement, because the conflicting insert cannot see a row that committed while
+        // it waited.
         let id = sqlx::query_scalar!(
             "SELECT id FROM visits WHERE company_id = $1 AND client_id = $2",
             user.company_id,
@@ -105,8 +107,9 @@ async fn insert_visit(
     .await
 }
 
-/// Returns the IDs of the listed traps that the company has. Each is described by its assignment to the visit's
-/// customer that is nearest to the visit time, so a moved trap reveals nothing of its new location.
+/// Returns the IDs of the listed traps that the company has. Each is described by its assignment to
+/// the visit's customer that is nearest to the visit time, so a moved trap reveals nothing of its
+/// new location.
 async fn insert_visit_traps(
     connection: &mut PgConnection,
     visit_id: Uuid,

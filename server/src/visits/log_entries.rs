@@ -7,14 +7,15 @@ use uuid::Uuid;
 
 use super::model::{Finding, ServiceActionKind, Visit, VisitTrap};
 use crate::auth::CurrentUser;
+use crate::formatting::join_present;
 use crate::log::NewLogEntry;
 use crate::log::model::LogDetails;
-use crate::wording::join_present;
 
 /// Keyed by trap ID and action.
 pub type ServiceActionIds = HashMap<(Uuid, ServiceActionKind), Uuid>;
 
-/// Returns the entries oldest first. Newest first, they read: the note, each trap in label order, the visit.
+/// Returns the entries oldest first. Newest first, they read: the note, each trap in label order,
+/// the visit.
 pub fn build_visit_entries(
     visit: &Visit,
     action_ids: &ServiceActionIds,

@@ -1,5 +1,5 @@
-//! Calls every session route of the OpenAPI document with another company's IDs. A new route fails here until its
-//! path parameter and request body are described.
+//! Calls every session route of the OpenAPI document with another company's IDs. A new route fails
+//! here until its path parameter and request body are described.
 
 use axum::http::Method;
 use serde_json::{Value, json};
@@ -14,9 +14,9 @@ const MARKER: &str = "confidential";
 /// The other company's IDs, each under the path segment of its resource.
 type Ids = serde_json::Map<String, Value>;
 
-async fn create_other_company(test: &MonitoredTrap) -> Ids {
-    let owner = &test.owner;
-    let customer_path = format!("/customers/{}", get_id(&test.customer));
+async fn create_other_company(fixture: &TrapFixture) -> Ids {
+    let owner = &fixture.owner;
+    let customer_path = format!("/customers/{}", get_id(&fixture.customer));
     owner
         .patch(&customer_path, json!({ "name": MARKER }))
         .await
@@ -28,34 +28,39 @@ async fn create_other_company(test: &MonitoredTrap) -> Ids {
     let site = owner
         .post(
             "/sites",
-            json!({ "customerId": test.customer["id"], "name": MARKER }),
+            json!({ "customerId": fixture.customer["id"], "name": MARKER }),
         )
         .await
         .expect_status(201);
-    test.update(json!({ "label": MARKER, "siteId": site["id"] }))
+    fixture
+        .update(json!({ "label": MARKER, "siteId": site["id"] }))
         .await;
-    test.send_event("heartbeat", json!({ "hardwareId": MARKER }))
+    fixture
+        .send_event("heartbeat", json!({ "hardwareId": MARKER }))
         .await
         .expect_status(200);
-    test.send_event(MARKER, json!({})).await.expect_status(422);
+    fixture
+        .send_event(MARKER, json!({}))
+        .await
+        .expect_status(422);
     let invite_id = uuid::Uuid::now_v7();
     sqlx::query("INSERT INTO invites (id, company_id, email, invited_by_name, expires_at, created_at) VALUES ($1, $2, $3, $3, $4, $4)")
         .bind(invite_id)
         .bind(owner.company_id)
         .bind(format!("{MARKER}@example.com"))
-        .bind(test.app.now() + chrono::TimeDelta::days(7))
-        .execute(&test.app.state.pool)
+        .bind(fixture.app.now() + chrono::TimeDelta::days(7))
+        .execute(&fixture.app.state.pool)
         .await
         .unwrap();
 
     let ids = json!({
-        "customers": test.customer["id"],
+        "customers": fixture.customer["id"],
         "sites": site["id"],
-        "trap-types": test.trap["typeId"],
-        "traps": test.trap["id"],
-        "visits": test.record_service("inspection", test.tick()).await["id"],
-        "notifications": test.activate().await["id"],
-        "members": test.app.create_technician(owner, MARKER).await.user_id,
+        "trap-types": fixture.trap["typeId"],
+        "traps": fixture.trap["id"],
+        "visits": fixture.record_service("inspection", fixture.tick()).await["id"],
+        "notifications": fixture.activate().await["id"],
+        "members": fixture.app.create_technician(owner, MARKER).await.user_id,
         "invites": invite_id,
         "quarantined-devices": MARKER,
     });
@@ -63,7 +68,7 @@ async fn create_other_company(test: &MonitoredTrap) -> Ids {
 }
 
 /// Returns valid bodies of the schema. If it can name a resource, each body names one of `other`'s.
-fn build_bodies(schema: &str, other: &Ids, own: &MonitoredTrap) -> Vec<Value> {
+fn build_bodies(schema: &str, other: &Ids, own: &TrapFixture) -> Vec<Value> {
     let vary = |base: Value, fields: &[(&str, &str)]| -> Vec<Value> {
         let replace = |&(field, resource): &(&str, &str)| {
             let mut body = base.clone();
@@ -103,7 +108,8 @@ fn build_bodies(schema: &str, other: &Ids, own: &MonitoredTrap) -> Vec<Value> {
         "CreateTrapTypeRequest" => {
             vec![json!({ "name": "N", "requiresEmptying": true, "consumables": [] })]
         }
-        // These name no resource. Their routes act on the caller's own company or on the ID in the path.
+        // These name no resource. Their routes act on the caller's own company or on the ID in the
+        // path.
         ""
         | "CreateCustomerRequest"
         | "UpdateCustomerRequest"
@@ -118,7 +124,8 @@ fn build_bodies(schema: &str, other: &Ids, own: &MonitoredTrap) -> Vec<Value> {
     }
 }
 
-/// Returns the operation's URL without a filter, and with each of its ID filters set to `other`'s IDs.
+/// Returns the operation's URL without a filter, and with each of its ID filters set to `other`'s
+/// IDs.
 fn build_urls(template: &str, operation: &Value, other: &Ids) -> Vec<String> {
     let get = |resource: &str| other[resource].as_str().unwrap();
     let resource = template.split('/').nth(1).unwrap();
@@ -186,7 +193,7 @@ async fn read_everything(owner: &Account, ids: &Ids) -> Vec<String> {
 
 #[sqlx::test]
 async fn no_route_reveals_or_changes_another_companys_data(pool: PgPool) {
-    let other = MonitoredTrap::create(pool.clone()).await;
+    let other = TrapFixture::new(pool.clone()).await;
     let ids = create_other_company(&other).await;
     let data_before = read_everything(&other.owner, &ids).await;
     let secrets = [
@@ -198,7 +205,7 @@ async fn no_route_reveals_or_changes_another_companys_data(pool: PgPool) {
 
     for (method, template, operation) in list_session_operations() {
         // A company per operation, because some operations end the session.
-        let own = MonitoredTrap::create(pool.clone()).await;
+        let own = TrapFixture::new(pool.clone()).await;
         let schema =
             operation["requestBody"]["content"]["application/json"]["schema"]["$ref"].as_str();
         let schema = schema.unwrap_or_default().rsplit('/').next().unwrap();

@@ -1,4 +1,5 @@
-//! API tests: the real router on a PostgreSQL database per test, with a fake clock. One binary links once.
+//! API tests: the real router on a PostgreSQL database per test, with a fake clock. One binary
+//! links once.
 
 mod auth;
 mod companies;
@@ -9,6 +10,7 @@ mod gateway;
 mod http;
 mod isolation;
 mod live;
+mod lock_order;
 mod log;
 mod notifications;
 mod openapi;

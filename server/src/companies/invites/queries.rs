@@ -8,7 +8,8 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::{FieldErrorCode, PageRequest};
 
 const INVITE_LIFETIME: TimeDelta = TimeDelta::days(7);
-/// How long after its expiry an invite is still offered, so that the app can say why it does not work.
+/// How long after its expiry an invite is still offered, so that the app can say why it does not
+/// work.
 const OFFER_RETENTION: TimeDelta = TimeDelta::days(30);
 
 /// Lists pending and expired invites, newest first.
@@ -34,7 +35,8 @@ pub async fn list_invites(
     .await
 }
 
-/// Lists each company's latest invite to `email`, unless it was accepted or the address has an account.
+/// Lists each company's latest invite to `email`, unless it was accepted or the address has an
+/// account.
 pub async fn list_invite_offers(
     executor: impl PgExecutor<'_>,
     email: &str,

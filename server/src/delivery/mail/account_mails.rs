@@ -9,7 +9,8 @@ pub struct InviteDetails {
     pub expires_at: DateTime<Utc>,
 }
 
-/// Holds no other six-digit number and none of a user's text, so that a phone can autofill the code.
+/// Holds no other six-digit number and none of a user's text, so that a phone can autofill the
+/// code.
 pub fn build_code_mail(code: String, lifetime: TimeDelta) -> Mail {
     Mail {
         subject: "Your Trapward sign-in code".to_owned(),

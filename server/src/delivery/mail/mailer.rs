@@ -23,8 +23,8 @@ pub enum MailError {
     NotSent(#[from] anyhow::Error),
 }
 
-/// Opens a connection per mail. lettre's `pool` feature stays off, because its pool would reuse a connection
-/// that a timeout left in the middle of a transaction.
+/// Opens a connection per mail. lettre's `pool` feature stays off, because its pool would reuse a
+/// connection that a timeout left in the middle of a transaction.
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,
@@ -47,7 +47,8 @@ impl Mailer {
         timeout: Duration,
     ) -> Result<(), MailError> {
         let message = self.build_message(recipient, mail)?;
-        // lettre's own timeout does not end a send to a server that accepts the connection and stays silent.
+        // lettre's own timeout does not end a send to a server that accepts the connection and
+        // stays silent.
         match tokio::time::timeout(timeout, self.transport.send(message)).await {
             Ok(Ok(_)) => Ok(()),
             Ok(Err(error)) if is_recipient_refusal(&error, recipient) => {

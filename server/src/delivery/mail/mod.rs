@@ -1,4 +1,5 @@
-//! Every mail is a [`content::Mail`], rendered as text and HTML by the templates in `templates/mail`.
+//! Every mail is a [`content::Mail`], rendered as text and HTML by the templates in
+//! `templates/mail`.
 
 mod account_mails;
 mod alert_mails;

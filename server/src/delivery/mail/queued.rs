@@ -1,4 +1,5 @@
-//! Turns a queued delivery into a mail. The recipient is read at each attempt, so a corrected address is used.
+//! Turns a queued delivery into a mail. The recipient is read at each attempt, so a corrected
+//! address is used.
 
 use std::time::Duration;
 

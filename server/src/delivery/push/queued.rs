@@ -16,7 +16,8 @@ use crate::state::AppState;
 const MAX_TITLE_BYTES: usize = 200;
 const MAX_BODY_BYTES: usize = 400;
 
-/// Adds the tokens that were reached to `delivery`, so that a retry does not alert their phones again.
+/// Adds the tokens that were reached to `delivery`, so that a retry does not alert their phones
+/// again.
 pub async fn send_queued_push(
     state: &AppState,
     delivery: &mut LeasedDelivery,

@@ -66,7 +66,8 @@ impl DeviceMessage<'_> {
 
         let mut warnings = Vec::new();
         let decoded = read_json(self.decoded.0, self.decoded.1, &mut warnings);
-        // Read before the payload check, so that fields which cannot be stored still reveal an activation.
+        // Read before the payload check, so that fields which cannot be stored still reveal an
+        // activation.
         let uplink = decoded
             .as_ref()
             .map(DecodedFields::from_json)

@@ -1,5 +1,5 @@
-//! Whatever a gateway sends, the parsers yield an error or an event that PostgreSQL can store: one unstorable value
-//! would abort the merged transaction of other requests too.
+//! Whatever a gateway sends, the parsers yield an error or an event that PostgreSQL can store: one
+//! unstorable value would abort the merged transaction of other requests too.
 
 use chrono::Datelike;
 use proptest::prelude::*;

@@ -1,5 +1,5 @@
-//! Reads the values that every format has. They arrive as raw JSON, so that one unreadable value does not make the
-//! rest of a request unreadable.
+//! Reads the values that every format has. They arrive as raw JSON, so that one unreadable value
+//! does not make the rest of a request unreadable.
 
 use chrono::{DateTime, Datelike, FixedOffset, NaiveDateTime, Utc};
 use serde_json::Value;
@@ -12,7 +12,8 @@ use crate::traps::hardware_id::check_hardware_id;
 const MAX_PAYLOAD_BYTES: usize = 4_096;
 /// Bounds the memory of a parsed value. It exceeds `MAX_PAYLOAD_BYTES` to allow for indentation.
 const MAX_RAW_VALUE_BYTES: usize = 65_536;
-/// As seconds these would lie beyond the year 30,000; as milliseconds they are the years 2001 to 2286.
+/// As seconds these would lie beyond the year 30,000; as milliseconds they are the years 2001 to
+/// 2286.
 const UNIX_MILLISECONDS: std::ops::Range<f64> = 1e12..1e13;
 
 /// Returns the trimmed text of a string, or a number as it was written.

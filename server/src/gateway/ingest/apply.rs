@@ -4,12 +4,12 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::model::{BatteryReading, LockedTrap, NewEvent};
+use crate::formatting::format_duration;
 use crate::gateway::model::EventKind;
 use crate::log::NewLogEntry;
 use crate::log::model::LogDetails;
 use crate::notifications::NewNotification;
 use crate::notifications::model::NotificationKind;
-use crate::wording::format_duration;
 
 #[derive(Default)]
 pub struct Effects {

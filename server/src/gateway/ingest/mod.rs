@@ -1,5 +1,5 @@
-//! Commits events of every format in one transaction: lock the traps, insert the new events, fold them into the
-//! traps, write the results, commit, announce.
+//! Commits events of every format in one transaction: lock the traps, insert the new events, fold
+//! them into the traps, write the results, commit, announce.
 
 mod apply;
 mod model;
@@ -21,7 +21,8 @@ use crate::log::append_entries;
 use crate::notifications::{announce_notifications, create_notifications, mark_signals_restored};
 use crate::state::AppState;
 
-/// Ingests the events of one or more requests of a company. Returns each request's statuses after the commit.
+/// Ingests the events of one or more requests of a company. Returns each request's statuses after
+/// the commit.
 pub async fn ingest_events(
     state: &AppState,
     company_id: Uuid,
@@ -76,8 +77,9 @@ async fn lock_traps(
     if traps.len() == keys.len() {
         return Ok(traps);
     }
-    // A hardware ID that moved to another trap while the statement waited for a lock matches neither trap in that
-    // statement's snapshot. A second statement finds it, so that its event is not quarantined.
+    // A hardware ID that moved to another trap while the statement waited for a lock matches
+    // neither trap in that statement's snapshot. A second statement finds it, so that its event is
+    // not quarantined.
     queries::lock_traps(connection, company_id, &keys).await
 }
 

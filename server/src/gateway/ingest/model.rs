@@ -9,7 +9,8 @@ use crate::traps::snapshot::TrapSnapshot;
 
 const MAX_EVENT_AGE: TimeDelta = TimeDelta::days(30);
 const MAX_CLOCK_LEAD: TimeDelta = TimeDelta::minutes(5);
-/// ChirpStack can report a join with the first uplink after it, which must not become its duplicate.
+/// ChirpStack can report a join with the first uplink after it, which must not become its
+/// duplicate.
 const JOIN_ACTIVATION_INDEX: i32 = -1;
 
 /// A trap's row while the transaction holds its lock.

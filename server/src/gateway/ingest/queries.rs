@@ -85,7 +85,8 @@ pub async fn insert_events<'a>(
     Ok(events)
 }
 
-/// Writes the traps that `events` belong to. `UPDATE ... FROM` applies one row per trap, so they are folded first.
+/// Writes the traps that `events` belong to. `UPDATE ... FROM` applies one row per trap, so they
+/// are folded first.
 pub async fn update_traps(
     connection: &mut PgConnection,
     traps: &[LockedTrap],
@@ -96,7 +97,8 @@ pub async fn update_traps(
     if traps.is_empty() {
         return Ok(());
     }
-    // unnest would flatten an array of arrays, so each trap's paths are one JSON value, and NULL when unchanged.
+    // unnest would flatten an array of arrays, so each trap's paths are one JSON value, and NULL
+    // when unchanged.
     sqlx::query!(
         "UPDATE traps t SET
              counter = u.counter, pending_activation_id = u.pending_activation_id,

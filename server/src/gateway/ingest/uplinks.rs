@@ -1,5 +1,5 @@
-//! Turns LoRaWAN uplinks into activations. A trap repeats its level or its cumulative counter in every report, so
-//! only a change counts.
+//! Turns LoRaWAN uplinks into activations. A trap repeats its level or its cumulative counter in
+//! every report, so only a change counts.
 
 use super::model::{LockedTrap, NewEvent};
 use crate::gateway::decoded_fields::DecodedFields;
@@ -15,7 +15,8 @@ enum Report {
     Counter(i64),
 }
 
-/// Updates the traps' levels and baselines from the uplinks among `events`, and returns the revealed activations.
+/// Updates the traps' levels and baselines from the uplinks among `events`, and returns the
+/// revealed activations.
 pub fn apply_uplinks<'a>(traps: &mut [LockedTrap], events: &[NewEvent<'a>]) -> Vec<NewEvent<'a>> {
     let mut uplinks: Vec<_> = events
         .iter()

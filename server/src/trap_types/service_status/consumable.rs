@@ -15,7 +15,8 @@ const MIN_ACTIVATIONS_FOR_ESTIMATE: i64 = 3;
 pub struct ConsumableHistory {
     pub changed_at: Option<DateTime<Utc>>,
     pub changed_by_name: Option<String>,
-    /// Activations that occurred after the change, or since the trap's creation while there is none.
+    /// Activations that occurred after the change, or since the trap's creation while there is
+    /// none.
     pub activation_count: i64,
     /// Activations that occurred within `ESTIMATE_WINDOW`.
     pub recent_activation_count: i64,

@@ -1,5 +1,5 @@
-//! What a trap needs from the next visit. Nothing here is stored, so a voided visit or an edited type takes
-//! effect at the next read.
+//! What a trap needs from the next visit. Nothing here is stored, so a voided visit or an edited
+//! type takes effect at the next read.
 
 mod consumable;
 mod model;

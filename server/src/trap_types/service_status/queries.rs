@@ -104,7 +104,8 @@ async fn load_last_visits(
     }))
 }
 
-/// Returns one history per lookup, in the same order. Activations are counted only where there is a capacity.
+/// Returns one history per lookup, in the same order. Activations are counted only where there is a
+/// capacity.
 async fn load_consumables(
     connection: &mut PgConnection,
     traps: &[ServiceFacts],

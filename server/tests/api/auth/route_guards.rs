@@ -1,4 +1,5 @@
-//! These tests call every operation of the OpenAPI document, so a new route is covered without a change here.
+//! These tests call every operation of the OpenAPI document, so a new route is covered without a
+//! change here.
 
 use axum::http::Method;
 use serde_json::{Value, json};
@@ -27,7 +28,8 @@ impl Operation {
         self.definition["responses"].get("403").is_some()
     }
 
-    /// Calls the operation with an unknown ID for each path parameter, and an empty object as its body.
+    /// Calls the operation with an unknown ID for each path parameter, and an empty object as its
+    /// body.
     async fn call(&self, client: &Client) -> TestResponse {
         let id = Uuid::now_v7().to_string();
         let segments: Vec<_> = self

@@ -26,7 +26,8 @@ async fn trace_log_holds_no_password_code_token_or_key(pool: PgPool) {
     let subscriber = tracing_subscriber::fmt()
         .with_max_level(tracing::Level::TRACE)
         .with_writer(move || writer.clone());
-    // While only one dispatcher exists, tracing lets another test's thread disable a callsite for all threads.
+    // While only one dispatcher exists, tracing lets another test's thread disable a callsite for
+    // all threads.
     let _second_dispatcher = tracing::Dispatch::new(tracing::subscriber::NoSubscriber::default());
     let _guard = tracing::subscriber::set_default(subscriber.without_time().finish());
     let (app, sink) = TestApp::with_smtp_sink(pool).await;

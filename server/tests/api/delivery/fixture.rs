@@ -6,7 +6,8 @@ use wiremock::{Mock, MockServer, ResponseTemplate};
 
 use crate::support::*;
 
-/// A company with the trap T-01, on a server that has an SMTP sink and a push relay that accepts everything.
+/// A company with the trap T-01, on a server that has an SMTP sink and a push relay that accepts
+/// everything.
 pub struct AlertFixture {
     pub app: TestApp,
     pub sink: SmtpSink,

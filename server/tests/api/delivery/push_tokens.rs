@@ -69,7 +69,8 @@ async fn failing_relay_is_tried_four_times_and_removes_no_token(pool: PgPool) {
 
 #[sqlx::test]
 async fn unreachable_relay_removes_no_token(pool: PgPool) {
-    // The listener keeps its port, so that no other test's server gets the requests, and drops each connection.
+    // The listener keeps its port, so that no other test's server gets the requests, and drops each
+    // connection.
     let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
     let relay_url = format!("http://{}", listener.local_addr().unwrap());
     tokio::spawn(async move { while listener.accept().await.is_ok() {} });

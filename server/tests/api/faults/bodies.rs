@@ -13,12 +13,12 @@ fn build_nested_json(depth: usize) -> String {
 
 #[sqlx::test]
 async fn oversized_body_is_refused_before_its_remainder_is_sent(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let server = ServerProcess::start(&pool).await;
 
     for (path, client, max_bytes) in [
-        ("/visits", &*test.owner, 1_000_000),
-        ("/gateway/events", &test.gateway, 2_500_000),
+        ("/visits", &*fixture.owner, 1_000_000),
+        ("/gateway/events", &fixture.gateway, 2_500_000),
     ] {
         let token = client.token.as_deref().unwrap();
         let request = format!(
@@ -40,16 +40,16 @@ async fn oversized_body_is_refused_before_its_remainder_is_sent(pool: PgPool) {
 
 #[sqlx::test]
 async fn deeply_nested_value_is_invalid(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let server = ServerProcess::start(&pool).await;
 
     for (path, client, field) in [
-        ("/visits", &*test.owner, "traps"),
-        ("/visits", &test.owner, "unknownField"),
-        ("/trap-types", &test.owner, "uplinkMapping"),
-        ("/gateway/events", &test.gateway, "hardwareId"),
-        ("/gateway/things-stack", &test.gateway, "uplink_message"),
-        ("/gateway/chirpstack?event=up", &test.gateway, "object"),
+        ("/visits", &*fixture.owner, "traps"),
+        ("/visits", &fixture.owner, "unknownField"),
+        ("/trap-types", &fixture.owner, "uplinkMapping"),
+        ("/gateway/events", &fixture.gateway, "hardwareId"),
+        ("/gateway/things-stack", &fixture.gateway, "uplink_message"),
+        ("/gateway/chirpstack?event=up", &fixture.gateway, "object"),
     ] {
         let body = format!(r#"{{"{field}":{}}}"#, build_nested_json(400_000));
         let response = server.create_client(client).post(path, body).await;
@@ -59,13 +59,13 @@ async fn deeply_nested_value_is_invalid(pool: PgPool) {
 
 #[sqlx::test]
 async fn deeply_nested_payload_is_dropped_and_its_activation_counts(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let server = ServerProcess::start(&pool).await;
-    let gateway = server.create_client(&test.gateway);
+    let gateway = server.create_client(&fixture.gateway);
 
     // Below the payload limit, below the limit of a raw value, and above both.
     for depth in [2_000, 30_000, 400_000] {
-        let event = build_activation(&test, depth).to_string();
+        let event = build_activation(&fixture, depth).to_string();
         let body = event.replacen(
             '{',
             &format!(r#"{{"payload":{},"#, build_nested_json(depth)),
@@ -80,5 +80,5 @@ async fn deeply_nested_payload_is_dropped_and_its_activation_counts(pool: PgPool
         assert!(message.starts_with("payload was dropped"), "{message}");
     }
 
-    assert_activation_count(&test, 3).await;
+    assert_activation_count(&fixture, 3).await;
 }

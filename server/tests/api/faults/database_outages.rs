@@ -15,21 +15,21 @@ async fn start_proxied_server(pool: &PgPool) -> (DatabaseProxy, ServerProcess) {
 
 /// Asserts that `socket` is told to refresh, and then learns of a new activation.
 async fn assert_updates_resume(
-    test: &MonitoredTrap,
+    fixture: &TrapFixture,
     server: &ServerProcess,
     socket: &mut LiveClient,
 ) {
     socket
         .receive_until(json!({ "type": "changed", "resource": "notifications" }))
         .await;
-    let gateway = server.create_client(&test.gateway);
+    let gateway = server.create_client(&fixture.gateway);
     gateway
-        .post_event(build_activation(test, 0))
+        .post_event(build_activation(fixture, 0))
         .await
         .unwrap()
         .expect_status(200);
 
-    let notification = &test.list_open_notifications().await[0];
+    let notification = &fixture.list_open_notifications().await[0];
     assert_eq!(
         socket.receive_change("notifications").await["ids"],
         json!([notification["id"]])
@@ -38,18 +38,18 @@ async fn assert_updates_resume(
 
 #[sqlx::test]
 async fn requests_get_503_until_the_database_is_back(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let (proxy, server) = start_proxied_server(&pool).await;
     let (owner, gateway) = (
-        server.create_client(&test.owner),
-        server.create_client(&test.gateway),
+        server.create_client(&fixture.owner),
+        server.create_client(&fixture.gateway),
     );
 
     proxy.begin_outage();
     owner.get("/health").await.expect_error(503, "unavailable");
     owner.get("/traps").await.expect_error(503, "unavailable");
     gateway
-        .post_event(build_activation(&test, 0))
+        .post_event(build_activation(&fixture, 0))
         .await
         .unwrap()
         .expect_error(503, "unavailable");
@@ -60,48 +60,48 @@ async fn requests_get_503_until_the_database_is_back(pool: PgPool) {
     })
     .await;
     gateway
-        .post_event(build_activation(&test, 0))
+        .post_event(build_activation(&fixture, 0))
         .await
         .unwrap()
         .expect_status(200);
-    assert_activation_count(&test, 1).await;
+    assert_activation_count(&fixture, 1).await;
 }
 
 #[sqlx::test]
 async fn live_updates_resume_after_an_outage(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let (proxy, server) = start_proxied_server(&pool).await;
-    let mut socket = LiveClient::connect_as(server.address, &test.owner).await;
+    let mut socket = LiveClient::connect_as(server.address, &fixture.owner).await;
 
     proxy.begin_outage();
     server
-        .create_client(&test.owner)
+        .create_client(&fixture.owner)
         .get("/health")
         .await
         .expect_status(503);
     proxy.end_outage();
 
-    assert_updates_resume(&test, &server, &mut socket).await;
+    assert_updates_resume(&fixture, &server, &mut socket).await;
 }
 
 #[sqlx::test]
 async fn live_updates_resume_after_the_listener_connection_stalls(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let (proxy, server) = start_proxied_server(&pool).await;
-    let mut socket = LiveClient::connect_as(server.address, &test.owner).await;
+    let mut socket = LiveClient::connect_as(server.address, &fixture.owner).await;
 
     proxy.stall_listeners();
 
-    assert_updates_resume(&test, &server, &mut socket).await;
+    assert_updates_resume(&fixture, &server, &mut socket).await;
 }
 
 #[sqlx::test]
 async fn event_whose_connection_is_terminated_is_stored_without_a_retry_by_the_sender(
     pool: PgPool,
 ) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let server = ServerProcess::start(&pool).await;
-    let gateway = server.create_client(&test.gateway);
+    let gateway = server.create_client(&fixture.gateway);
     let blocker = block_ingestion(&pool).await;
 
     let terminate = async {
@@ -111,10 +111,10 @@ async fn event_whose_connection_is_terminated_is_stored_without_a_retry_by_the_s
         sqlx::query(statement).execute(&pool).await.unwrap();
         blocker.rollback().await.unwrap();
     };
-    let (response, ()) = tokio::join!(gateway.post_event(build_activation(&test, 0)), terminate);
+    let (response, ()) = tokio::join!(gateway.post_event(build_activation(&fixture, 0)), terminate);
 
     response.unwrap().expect_status(200);
-    assert_activation_count(&test, 1).await;
+    assert_activation_count(&fixture, 1).await;
 }
 
 #[sqlx::test]

@@ -16,18 +16,18 @@ use trapward_server::clock::{Clock, SystemClock};
 use crate::support::*;
 
 /// The fake clock starts at the system time, so that the binary accepts the owner's session.
-async fn create_fixture(pool: &PgPool) -> MonitoredTrap {
+async fn create_fixture(pool: &PgPool) -> TrapFixture {
     let app = TestApp::new(pool.clone());
     app.clock.set(SystemClock.now());
-    MonitoredTrap::create_in(app).await
+    TrapFixture::from_app(app).await
 }
 
 /// Events with the same `index` are duplicates.
-fn build_activation(test: &MonitoredTrap, index: usize) -> Value {
+fn build_activation(fixture: &TrapFixture, index: usize) -> Value {
     json!({
-        "hardwareId": test.trap["hardwareId"],
+        "hardwareId": fixture.trap["hardwareId"],
         "kind": "activation",
-        "deviceTime": test.app.now() + TimeDelta::milliseconds(index as i64),
+        "deviceTime": fixture.app.now() + TimeDelta::milliseconds(index as i64),
     })
 }
 
@@ -40,12 +40,16 @@ async fn block_ingestion(pool: &PgPool) -> Transaction<'static, Postgres> {
 }
 
 /// Asserts that the trap's events, counter, notifications and log entries agree.
-async fn assert_activation_count(test: &MonitoredTrap, expected: usize) {
+async fn assert_activation_count(fixture: &TrapFixture, expected: usize) {
     let counts = [
-        test.owner.list(&test.build_path("/events")).await.len(),
-        test.reload().await["counter"].as_u64().unwrap() as usize,
-        test.list_open_notifications().await.len(),
-        test.list_log_entries("notification").await.len(),
+        fixture
+            .owner
+            .list(&fixture.build_path("/events"))
+            .await
+            .len(),
+        fixture.reload().await["counter"].as_u64().unwrap() as usize,
+        fixture.list_open_notifications().await.len(),
+        fixture.list_log_entries("notification").await.len(),
     ];
     assert_eq!(counts, [expected; 4]);
 }

@@ -47,16 +47,16 @@ async fn oversized_message_ends_the_connection(pool: PgPool) {
 
 #[sqlx::test]
 async fn client_that_stops_reading_is_disconnected_while_others_get_updates(pool: PgPool) {
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let server = ServerProcess::start(&pool).await;
-    let mut stalled_socket = LiveClient::connect_as(server.address, &test.owner).await;
-    let mut reading_socket = LiveClient::connect_as(server.address, &test.owner).await;
-    let gateway = server.create_client(&test.gateway);
+    let mut stalled_socket = LiveClient::connect_as(server.address, &fixture.owner).await;
+    let mut reading_socket = LiveClient::connect_as(server.address, &fixture.owner).await;
+    let gateway = server.create_client(&fixture.gateway);
 
     let ping = Message::text(json!({ "type": "ping" }).to_string());
     let receive_update = async {
         gateway
-            .post_event(build_activation(&test, 0))
+            .post_event(build_activation(&fixture, 0))
             .await
             .unwrap()
             .expect_status(200);
@@ -68,16 +68,16 @@ async fn client_that_stops_reading_is_disconnected_while_others_get_updates(pool
     );
 
     assert!(sent.is_err());
-    assert_eq!(change["ids"], json!([test.trap["id"]]));
+    assert_eq!(change["ids"], json!([fixture.trap["id"]]));
 }
 
 #[sqlx::test]
 async fn server_does_not_buffer_a_pong_for_every_ping_frame(pool: PgPool) {
     // 25 MB of Pong frames exceed the kernel's buffers.
     const PING_COUNT: usize = 200_000;
-    let test = create_fixture(&pool).await;
+    let fixture = create_fixture(&pool).await;
     let server = ServerProcess::start(&pool).await;
-    let mut socket = LiveClient::connect_as(server.address, &test.owner).await;
+    let mut socket = LiveClient::connect_as(server.address, &fixture.owner).await;
 
     let ping = Message::Ping(vec![0; 125].into());
     // The server may disconnect before the last frame.

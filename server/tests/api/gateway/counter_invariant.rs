@@ -12,7 +12,8 @@ use crate::support::*;
 
 const CASE_COUNT: usize = 12;
 
-/// An event's kind and its age in hours, which ranges from the future to beyond the plausible 30 days.
+/// An event's kind and its age in hours, which ranges from the future to beyond the plausible 30
+/// days.
 type Event = (&'static str, i64);
 
 /// Few distinct events, so that they repeat within and across requests, in any order.
@@ -28,16 +29,18 @@ async fn counter_plus_logged_resets_equals_the_distinct_activations(pool: PgPool
     let mut runner = TestRunner::deterministic();
     for _ in 0..CASE_COUNT {
         let requests = generate_requests().new_tree(&mut runner).unwrap().current();
-        let test = MonitoredTrap::create(pool.clone()).await;
-        let build_event = |&(kind, age_hours): &Event| json!({ "hardwareId": "HW-T-01", "kind": kind, "deviceTime": test.app.now().timestamp() - age_hours * 3_600 });
+        let fixture = TrapFixture::new(pool.clone()).await;
+        let build_event = |&(kind, age_hours): &Event| json!({ "hardwareId": "HW-T-01", "kind": kind, "deviceTime": fixture.app.now().timestamp() - age_hours * 3_600 });
         join_all(requests.iter().enumerate().map(
             async |(index, (events, is_followed_by_reset))| {
-                test.gateway
+                fixture
+                    .gateway
                     .post("/gateway/events", events.iter().map(build_event).collect())
                     .await
                     .expect_status(200);
                 if *is_followed_by_reset {
-                    test.reset_counter(&format!("reset-{index}"))
+                    fixture
+                        .reset_counter(&format!("reset-{index}"))
                         .await
                         .expect_status(200);
                 }
@@ -51,17 +54,17 @@ async fn counter_plus_logged_resets_equals_the_distinct_activations(pool: PgPool
             .collect::<HashSet<_>>()
             .len();
         assert_eq!(
-            test.count_with_resets().await,
+            fixture.count_with_resets().await,
             expected as u64,
             "{requests:?}"
         );
         assert_eq!(
-            test.list_open_notifications().await.len(),
+            fixture.list_open_notifications().await.len(),
             expected,
             "{requests:?}"
         );
         assert_eq!(
-            test.list_log_entries("notification").await.len(),
+            fixture.list_log_entries("notification").await.len(),
             expected,
             "{requests:?}"
         );

@@ -4,8 +4,9 @@ use sqlx::PgPool;
 
 use crate::support::*;
 
-async fn send_for_result(test: &MonitoredTrap, overrides: serde_json::Value) -> serde_json::Value {
-    test.send_event("activation", overrides)
+async fn send_for_result(fixture: &TrapFixture, overrides: serde_json::Value) -> serde_json::Value {
+    fixture
+        .send_event("activation", overrides)
         .await
         .expect_status(200)["results"][0]
         .take()
@@ -13,8 +14,8 @@ async fn send_for_result(test: &MonitoredTrap, overrides: serde_json::Value) -> 
 
 #[sqlx::test]
 async fn spellings_of_an_event_are_duplicates(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    send_for_result(&test, json!({ "deviceTime": "2026-03-02T09:00:00Z" })).await;
+    let fixture = TrapFixture::new(pool).await;
+    send_for_result(&fixture, json!({ "deviceTime": "2026-03-02T09:00:00Z" })).await;
     for (field, value) in [
         ("deviceTime", json!("2026-03-02T10:00:00.000000400+01:00")),
         ("deviceTime", json!(" 2026-03-02 04:00:00-0500 ")),
@@ -31,7 +32,7 @@ async fn spellings_of_an_event_are_duplicates(pool: PgPool) {
         let mut overrides = json!({ "deviceTime": "2026-03-02T09:00:00Z" });
         overrides[field] = value.clone();
         assert_eq!(
-            send_for_result(&test, overrides).await,
+            send_for_result(&fixture, overrides).await,
             json!({ "status": "duplicate" }),
             "{field}: {value}"
         );
@@ -40,7 +41,7 @@ async fn spellings_of_an_event_are_duplicates(pool: PgPool) {
 
 #[sqlx::test]
 async fn single_invalid_event_names_its_field(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     for (field, value, expected_code) in [
         ("hardwareId", json!(null), "required"),
         ("hardwareId", json!({}), "invalid"),
@@ -51,7 +52,8 @@ async fn single_invalid_event_names_its_field(pool: PgPool) {
         ("deviceTime", json!(1e18), "invalid"),
         ("deviceTime", json!("NaN"), "invalid"),
     ] {
-        test.send_event("activation", json!({ field: value }))
+        fixture
+            .send_event("activation", json!({ field: value }))
             .await
             .expect_field_error(field, expected_code);
     }
@@ -59,8 +61,8 @@ async fn single_invalid_event_names_its_field(pool: PgPool) {
 
 #[sqlx::test]
 async fn time_without_an_offset_is_ambiguous(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let error = test
+    let fixture = TrapFixture::new(pool).await;
+    let error = fixture
         .send_event("activation", json!({ "deviceTime": "2026-03-02T09:00:00" }))
         .await
         .expect_status(422);
@@ -76,7 +78,7 @@ async fn time_without_an_offset_is_ambiguous(pool: PgPool) {
 
 #[sqlx::test]
 async fn array_results_are_independent_and_in_request_order(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     let build_event =
         |hardware_id| json!({ "hardwareId": hardware_id, "kind": "activation", "deviceTime": 0 });
     let events = json!([
@@ -87,7 +89,7 @@ async fn array_results_are_independent_and_in_request_order(pool: PgPool) {
         build_event("OTHER")
     ]);
 
-    let body = test
+    let body = fixture
         .gateway
         .post("/gateway/events", events)
         .await
@@ -101,7 +103,7 @@ async fn array_results_are_independent_and_in_request_order(pool: PgPool) {
 
 #[sqlx::test]
 async fn unusable_optional_part_is_dropped_and_the_event_applies(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     let deeply_nested = (0..200).fold(json!(1), |inner, _| json!([inner]));
     for (field, value) in [
         ("batteryPct", json!(101)),
@@ -110,7 +112,7 @@ async fn unusable_optional_part_is_dropped_and_the_event_applies(pool: PgPool) {
         ("payload", json!({ "data": "\0" })),
         ("payload", deeply_nested),
     ] {
-        let result = send_for_result(&test, json!({ field: value })).await;
+        let result = send_for_result(&fixture, json!({ field: value })).await;
         assert_eq!(result["status"], "accepted");
         assert!(
             result["message"]
@@ -124,16 +126,16 @@ async fn unusable_optional_part_is_dropped_and_the_event_applies(pool: PgPool) {
 
 #[sqlx::test]
 async fn battery_is_read_from_text(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     for (value, expected) in [("87", 87), (" 64 % ", 64), ("41,6", 42)] {
-        send_for_result(&test, json!({ "batteryPct": value })).await;
-        assert_eq!(test.reload().await["batteryPct"], expected);
+        send_for_result(&fixture, json!({ "batteryPct": value })).await;
+        assert_eq!(fixture.reload().await["batteryPct"], expected);
     }
 }
 
 #[sqlx::test]
 async fn request_holds_at_most_500_events(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     let build_events = |count: i64| {
         (0..count)
             .map(
@@ -142,21 +144,23 @@ async fn request_holds_at_most_500_events(pool: PgPool) {
             .collect()
     };
 
-    test.gateway
+    fixture
+        .gateway
         .post("/gateway/events", build_events(501))
         .await
         .expect_error(413, "too_large");
-    test.gateway
+    fixture
+        .gateway
         .post("/gateway/events", build_events(500))
         .await
         .expect_status(200);
-    assert_eq!(test.reload().await["counter"], 500);
+    assert_eq!(fixture.reload().await["counter"], 500);
 }
 
 #[sqlx::test]
 async fn oversized_body_is_refused_with_the_limit(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let response = test
+    let fixture = TrapFixture::new(pool).await;
+    let response = fixture
         .gateway
         .send(Method::POST, "/gateway/events", " ".repeat(2_500_001))
         .await;

@@ -19,13 +19,15 @@ async fn new_company_has_no_gateway(pool: PgPool) {
 
 #[sqlx::test]
 async fn session_token_and_gateway_key_are_not_interchangeable(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
 
-    test.owner
+    fixture
+        .owner
         .post("/gateway/events", json!([]))
         .await
         .expect_error(401, "unauthenticated");
-    test.gateway
+    fixture
+        .gateway
         .get("/traps")
         .await
         .expect_error(401, "unauthenticated");
@@ -33,46 +35,47 @@ async fn session_token_and_gateway_key_are_not_interchangeable(pool: PgPool) {
 
 #[sqlx::test]
 async fn replaced_key_is_refused_and_shown_as_the_last_rejection(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.app.create_gateway(&test.owner).await;
+    let fixture = TrapFixture::new(pool).await;
+    fixture.app.create_gateway(&fixture.owner).await;
 
-    let error = test
+    let error = fixture
         .send_event("activation", json!({}))
         .await
         .expect_error(401, "unauthenticated");
     assert_eq!(
-        get_status(&test.owner).await["lastRejection"]["message"],
+        get_status(&fixture.owner).await["lastRejection"]["message"],
         error["message"]
     );
 }
 
 #[sqlx::test]
 async fn key_selects_the_company(pool: PgPool) {
-    let test = MonitoredTrap::create(pool.clone()).await;
-    let other_company = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool.clone()).await;
+    let other_company = TrapFixture::new(pool).await;
     other_company.activate().await;
-    assert_eq!(test.reload().await["counter"], 0);
+    assert_eq!(fixture.reload().await["counter"], 0);
 
-    test.activate().await;
-    assert_eq!(test.reload().await["counter"], 1);
+    fixture.activate().await;
+    assert_eq!(fixture.reload().await["counter"], 1);
 }
 
 #[sqlx::test]
 async fn status_has_the_time_of_the_last_event(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.send_event("heartbeat", json!({})).await;
-    test.send_event("heartbeat", json!({})).await;
+    let fixture = TrapFixture::new(pool).await;
+    fixture.send_event("heartbeat", json!({})).await;
+    fixture.send_event("heartbeat", json!({})).await;
 
     assert_eq!(
-        get_status(&test.owner).await["lastEventAt"],
-        json!(test.app.now())
+        get_status(&fixture.owner).await["lastEventAt"],
+        json!(fixture.app.now())
     );
 }
 
 #[sqlx::test]
 async fn status_has_the_cause_of_the_last_rejection(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.gateway
+    let fixture = TrapFixture::new(pool).await;
+    fixture
+        .gateway
         .post(
             "/gateway/events",
             json!([{ "kind": "heartbeat", "deviceTime": 0 }]),
@@ -80,6 +83,6 @@ async fn status_has_the_cause_of_the_last_rejection(pool: PgPool) {
         .await
         .expect_status(200);
 
-    let expected = json!({ "at": test.app.now(), "endpoint": "/gateway/events", "message": "event at index 0: hardwareId is required" });
-    assert_eq!(get_status(&test.owner).await["lastRejection"], expected);
+    let expected = json!({ "at": fixture.app.now(), "endpoint": "/gateway/events", "message": "event at index 0: hardwareId is required" });
+    assert_eq!(get_status(&fixture.owner).await["lastRejection"], expected);
 }

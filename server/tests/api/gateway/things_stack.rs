@@ -9,7 +9,7 @@ const PATH: &str = "/gateway/things-stack";
 
 /// Posts a message of the test's trap whose content is `content` under the key `message_type`.
 pub async fn post_message(
-    test: &MonitoredTrap,
+    fixture: &TrapFixture,
     time: DateTime<Utc>,
     message_type: &str,
     content: Value,
@@ -19,25 +19,25 @@ pub async fn post_message(
         "received_at": time,
         message_type: content,
     });
-    test.gateway.post(PATH, message).await.expect_status(200)["results"].take()
+    fixture.gateway.post(PATH, message).await.expect_status(200)["results"].take()
 }
 
 #[sqlx::test]
 async fn join_and_uplink_without_decoded_fields_are_heartbeats(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     for message_type in ["join_accept", "uplink_message"] {
         post_message(
-            &test,
-            test.tick(),
+            &fixture,
+            fixture.tick(),
             message_type,
             json!({ "session_key_id": "AQ==" }),
         )
         .await;
 
-        let trap = test.reload().await;
+        let trap = fixture.reload().await;
         assert_eq!(
             trap["lastHeartbeatAt"],
-            json!(test.app.now()),
+            json!(fixture.app.now()),
             "{message_type}"
         );
         assert_eq!(
@@ -49,31 +49,34 @@ async fn join_and_uplink_without_decoded_fields_are_heartbeats(pool: PgPool) {
 
 #[sqlx::test]
 async fn network_message_changes_nothing(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
 
     assert_eq!(
-        post_message(&test, test.app.now(), "downlink_sent", json!({})).await,
+        post_message(&fixture, fixture.app.now(), "downlink_sent", json!({})).await,
         json!([])
     );
-    assert_eq!(test.reload().await, test.trap);
+    assert_eq!(fixture.reload().await, fixture.trap);
 }
 
 #[sqlx::test]
 async fn repeated_battery_reading_does_not_outlive_a_battery_change(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let uplink = json!({ "last_battery_percentage": { "value": 9.6, "received_at": test.tick() } });
-    post_message(&test, test.tick(), "uplink_message", uplink.clone()).await;
-    assert_eq!(test.reload().await["batteryPct"], 10);
+    let fixture = TrapFixture::new(pool).await;
+    let uplink =
+        json!({ "last_battery_percentage": { "value": 9.6, "received_at": fixture.tick() } });
+    post_message(&fixture, fixture.tick(), "uplink_message", uplink.clone()).await;
+    assert_eq!(fixture.reload().await["batteryPct"], 10);
 
-    test.record_service("battery_changed", test.tick()).await;
-    post_message(&test, test.tick(), "uplink_message", uplink).await;
-    assert_eq!(test.reload().await["batteryPct"], json!(null));
+    fixture
+        .record_service("battery_changed", fixture.tick())
+        .await;
+    post_message(&fixture, fixture.tick(), "uplink_message", uplink).await;
+    assert_eq!(fixture.reload().await["batteryPct"], json!(null));
 }
 
 #[sqlx::test]
 async fn message_without_a_device_id_names_the_filter(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let error = test
+    let fixture = TrapFixture::new(pool).await;
+    let error = fixture
         .gateway
         .post(PATH, json!({ "uplink_message": { "f_port": 2 } }))
         .await
@@ -90,8 +93,8 @@ async fn message_without_a_device_id_names_the_filter(pool: PgPool) {
 
 #[sqlx::test]
 async fn protobuf_message_names_the_format_setting(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let error = test
+    let fixture = TrapFixture::new(pool).await;
+    let error = fixture
         .gateway
         .send(Method::POST, PATH, b"\x0a\x06\x0a\x04trap".to_vec())
         .await

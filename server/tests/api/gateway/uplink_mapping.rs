@@ -9,7 +9,7 @@ use super::uplinks::{
 
 #[sqlx::test]
 async fn state_values_match_across_json_types_and_letter_case(pool: PgPool) {
-    let test = create_mapped_trap(
+    let fixture = create_mapped_trap(
         pool,
         json!({ "stateField": "closed", "triggeredValues": ["true", "Shut"] }),
     )
@@ -17,7 +17,7 @@ async fn state_values_match_across_json_types_and_letter_case(pool: PgPool) {
     let values = json!([true, false, 1.0, 0, "SHUT", "open"]);
 
     assert_eq!(
-        report_values(&test, "closed", values).await,
+        report_values(&fixture, "closed", values).await,
         json!([1, 1, 2, 2, 3, 3])
     );
 }
@@ -25,10 +25,10 @@ async fn state_values_match_across_json_types_and_letter_case(pool: PgPool) {
 #[sqlx::test]
 async fn dotted_paths_reach_nested_fields(pool: PgPool) {
     let mapping = json!({ "stateField": "inputs.0.level", "triggeredValues": ["1"], "batteryPctField": "power.pct" });
-    let test = create_mapped_trap(pool, mapping).await;
+    let fixture = create_mapped_trap(pool, mapping).await;
     let trap = send_uplink(
-        &test,
-        test.tick(),
+        &fixture,
+        fixture.tick(),
         json!({ "inputs": [{ "level": 1 }], "power": { "pct": 55 } }),
     )
     .await;
@@ -41,49 +41,52 @@ async fn dotted_paths_reach_nested_fields(pool: PgPool) {
 
 #[sqlx::test]
 async fn uplink_that_cannot_be_stored_still_counts(pool: PgPool) {
-    let test = create_level_trap(pool).await;
+    let fixture = create_level_trap(pool).await;
     let decoded = json!({ "trapState": "trapped", "raw\0": "x".repeat(5_000) });
 
-    assert_eq!(send_uplink(&test, test.tick(), decoded).await["counter"], 1);
+    assert_eq!(
+        send_uplink(&fixture, fixture.tick(), decoded).await["counter"],
+        1
+    );
 }
 
 #[sqlx::test]
 async fn decoded_uplink_without_a_mapping_is_a_detection_problem(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let trap = send_uplink(&test, test.tick(), json!({ "trapState": "trapped" })).await;
+    let fixture = TrapFixture::new(pool).await;
+    let trap = send_uplink(&fixture, fixture.tick(), json!({ "trapState": "trapped" })).await;
     assert_eq!(
         (&trap["detectionProblem"], &trap["serviceNeeds"][0]["kind"]),
         (&json!("no_mapping"), &json!("detection"))
     );
 
     set_mapping(
-        &test,
+        &fixture,
         json!({ "stateField": "trapState", "triggeredValues": ["trapped"] }),
     )
     .await;
-    assert_eq!(test.reload().await["detectionProblem"], json!(null));
+    assert_eq!(fixture.reload().await["detectionProblem"], json!(null));
 }
 
 #[sqlx::test]
 async fn mapped_field_is_missing_until_it_first_appears(pool: PgPool) {
-    let test = create_level_trap(pool).await;
+    let fixture = create_level_trap(pool).await;
     for (field, expected) in [
         ("battVoltage", json!("field_missing")),
         ("trapState", json!(null)),
         ("msgId", json!(null)),
     ] {
-        let trap = send_uplink(&test, test.tick(), json!({ field: 3 })).await;
+        let trap = send_uplink(&fixture, fixture.tick(), json!({ field: 3 })).await;
         assert_eq!(trap["detectionProblem"], expected, "{field}");
     }
 }
 
 #[sqlx::test]
 async fn type_lists_the_fields_that_its_traps_sent(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
+    let fixture = TrapFixture::new(pool).await;
     for state in ["normal", "trapped", "trapped"] {
         send_uplink(
-            &test,
-            test.tick(),
+            &fixture,
+            fixture.tick(),
             json!({ "trapState": state, "power": { "volts": 3.1 } }),
         )
         .await;
@@ -91,11 +94,11 @@ async fn type_lists_the_fields_that_its_traps_sent(pool: PgPool) {
 
     let path = format!(
         "/trap-types/{}/uplink-fields",
-        test.trap["typeId"].as_str().unwrap()
+        fixture.trap["typeId"].as_str().unwrap()
     );
     let expected = [
         json!({ "path": "power.volts", "sampleValues": ["3.1"] }),
         json!({ "path": "trapState", "sampleValues": ["trapped", "normal"] }),
     ];
-    assert_eq!(test.owner.list(&path).await, expected);
+    assert_eq!(fixture.owner.list(&path).await, expected);
 }

@@ -8,11 +8,12 @@ fn build_change(resource: &str, id: &Value) -> Value {
     json!({ "type": "changed", "resource": resource, "ids": [id] })
 }
 
-/// Returns the messages that were announced so far. The marker's resource is the last one of a merged send.
-async fn drain_messages(test: &MonitoredTrap, client: &mut LiveClient) -> Vec<Value> {
+/// Returns the messages that were announced so far. The marker's resource is the last one of a
+/// merged send.
+async fn drain_messages(fixture: &TrapFixture, client: &mut LiveClient) -> Vec<Value> {
     let marker = uuid::Uuid::new_v4();
-    test.app.state.live.publish(
-        test.owner.company_id,
+    fixture.app.state.live.publish(
+        fixture.owner.company_id,
         LiveResource::QuarantinedDevices,
         [marker],
     );
@@ -21,25 +22,25 @@ async fn drain_messages(test: &MonitoredTrap, client: &mut LiveClient) -> Vec<Va
         .await
 }
 
-async fn connect_owner(test: &MonitoredTrap) -> LiveClient {
-    let mut client = LiveClient::connect_as(test.app.listen().await, &test.owner).await;
-    drain_messages(test, &mut client).await;
+async fn connect_owner(fixture: &TrapFixture) -> LiveClient {
+    let mut client = LiveClient::connect_as(fixture.app.listen().await, &fixture.owner).await;
+    drain_messages(fixture, &mut client).await;
     client
 }
 
 #[sqlx::test]
 async fn activation_announces_its_notification_trap_and_log(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let mut client = connect_owner(&test).await;
-    let notification = test.activate().await;
+    let fixture = TrapFixture::new(pool).await;
+    let mut client = connect_owner(&fixture).await;
+    let notification = fixture.activate().await;
 
-    let messages = drain_messages(&test, &mut client).await;
+    let messages = drain_messages(&fixture, &mut client).await;
     assert!(
         messages.contains(&build_change("notifications", &notification["id"])),
         "{messages:?}"
     );
     assert!(
-        messages.contains(&build_change("traps", &test.trap["id"])),
+        messages.contains(&build_change("traps", &fixture.trap["id"])),
         "{messages:?}"
     );
     assert!(
@@ -50,33 +51,42 @@ async fn activation_announces_its_notification_trap_and_log(pool: PgPool) {
 
 #[sqlx::test]
 async fn plain_heartbeat_announces_nothing(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.send_event("heartbeat", json!({ "batteryPct": 90 }))
+    let fixture = TrapFixture::new(pool).await;
+    fixture
+        .send_event("heartbeat", json!({ "batteryPct": 90 }))
         .await;
-    let mut client = connect_owner(&test).await;
-    test.send_event("heartbeat", json!({ "batteryPct": 90 }))
+    let mut client = connect_owner(&fixture).await;
+    fixture
+        .send_event("heartbeat", json!({ "batteryPct": 90 }))
         .await;
 
-    assert_eq!(drain_messages(&test, &mut client).await, [] as [Value; 0]);
+    assert_eq!(
+        drain_messages(&fixture, &mut client).await,
+        [] as [Value; 0]
+    );
 }
 
 #[sqlx::test]
 async fn another_companys_changes_are_not_announced(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let mut client = connect_owner(&test).await;
-    test.app
+    let fixture = TrapFixture::new(pool).await;
+    let mut client = connect_owner(&fixture).await;
+    fixture
+        .app
         .create_owner()
         .await
         .create_customer("Millbrook Dairy")
         .await;
 
-    assert_eq!(drain_messages(&test, &mut client).await, [] as [Value; 0]);
+    assert_eq!(
+        drain_messages(&fixture, &mut client).await,
+        [] as [Value; 0]
+    );
 }
 
 #[sqlx::test]
 async fn ping_is_answered(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let mut client = connect_owner(&test).await;
+    let fixture = TrapFixture::new(pool).await;
+    let mut client = connect_owner(&fixture).await;
     client.send(json!({ "type": "ping" })).await;
 
     assert_eq!(client.receive().await, json!({ "type": "pong" }));
@@ -95,9 +105,10 @@ async fn first_message_without_a_valid_token_closes_with_4401(pool: PgPool) {
 
 #[sqlx::test]
 async fn sign_out_closes_the_socket(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let mut client = connect_owner(&test).await;
-    test.owner
+    let fixture = TrapFixture::new(pool).await;
+    let mut client = connect_owner(&fixture).await;
+    fixture
+        .owner
         .post("/auth/logout", json!({}))
         .await
         .expect_status(204);
@@ -107,15 +118,16 @@ async fn sign_out_closes_the_socket(pool: PgPool) {
 
 #[sqlx::test]
 async fn removal_closes_only_the_removed_members_socket(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let technician = test
+    let fixture = TrapFixture::new(pool).await;
+    let technician = fixture
         .app
-        .create_technician(&test.owner, "Tom Technician")
+        .create_technician(&fixture.owner, "Tom Technician")
         .await;
-    let address = test.app.listen().await;
-    let mut owner_client = LiveClient::connect_as(address, &test.owner).await;
+    let address = fixture.app.listen().await;
+    let mut owner_client = LiveClient::connect_as(address, &fixture.owner).await;
     let mut technician_client = LiveClient::connect_as(address, &technician).await;
-    test.owner
+    fixture
+        .owner
         .delete(&format!("/members/{}", technician.user_id))
         .await
         .expect_status(204);
@@ -123,14 +135,14 @@ async fn removal_closes_only_the_removed_members_socket(pool: PgPool) {
     technician_client
         .receive_until(json!({ "closeCode": 4401 }))
         .await;
-    drain_messages(&test, &mut owner_client).await;
+    drain_messages(&fixture, &mut owner_client).await;
 }
 
 #[sqlx::test]
 async fn shutdown_closes_the_socket(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let mut client = connect_owner(&test).await;
-    test.app.state.shutdown.cancel();
+    let fixture = TrapFixture::new(pool).await;
+    let mut client = connect_owner(&fixture).await;
+    fixture.app.state.shutdown.cancel();
 
     assert_eq!(client.receive().await, json!({ "closeCode": 1001 }));
 }

@@ -5,35 +5,36 @@ use crate::support::*;
 
 #[sqlx::test]
 async fn confirmation_closes_the_alert_and_clears_the_trap(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let confirmed = test
+    let fixture = TrapFixture::new(pool).await;
+    let confirmed = fixture
         .owner
-        .confirm_notification(&test.activate().await, "tap-1")
+        .confirm_notification(&fixture.activate().await, "tap-1")
         .await
         .expect_status(200);
 
-    assert_eq!(confirmed["confirmedBy"], json!(test.owner.user_id));
-    assert!(test.list_open_notifications().await.is_empty());
+    assert_eq!(confirmed["confirmedBy"], json!(fixture.owner.user_id));
+    assert!(fixture.list_open_notifications().await.is_empty());
     assert_eq!(
-        test.owner.list("/notifications?status=all").await,
+        fixture.owner.list("/notifications?status=all").await,
         [confirmed]
     );
-    assert_eq!(test.reload().await["state"], "ok");
+    assert_eq!(fixture.reload().await["state"], "ok");
 }
 
 #[sqlx::test]
 async fn repeated_confirmation_succeeds_and_is_logged_once(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let notification = test.activate().await;
-    test.tick();
+    let fixture = TrapFixture::new(pool).await;
+    let notification = fixture.activate().await;
+    fixture.tick();
     for _ in 0..2 {
-        test.owner
+        fixture
+            .owner
             .confirm_notification(&notification, "tap-1")
             .await
             .expect_status(200);
     }
 
-    let entries = test.list_log_entries("notification_confirmed").await;
+    let entries = fixture.list_log_entries("notification_confirmed").await;
     assert_eq!(
         collect_field(&entries, "text"),
         json!(["T-01 alert confirmed: By Olivia Owner, after 1 min"])
@@ -42,15 +43,15 @@ async fn repeated_confirmation_succeeds_and_is_logged_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn loser_of_concurrent_confirmations_gets_the_winners_name(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let technician = test
+    let fixture = TrapFixture::new(pool).await;
+    let technician = fixture
         .app
-        .create_technician(&test.owner, "Tom Technician")
+        .create_technician(&fixture.owner, "Tom Technician")
         .await;
     for _ in 0..10 {
-        let notification = test.activate().await;
+        let notification = fixture.activate().await;
         let (first, second) = tokio::join!(
-            test.owner.confirm_notification(&notification, "tap-1"),
+            fixture.owner.confirm_notification(&notification, "tap-1"),
             technician.confirm_notification(&notification, "tap-2"),
         );
 
@@ -69,55 +70,59 @@ async fn loser_of_concurrent_confirmations_gets_the_winners_name(pool: PgPool) {
 
 #[sqlx::test]
 async fn confirming_an_older_alert_leaves_the_trap_activated(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let older = test.activate().await;
-    test.activate().await;
-    test.owner
+    let fixture = TrapFixture::new(pool).await;
+    let older = fixture.activate().await;
+    fixture.activate().await;
+    fixture
+        .owner
         .confirm_notification(&older, "tap-1")
         .await
         .expect_status(200);
 
-    assert_eq!(test.reload().await["state"], "activated");
+    assert_eq!(fixture.reload().await["state"], "activated");
 }
 
 #[sqlx::test]
 async fn confirmation_racing_an_activation_leaves_the_trap_activated(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let mut notification = test.activate().await;
+    let fixture = TrapFixture::new(pool).await;
+    let mut notification = fixture.activate().await;
     for _ in 0..25 {
         let (confirmation, newer) = tokio::join!(
-            test.owner.confirm_notification(&notification, "tap"),
-            test.activate()
+            fixture.owner.confirm_notification(&notification, "tap"),
+            fixture.activate()
         );
         confirmation.expect_status(200);
 
-        assert_eq!(test.reload().await["state"], "activated");
+        assert_eq!(fixture.reload().await["state"], "activated");
         notification = newer;
     }
 }
 
 #[sqlx::test]
 async fn confirming_a_signal_alert_does_not_restore_the_signal(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.lose_signal().await;
-    test.owner
-        .confirm_notification(&test.list_open_notifications().await[0], "tap-1")
+    let fixture = TrapFixture::new(pool).await;
+    fixture.lose_signal().await;
+    fixture
+        .owner
+        .confirm_notification(&fixture.list_open_notifications().await[0], "tap-1")
         .await
         .expect_status(200);
 
-    assert_eq!(test.reload().await["state"], "no_signal");
+    assert_eq!(fixture.reload().await["state"], "no_signal");
 }
 
 #[sqlx::test]
 async fn alert_of_a_deleted_trap_can_be_confirmed(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let notification = test.activate().await;
-    test.owner
-        .delete(&test.build_path(""))
+    let fixture = TrapFixture::new(pool).await;
+    let notification = fixture.activate().await;
+    fixture
+        .owner
+        .delete(&fixture.build_path(""))
         .await
         .expect_status(204);
 
-    test.owner
+    fixture
+        .owner
         .confirm_notification(&notification, "tap-1")
         .await
         .expect_status(200);
@@ -125,17 +130,18 @@ async fn alert_of_a_deleted_trap_can_be_confirmed(pool: PgPool) {
 
 #[sqlx::test]
 async fn pages_of_a_traps_alerts_are_newest_first(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let other_trap = test
+    let fixture = TrapFixture::new(pool).await;
+    let other_trap = fixture
         .owner
-        .create_trap(&test.customer, "T-02", json!({}))
+        .create_trap(&fixture.customer, "T-02", json!({}))
         .await;
-    let older = test.activate().await;
-    test.gateway
-        .post_event(&other_trap, "activation", test.tick())
+    let older = fixture.activate().await;
+    fixture
+        .gateway
+        .post_event(&other_trap, "activation", fixture.tick())
         .await;
-    let newer = test.activate().await;
+    let newer = fixture.activate().await;
 
-    let path = format!("/notifications?limit=1&trapId={}", get_id(&test.trap));
-    assert_eq!(test.owner.list(&path).await, [newer, older]);
+    let path = format!("/notifications?limit=1&trapId={}", get_id(&fixture.trap));
+    assert_eq!(fixture.owner.list(&path).await, [newer, older]);
 }

@@ -29,7 +29,8 @@ async fn heartbeat_that_commits_after_the_scan_prevents_the_alert(pool: PgPool) 
         .await
         .unwrap();
 
-    // The heartbeat queues for the trap first, and the check finds the trap silent before it queues too.
+    // The heartbeat queues for the trap first, and the check finds the trap silent before it queues
+    // too.
     let check = async {
         wait_for_blocked_statements(&pool, 1).await;
         check_signals(&fixture.app.state).await.unwrap()

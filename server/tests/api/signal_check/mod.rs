@@ -9,7 +9,8 @@ use trapward_server::jobs::check_signals;
 use crate::delivery::AlertFixture;
 
 impl AlertFixture {
-    /// Lets `minutes` pass on a running server, which checks every 5 minutes. Returns the number of new alerts.
+    /// Lets `minutes` pass on a running server, which checks every 5 minutes. Returns the number of
+    /// new alerts.
     async fn run_checks_for(&self, minutes: i64) -> usize {
         let mut alert_count = 0;
         for _ in 0..minutes / 5 {

@@ -115,7 +115,8 @@ impl Client {
             .expect("no trap type has this name")
     }
 
-    /// Creates a placed snap trap whose hardware ID is `HW-<label>`. `overrides` replaces request fields.
+    /// Creates a placed snap trap whose hardware ID is `HW-<label>`. `overrides` replaces request
+    /// fields.
     pub async fn create_trap(&self, customer: &Value, label: &str, overrides: Value) -> Value {
         let mut request = json!({
             "customerId": customer["id"],

@@ -16,7 +16,8 @@ impl TestApp {
         )
     }
 
-    /// Does the workers' job until no delivery is due, so that a test can assert that nothing else is sent.
+    /// Does the workers' job until no delivery is due, so that a test can assert that nothing else
+    /// is sent.
     pub async fn send_due_deliveries(&self) {
         for channel in [Channel::Email, Channel::Push] {
             while let Some(delivery) = lease_next_delivery(&self.state.pool, channel, self.now())

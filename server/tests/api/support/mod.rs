@@ -4,10 +4,10 @@ mod client;
 mod clock;
 mod delivery;
 mod live_client;
-mod monitored_trap;
 mod service_fixture;
 mod sign_in;
 mod smtp_sink;
+mod trap_fixture;
 
 use std::time::Duration;
 
@@ -18,12 +18,13 @@ pub use app::{REQUIRED_VARIABLES, TestApp, TestAppBuilder};
 pub use client::{Client, TestResponse};
 pub use clock::FakeClock;
 pub use live_client::LiveClient;
-pub use monitored_trap::MonitoredTrap;
 pub use service_fixture::{ServiceFixture, build_service, collect_field};
 pub use sign_in::PASSWORD;
 pub use smtp_sink::{ReceivedMail, SmtpSink};
+pub use trap_fixture::TrapFixture;
 
-/// Bounds a wait for something that must happen. It is generous, because only a failing test reaches it.
+/// Bounds a wait for something that must happen. It is generous, because only a failing test
+/// reaches it.
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// Polls until `condition` holds, for effects of background tasks.

@@ -5,15 +5,15 @@ use crate::support::*;
 
 #[sqlx::test]
 async fn taken_hardware_id_names_its_holder(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let other_trap = test
+    let fixture = TrapFixture::new(pool).await;
+    let other_trap = fixture
         .owner
-        .create_trap(&test.customer, "T-02", json!({}))
+        .create_trap(&fixture.customer, "T-02", json!({}))
         .await;
 
-    let response = test
+    let response = fixture
         .owner
-        .patch(&test.build_path(""), json!({ "hardwareId": "hw:t 02" }))
+        .patch(&fixture.build_path(""), json!({ "hardwareId": "hw:t 02" }))
         .await;
     assert_eq!(
         response.expect_error(409, "hardware_id_taken")["conflictingTrapId"],
@@ -23,31 +23,33 @@ async fn taken_hardware_id_names_its_holder(pool: PgPool) {
 
 #[sqlx::test]
 async fn moved_hardware_id_leaves_the_counter_with_the_old_trap(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.activate().await;
+    let fixture = TrapFixture::new(pool).await;
+    fixture.activate().await;
     let request = json!({ "hardwareId": "HW-T-01", "moveHardwareId": true });
-    let new_trap = test
+    let new_trap = fixture
         .owner
-        .create_trap(&test.customer, "T-02", request)
+        .create_trap(&fixture.customer, "T-02", request)
         .await;
-    test.activate().await;
-    test.activate().await;
+    fixture.activate().await;
+    fixture.activate().await;
 
-    let old_trap = test.reload().await;
+    let old_trap = fixture.reload().await;
     assert_eq!(
         (&old_trap["counter"], &old_trap["monitoring"]),
         (&json!(1), &json!("manual"))
     );
-    assert_eq!(test.owner.reload_trap(&new_trap).await["counter"], 2);
+    assert_eq!(fixture.owner.reload_trap(&new_trap).await["counter"], 2);
 }
 
 #[sqlx::test]
 async fn new_hardware_id_restarts_monitoring(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.send_event("battery", json!({ "batteryPct": 5 })).await;
-    test.lose_signal().await;
+    let fixture = TrapFixture::new(pool).await;
+    fixture
+        .send_event("battery", json!({ "batteryPct": 5 }))
+        .await;
+    fixture.lose_signal().await;
 
-    let trap = test.update(json!({ "hardwareId": "HW-NEW" })).await;
+    let trap = fixture.update(json!({ "hardwareId": "HW-NEW" })).await;
     assert_eq!(trap["state"], "ok");
     assert_eq!(trap["monitoring"], "waiting");
     assert_eq!(trap["batteryPct"], json!(null));
@@ -55,10 +57,10 @@ async fn new_hardware_id_restarts_monitoring(pool: PgPool) {
 
 #[sqlx::test]
 async fn respelled_hardware_id_keeps_the_device_state(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    test.send_event("heartbeat", json!({})).await;
+    let fixture = TrapFixture::new(pool).await;
+    fixture.send_event("heartbeat", json!({})).await;
 
-    let trap = test.update(json!({ "hardwareId": "hw:t:01" })).await;
+    let trap = fixture.update(json!({ "hardwareId": "hw:t:01" })).await;
     assert_eq!(
         (&trap["hardwareId"], &trap["monitoring"]),
         (&json!("hw:t:01"), &json!("reporting"))
@@ -67,25 +69,26 @@ async fn respelled_hardware_id_keeps_the_device_state(pool: PgPool) {
 
 #[sqlx::test]
 async fn activations_racing_hardware_id_moves_are_all_counted(pool: PgPool) {
-    let test = MonitoredTrap::create(pool).await;
-    let other_trap = test
+    let fixture = TrapFixture::new(pool).await;
+    let other_trap = fixture
         .owner
-        .create_trap(&test.customer, "T-02", json!({}))
+        .create_trap(&fixture.customer, "T-02", json!({}))
         .await;
-    for trap in [&other_trap, &test.trap].repeat(10) {
+    for trap in [&other_trap, &fixture.trap].repeat(10) {
         let path = format!("/traps/{}", get_id(trap));
         let request = json!({ "hardwareId": "HW-T-01", "moveHardwareId": true });
         let activate_repeatedly = async {
             for _ in 0..3 {
-                test.send_event("activation", json!({}))
+                fixture
+                    .send_event("activation", json!({}))
                     .await
                     .expect_status(200);
             }
         };
-        tokio::join!(test.owner.patch(&path, request), activate_repeatedly)
+        tokio::join!(fixture.owner.patch(&path, request), activate_repeatedly)
             .0
             .expect_status(200);
     }
 
-    assert_eq!(test.list_open_notifications().await.len(), 60);
+    assert_eq!(fixture.list_open_notifications().await.len(), 60);
 }

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::{Account, Client, TestApp, TestResponse, get_id};
 
 /// A company with a gateway key and one placed snap trap, T-01 at Harbour Bakery.
-pub struct MonitoredTrap {
+pub struct TrapFixture {
     pub app: TestApp,
     pub owner: Account,
     pub gateway: Client,
@@ -16,12 +16,12 @@ pub struct MonitoredTrap {
     pub trap: Value,
 }
 
-impl MonitoredTrap {
-    pub async fn create(pool: PgPool) -> Self {
-        Self::create_in(TestApp::new(pool)).await
+impl TrapFixture {
+    pub async fn new(pool: PgPool) -> Self {
+        Self::from_app(TestApp::new(pool)).await
     }
 
-    pub async fn create_in(app: TestApp) -> Self {
+    pub async fn from_app(app: TestApp) -> Self {
         let owner = app.create_owner().await;
         let gateway = app.create_gateway(&owner).await;
         let customer = owner.create_customer("Harbour Bakery").await;
@@ -56,7 +56,8 @@ impl MonitoredTrap {
             .expect_status(200)
     }
 
-    /// Posts an event of the trap, a minute after the previous one. `overrides` replaces its fields.
+    /// Posts an event of the trap, a minute after the previous one. `overrides` replaces its
+    /// fields.
     pub async fn send_event(&self, kind: &str, overrides: Value) -> TestResponse {
         let mut event = json!({ "hardwareId": self.trap["hardwareId"], "kind": kind, "deviceTime": self.tick() });
         event
@@ -82,7 +83,8 @@ impl MonitoredTrap {
         }
     }
 
-    /// Runs the retention job as it would run after `delay`. The clock is then set back, so that sessions stay valid.
+    /// Runs the retention job as it would run after `delay`. The clock is then set back, so that
+    /// sessions stay valid.
     pub async fn delete_events_after(&self, delay: TimeDelta) {
         self.app.clock.advance(delay);
         delete_expired_events(&self.app.state).await.unwrap();
