@@ -1,10 +1,6 @@
-import { Switch, View } from 'react-native';
-
-import { usePalette } from '@/contexts/ThemeContext';
-import { brandColors } from '@/theme';
-
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { SwitchMark } from './SwitchMark';
 
 interface SwitchRowProps {
   title: string;
@@ -15,7 +11,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-/** The whole row is the control, because the platform's switch is too small for gloves. */
+/** The whole row is the control, because a switch alone is too small for gloves. */
 export function SwitchRow({
   title,
   subtitle,
@@ -24,7 +20,6 @@ export function SwitchRow({
   onChange,
   disabled,
 }: SwitchRowProps) {
-  const palette = usePalette();
   return (
     <ListRow
       role="switch"
@@ -36,18 +31,7 @@ export function SwitchRow({
       isChecked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden pointerEvents="none">
-          <Switch
-            value={value}
-            thumbColor={brandColors.white}
-            trackColor={{
-              false: palette.tones.muted.solid,
-              true: palette.primary,
-            }}
-          />
-        </View>
-      }
+      trailing={<SwitchMark isOn={value} />}
     />
   );
 }
