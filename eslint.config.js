@@ -63,6 +63,11 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
+      // React Navigation's route types are merged in through such an interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       'max-lines': ['error', 300],
       // tsc reports the same errors, and these rules parse every dependency.

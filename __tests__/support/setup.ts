@@ -1,8 +1,14 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
 
 declare const nodeGlobals: Record<string, unknown>;
 
 Object.assign(globalThis, nodeGlobals);
+
+// The preset reports version 1000, for which React Navigation calls a deprecated API.
+const [major, minor] = version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 // The default of 1 second is too short with a cold cache or a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
