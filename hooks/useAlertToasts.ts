@@ -4,10 +4,12 @@ import { alertAppearance } from '@/components/alerts/alertAppearance';
 import { describeNewAlert } from '@/components/alerts/alertTexts';
 import { useToast } from '@/contexts/ToastContext';
 import { useNewNotifications } from '@/hooks/useNotifications';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { formatCount } from '@/utils/formatText';
 
 export function useAlertToasts(): void {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const showToast = useToast();
 
   useNewNotifications(notifications => {
@@ -27,12 +29,7 @@ export function useAlertToasts(): void {
       message: formatCount(notifications.length, 'new alert'),
       tone: 'danger',
       icon: 'notifications',
-      onPress: () =>
-        navigation.navigate(
-          'Tabs',
-          { screen: 'Alerts', params: { segment: 'open' } },
-          { pop: true }
-        ),
+      onPress: () => openTab({ screen: 'Alerts', params: { segment: 'open' } }),
     });
   });
 }

@@ -1,20 +1,18 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
-import { useOpenLog } from '@/hooks/useOpenLog';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
 
 /** Where Customer detail leads. A screen that needs the server says so before it opens. */
 export function useCustomerNavigation(customerId: string) {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const requireConnection = useRequireConnection();
   const params = { customerId };
 
   return {
-    openLog: useOpenLog(params),
-    openMap: () =>
-      navigation.dispatch(
-        StackActions.popTo('Tabs', { screen: 'Map', params })
-      ),
+    openLog: () => openTab({ screen: 'Log', params }),
+    openMap: () => openTab({ screen: 'Map', params }),
     openVisitForm: () => navigation.navigate('VisitForm', params),
     openReport: () =>
       requireConnection('A report') &&

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useNewNotifications } from '@/hooks/useNotifications';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { usePushStatus } from '@/hooks/usePushStatus';
 import { buildLocalNotifications } from '@/utils/localNotifications';
 
@@ -10,6 +11,7 @@ import { buildLocalNotifications } from '@/utils/localNotifications';
 export function usePushAlerts(): void {
   const { pushSender } = useAdapters();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { usesLocalNotifications } = usePushStatus();
 
   useNewNotifications(notifications => {
@@ -24,13 +26,9 @@ export function usePushAlerts(): void {
       pushSender.subscribeToTaps(({ kind, trapId }) => {
         if (trapId) navigation.navigate('TrapDetail', { trapId });
         else if (kind === 'summary') {
-          navigation.navigate(
-            'Tabs',
-            { screen: 'Alerts', params: { segment: 'open' } },
-            { pop: true }
-          );
+          openTab({ screen: 'Alerts', params: { segment: 'open' } });
         }
       }),
-    [navigation, pushSender]
+    [navigation, openTab, pushSender]
   );
 }

@@ -1,11 +1,15 @@
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { useOpenLog } from '@/hooks/useOpenLog';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useCustomerLookup } from '@/hooks/useRecordLookup';
 
 export function MissingCustomerScreen({ customerId }: { customerId: string }) {
   const lookup = useCustomerLookup(customerId);
-  const openLog = useOpenLog({ customerId });
+  const openTab = useOpenTab();
   return (
-    <MissingRecordScreen title="Customer" lookup={lookup} onOpenLog={openLog} />
+    <MissingRecordScreen
+      title="Customer"
+      lookup={lookup}
+      onOpenLog={() => openTab({ screen: 'Log', params: { customerId } })}
+    />
   );
 }

@@ -1,11 +1,15 @@
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { useOpenLog } from '@/hooks/useOpenLog';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useTrapLookup } from '@/hooks/useRecordLookup';
 
 export function MissingTrapScreen({ trapId }: { trapId: string }) {
   const lookup = useTrapLookup(trapId);
-  const openLog = useOpenLog({ trapId });
+  const openTab = useOpenTab();
   return (
-    <MissingRecordScreen title="Trap" lookup={lookup} onOpenLog={openLog} />
+    <MissingRecordScreen
+      title="Trap"
+      lookup={lookup}
+      onOpenLog={() => openTab({ screen: 'Log', params: { trapId } })}
+    />
   );
 }
