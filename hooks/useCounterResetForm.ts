@@ -8,11 +8,9 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { resetTrapCounter } from '@/services/traps.service';
 import { trapsStore } from '@/stores/resourceStores';
-import { createRequiredTextSchema } from '@/utils/fieldSchemas';
+import { reasonSchema } from '@/utils/fieldSchemas';
 
-const counterResetSchema = z.object({
-  reason: createRequiredTextSchema('Enter a reason for the log.'),
-});
+const counterResetSchema = z.object({ reason: reasonSchema });
 
 export function useCounterResetForm(trapId: string) {
   // A retry after a lost response must not reset the counter a second time.

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { VisitOutboxItem } from '@/services/outbox/outboxFormat';
 import type { VisitFilter } from '@/services/visits.service';
-import { outboxStore } from '@/stores/outboxStore';
+import { isPending, outboxStore } from '@/stores/outboxStore';
 
 /** Visits that the server does not have yet, newest first, whatever their status. */
 export function useUnsentVisits({
@@ -26,13 +26,13 @@ export function useUnsentVisits({
 }
 
 /** The IDs of the traps that a pending visit covers. */
-export function useWaitingTrapIds(): ReadonlySet<string> {
+export function usePendingTrapIds(): ReadonlySet<string> {
   const visits = useUnsentVisits();
   return useMemo(
     () =>
       new Set(
         visits
-          .filter(visit => visit.status === 'pending')
+          .filter(isPending)
           .flatMap(visit => visit.request.traps.map(trap => trap.trapId))
       ),
     [visits]

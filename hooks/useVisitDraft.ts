@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { usePreferences } from '@/hooks/usePreferences';
 import { useTrapOptions } from '@/hooks/useTrapOptions';
-import { useUnsentVisits, useWaitingTrapIds } from '@/hooks/useUnsentVisits';
+import { useUnsentVisits, usePendingTrapIds } from '@/hooks/useUnsentVisits';
 import { useVisitDrafts } from '@/hooks/useVisitDrafts';
 import type { VisitDraft } from '@/services/outbox/visitDraftFormat';
 import type { Visit } from '@/types/api';
@@ -47,7 +47,7 @@ export function useVisitDraft(params: VisitFormParams) {
   const customerOptions = useTrapOptions(customerId);
   const storedDrafts = useVisitDrafts();
   const unsentVisits = useUnsentVisits({ customerId });
-  const waitingTrapIds = useWaitingTrapIds();
+  const pendingTrapIds = usePendingTrapIds();
   const { preferences } = usePreferences();
 
   function createNewDraft(): VisitDraft {
@@ -64,7 +64,7 @@ export function useVisitDraft(params: VisitFormParams) {
     return selectDue
       ? selectDueTraps(
           draft,
-          customerOptions.filter(({ id }) => !waitingTrapIds.has(id))
+          customerOptions.filter(({ id }) => !pendingTrapIds.has(id))
         )
       : draft;
   }
@@ -111,7 +111,7 @@ export function useVisitDraft(params: VisitFormParams) {
     updateDraft,
     options,
     selectedOptions,
-    waitingTrapIds,
+    pendingTrapIds,
     isChanged: draft !== initialState.draft,
     isRestored: initialState.isRestored,
     rejectedVisit: initialState.rejectedVisit,

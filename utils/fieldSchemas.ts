@@ -83,3 +83,7 @@ export function createOptionalDecimalSchema(min: number, max: number) {
     .transform(text => (text === '' ? null : Number(text)))
     .pipe(createRangeSchema(min, max));
 }
+
+export const reasonSchema = createRequiredTextSchema(
+  'Enter a reason for the log.'
+);

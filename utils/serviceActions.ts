@@ -5,6 +5,7 @@ import type {
   ServiceNeedKind,
   Trap,
   TrapType,
+  Visit,
 } from '@/types/api';
 
 import { hasServiceNeed } from './serviceDue';
@@ -75,4 +76,8 @@ export function countActions(
   };
   for (const action of actionLists.flat()) counts[action] += 1;
   return counts;
+}
+
+export function countCatches({ traps }: Visit): number {
+  return traps.reduce((sum, trap) => sum + (trap.catchCount ?? 0), 0);
 }

@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { PendingState } from '@/components/layout';
 
 import { WeeklyBarChart } from '@/components/traps/WeeklyBarChart';
 import {
   AppText,
   Card,
-  ErrorState,
   ListGroup,
   ListRow,
   ProgressBar,
   SectionLabel,
-  SkeletonList,
 } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useCustomerStatistics } from '@/hooks/useStatistics';
 import { useTraps } from '@/hooks/useTraps';
 import { spacing } from '@/theme';
 import { describeTrend, sumCounts } from '@/utils/activationTrend';
-import { describeError } from '@/utils/describeError';
 import { formatCount, formatNumber } from '@/utils/formatText';
 
 interface CustomerActivityProps {
@@ -32,15 +30,7 @@ export function CustomerActivity({ customerId }: CustomerActivityProps) {
   const { data, error, refresh } = useCustomerStatistics(customerId);
 
   if (!data) {
-    return error ? (
-      <ErrorState
-        title="Could not load activity"
-        message={describeError(error)}
-        onRetry={refresh}
-      />
-    ) : (
-      <SkeletonList rowCount={3} />
-    );
+    return <PendingState subject="activity" error={error} onRetry={refresh} />;
   }
 
   const { weeks, mostActiveTraps } = data;

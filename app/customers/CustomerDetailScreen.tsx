@@ -7,7 +7,7 @@ import { Button, IconButton, NoResultsState } from '@/components/ui';
 import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useCustomerTrapList } from '@/hooks/useCustomerTrapList';
-import { useWaitingTrapIds } from '@/hooks/useUnsentVisits';
+import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
 import type { Customer } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -33,7 +33,7 @@ export function CustomerDetailScreen({
 
 function CustomerDetail({ customer }: { customer: Customer }) {
   const links = useCustomerNavigation(customer.id);
-  const waitingTrapIds = useWaitingTrapIds();
+  const pendingTrapIds = usePendingTrapIds();
   const [segment, setSegment] = useState<CustomerSegment>('traps');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [query, setQuery] = useState('');
@@ -102,7 +102,7 @@ function CustomerDetail({ customer }: { customer: Customer }) {
           ) : (
             <TrapListItem
               item={item}
-              hasPendingVisit={waitingTrapIds.has(item.id)}
+              hasPendingVisit={pendingTrapIds.has(item.id)}
             />
           )
         }

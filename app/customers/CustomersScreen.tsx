@@ -22,7 +22,7 @@ import {
   type CustomerListItem,
 } from '@/hooks/useCustomerList';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { useWaitingTrapIds } from '@/hooks/useUnsentVisits';
+import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
 import { spacing } from '@/theme';
 import type { Customer } from '@/types/api';
 import type { TabScreenProps } from '@/types/navigation';
@@ -32,7 +32,7 @@ import { TrapListItem } from './TrapListItem';
 
 export function CustomersScreen({ navigation }: TabScreenProps<'Customers'>) {
   const requireConnection = useRequireConnection();
-  const waitingTrapIds = useWaitingTrapIds();
+  const pendingTrapIds = usePendingTrapIds();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const { items, customerCount, trapCount, status, error, refresh } =
@@ -69,7 +69,7 @@ export function CustomersScreen({ navigation }: TabScreenProps<'Customers'>) {
         return (
           <TrapListItem
             item={item}
-            hasPendingVisit={waitingTrapIds.has(item.id)}
+            hasPendingVisit={pendingTrapIds.has(item.id)}
           />
         );
     }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ShortcutRow } from '@/components/customers/ShortcutRow';
-import { Button, EmptyState, ErrorState, SkeletonList } from '@/components/ui';
+import { PendingState } from '@/components/layout';
+import { Button, EmptyState } from '@/components/ui';
 import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
 import type { useCustomerTrapList } from '@/hooks/useCustomerTrapList';
 import { spacing } from '@/theme';
-import { describeError } from '@/utils/describeError';
 
 interface TrapListFooterProps {
   customerId: string;
@@ -15,14 +15,9 @@ interface TrapListFooterProps {
 /** Ends a customer's trap list with the ways to add to it. */
 export function TrapListFooter({ customerId, list }: TrapListFooterProps) {
   const links = useCustomerNavigation(customerId);
-  if (list.status === 'loading') return <SkeletonList rowCount={3} />;
-  if (list.status === 'error') {
+  if (list.status !== 'ready') {
     return (
-      <ErrorState
-        title="Could not load traps"
-        message={describeError(list.error)}
-        onRetry={list.refresh}
-      />
+      <PendingState subject="traps" error={list.error} onRetry={list.refresh} />
     );
   }
 

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createAddressOption } from '@/components/customers/addressOption';
 
 import { LocationHint } from '@/components/map/LocationHint';
 import { MapFilters } from '@/components/map/MapFilters';
@@ -133,11 +134,7 @@ export function TrapMap({ focus, onChangeFocus }: TrapMapProps) {
           title="Show traps of"
           options={[
             { value: undefined, label: 'All customers' },
-            ...customers.map(({ id, name, addressText }) => ({
-              value: id,
-              label: name,
-              description: addressText,
-            })),
+            ...customers.map(createAddressOption),
           ]}
           selectedValue={focus.customerId}
           onSelect={customerId => onChangeFocus({ customerId })}

@@ -3,7 +3,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { StatusBanner } from '@/components/outbox/StatusBanner';
 import { useConnection } from '@/hooks/useConnection';
 import { useOutboxCounts } from '@/hooks/useOutboxCounts';
-import { formatNumber, joinParts } from '@/utils/formatText';
 
 const APPEARANCES = {
   offline: {
@@ -28,7 +27,7 @@ export function ConnectionBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const { isOnline } = useConnection();
-  const { pendingCount, notSentCount, isDelayed } = useOutboxCounts();
+  const { notSentCount, countText, isDelayed } = useOutboxCounts();
 
   const needsAttention =
     route.name !== 'Outbox' && (notSentCount > 0 || isDelayed);
@@ -39,10 +38,7 @@ export function ConnectionBanner() {
   return (
     <StatusBanner
       {...(isOnline ? onlineAppearance : APPEARANCES.offline)}
-      countText={joinParts([
-        pendingCount > 0 && `${formatNumber(pendingCount)} waiting`,
-        notSentCount > 0 && `${formatNumber(notSentCount)} not sent`,
-      ])}
+      countText={countText}
       onPress={() => navigation.navigate('Outbox')}
     />
   );

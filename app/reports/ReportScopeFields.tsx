@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { createAddressOption } from '@/components/customers/addressOption';
 
 import { SelectField } from '@/components/forms';
 import { PeriodSheet } from '@/components/log/PeriodSheet';
@@ -67,11 +68,7 @@ export function ReportScopeFields({
           title="Site"
           options={[
             { value: undefined, label: ALL_SITES_LABEL },
-            ...sites.map(({ id, name, addressText }) => ({
-              value: id,
-              label: name,
-              description: addressText,
-            })),
+            ...sites.map(createAddressOption),
           ]}
           selectedValue={site?.id}
           onSelect={onChangeSite}

@@ -16,7 +16,7 @@ import { useServiceDue } from '@/hooks/useServiceDue';
 import { useSession } from '@/hooks/useSession';
 import { useSites } from '@/hooks/useSites';
 import { useTrapTypes } from '@/hooks/useTrapTypes';
-import { useWaitingTrapIds } from '@/hooks/useUnsentVisits';
+import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
 import { useVisitDrafts } from '@/hooks/useVisitDrafts';
 import type { ServiceNeed, Trap } from '@/types/api';
 import { formatCount } from '@/utils/formatText';
@@ -34,7 +34,7 @@ export function ServiceDueList() {
   const { sitesById } = useSites();
   const { trapTypesById } = useTrapTypes();
   const drafts = useVisitDrafts();
-  const waitingTrapIds = useWaitingTrapIds();
+  const pendingTrapIds = usePendingTrapIds();
   const [expandedCustomerIds, setExpandedCustomerIds] = useState<string[]>([]);
   const rows = useMemo(
     () => createServiceDueRows(dueTraps, expandedCustomerIds),
@@ -78,7 +78,7 @@ export function ServiceDueList() {
               need={row.mostUrgentNeed}
               trapType={trapTypesById.get(row.trap.typeId)}
               siteName={sitesById.get(row.trap.siteId ?? '')?.name}
-              isWaiting={waitingTrapIds.has(row.id)}
+              hasPendingVisit={pendingTrapIds.has(row.id)}
               now={now}
               onPress={openTrap}
             />

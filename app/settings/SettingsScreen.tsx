@@ -11,7 +11,6 @@ import { useDeliveryCoverage } from '@/hooks/useDeliveryCoverage';
 import { useOutboxCounts } from '@/hooks/useOutboxCounts';
 import { useSession } from '@/hooks/useSession';
 import type { TabScreenProps } from '@/types/navigation';
-import { joinParts } from '@/utils/formatText';
 
 import { AppearanceRow } from './AppearanceRow';
 import { CompanySettings } from './CompanySettings';
@@ -26,12 +25,8 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { user, company } = useSession();
   const { synchronizeNow } = useConnection();
   const { pushProblem } = useDeliveryCoverage();
-  const { pendingCount, notSentCount } = useOutboxCounts();
+  const { countText: outboxText } = useOutboxCounts();
   const { confirmSignOut, confirmDeletion, isDeleting } = useAccountActions();
-  const outboxText = joinParts([
-    pendingCount > 0 && `${pendingCount} waiting`,
-    notSentCount > 0 && `${notSentCount} not sent`,
-  ]);
 
   return (
     <Screen header={<PageHeader title="Settings" subtitle={company.name} />}>

@@ -5,6 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import { createAddressOption } from '@/components/customers/addressOption';
 
 import { SelectField } from '@/components/forms';
 import { OptionSheet } from '@/components/modals';
@@ -34,12 +35,7 @@ export function CustomerField({
   const { customers, customersById } = useCustomers();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = useMemo(
-    () =>
-      customers.map(({ id, name, addressText }) => ({
-        value: id,
-        label: name,
-        description: addressText,
-      })),
+    () => customers.map(createAddressOption),
     [customers]
   );
 
@@ -89,14 +85,7 @@ export function SiteField<Values extends FieldValues, Output>({
       {isSheetOpen && (
         <OptionSheet<string | null>
           title="Site"
-          options={[
-            ...sites.map(({ id, name, addressText }) => ({
-              value: id,
-              label: name,
-              description: addressText,
-            })),
-            NO_SITE_OPTION,
-          ]}
+          options={[...sites.map(createAddressOption), NO_SITE_OPTION]}
           selectedValue={field.value}
           onSelect={field.onChange}
           onClose={() => setIsSheetOpen(false)}

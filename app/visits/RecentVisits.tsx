@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { PendingState } from '@/components/layout';
 
-import { Button, ErrorState, ListGroup, SkeletonList } from '@/components/ui';
+import { Button, ListGroup } from '@/components/ui';
 import { NoVisitsState } from '@/components/visits/NoVisitsState';
 import { VisitRow } from '@/components/visits/VisitRow';
 import { useNow } from '@/hooks/useNow';
 import { useOpenVisit } from '@/hooks/useOpenVisit';
 import { useVisitHistory } from '@/hooks/useVisitHistory';
 import { spacing } from '@/theme';
-import { describeError } from '@/utils/describeError';
 
 interface RecentVisitsProps {
   customerId: string;
@@ -23,14 +23,10 @@ export function RecentVisits({ customerId }: RecentVisitsProps) {
   const { visits, status, error, refresh } = useVisitHistory(customerId);
 
   if (visits.length === 0) {
-    if (status === 'loading') return <SkeletonList rowCount={3} />;
-    if (status === 'ready') return <NoVisitsState />;
-    return (
-      <ErrorState
-        title="Could not load visits"
-        message={describeError(error)}
-        onRetry={refresh}
-      />
+    return status === 'ready' ? (
+      <NoVisitsState />
+    ) : (
+      <PendingState subject="visits" error={error} onRetry={refresh} />
     );
   }
   return (

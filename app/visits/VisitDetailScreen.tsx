@@ -19,9 +19,8 @@ import { useTraps } from '@/hooks/useTraps';
 import { useVisitDetail } from '@/hooks/useVisitDetail';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
-import { createRequiredTextSchema } from '@/utils/fieldSchemas';
+import { reasonSchema } from '@/utils/fieldSchemas';
 
-const reasonSchema = createRequiredTextSchema('Enter a reason for the log.');
 const reasonPresets = ['Wrong customer', 'Wrong traps', 'Duplicate'].map(
   text => ({ label: text, text })
 );

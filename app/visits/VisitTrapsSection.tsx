@@ -41,7 +41,7 @@ function getPreviewOptions(
 }
 
 export function VisitTrapsSection({
-  state: { draft, updateDraft, options, selectedOptions, waitingTrapIds },
+  state: { draft, updateDraft, options, selectedOptions, pendingTrapIds },
   error,
   trapRejections,
 }: VisitTrapsSectionProps) {
@@ -72,7 +72,7 @@ export function VisitTrapsSection({
 
   function renderBulkButtons(targets: readonly TrapOption[]) {
     const dueOptions = targets.filter(
-      option => isOptionDue(option) && !waitingTrapIds.has(option.id)
+      option => isOptionDue(option) && !pendingTrapIds.has(option.id)
     );
     return (
       <BulkSelectButtons
@@ -93,7 +93,7 @@ export function VisitTrapsSection({
       draftTrap={draft.traps[option.id]}
       sharedActions={draft.sharedActions}
       isSiteShown={isSiteShown}
-      isWaiting={waitingTrapIds.has(option.id)}
+      hasPendingVisit={pendingTrapIds.has(option.id)}
       rejection={trapRejections?.[option.id]}
       onSelect={selectOptions}
       onAdjust={adjustOption}

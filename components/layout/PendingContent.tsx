@@ -3,30 +3,37 @@ import { describeError } from '@/utils/describeError';
 
 import { ScrollContent } from './ScrollContent';
 
-interface PendingContentProps {
+interface PendingStateProps {
   /** What is loading, to complete "Could not load …". */
   subject: string;
   error: unknown;
   onRetry: () => void;
+  skeletonRowCount?: number;
 }
 
-/** Fills a screen that has no data yet: a skeleton, or the cause and Retry. */
-export function PendingContent({
+/** Stands in for a section that has no data yet: a skeleton, or the cause and Retry. */
+export function PendingState({
   subject,
   error,
   onRetry,
-}: PendingContentProps) {
+  skeletonRowCount = 3,
+}: PendingStateProps) {
+  return error ? (
+    <ErrorState
+      title={`Could not load ${subject}`}
+      message={describeError(error)}
+      onRetry={onRetry}
+    />
+  ) : (
+    <SkeletonList rowCount={skeletonRowCount} />
+  );
+}
+
+/** A `PendingState` that fills the screen. */
+export function PendingContent(props: PendingStateProps) {
   return (
     <ScrollContent>
-      {error ? (
-        <ErrorState
-          title={`Could not load ${subject}`}
-          message={describeError(error)}
-          onRetry={onRetry}
-        />
-      ) : (
-        <SkeletonList />
-      )}
+      <PendingState skeletonRowCount={5} {...props} />
     </ScrollContent>
   );
 }

@@ -1,11 +1,7 @@
 import { describeAction } from '@/components/visits/visitWording';
-import type {
-  Customer,
-  ServiceActionKind,
-  Visit,
-  VisitTrap,
-} from '@/types/api';
+import type { Customer, Visit, VisitTrap } from '@/types/api';
 import { markup, type Html, type HtmlValue } from '@/utils/html';
+import { countActions, countCatches } from '@/utils/serviceActions';
 
 import {
   formatPrintedTime,
@@ -75,12 +71,7 @@ export function renderVisitDocument({
   now,
 }: VisitDocumentInput): Html {
   const { traps, note } = visit;
-  const catchCount = traps.reduce(
-    (sum, trap) => sum + (trap.catchCount ?? 0),
-    0
-  );
-  const countTraps = (action: ServiceActionKind) =>
-    traps.filter(trap => trap.actions.includes(action)).length;
+  const actionCounts = countActions(traps.map(trap => trap.actions));
 
   return renderDocument({
     companyName,
@@ -98,10 +89,10 @@ export function renderVisitDocument({
       traps.length > 0 &&
         renderFigures([
           { label: 'Traps', count: traps.length },
-          { label: 'Inspected', count: countTraps('inspection') },
-          { label: 'Emptied', count: countTraps('emptied') },
-          { label: 'Catches', count: catchCount },
-          { label: 'Bait changes', count: countTraps('bait_changed') },
+          { label: 'Inspected', count: actionCounts.inspection },
+          { label: 'Emptied', count: actionCounts.emptied },
+          { label: 'Catches', count: countCatches(visit) },
+          { label: 'Bait changes', count: actionCounts.bait_changed },
         ]),
       note &&
         markup`<section><h2>Technician’s note</h2><p class="box user-text">${note}</p></section>`,

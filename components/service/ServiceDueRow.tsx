@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
-import { Badge, BadgeRow, ListRow } from '@/components/ui';
+import { BadgeList, ListRow } from '@/components/ui';
 import type { ServiceNeed, Trap, TrapType } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 
 import { describeServiceNeed } from './describeServiceStatus';
 import { getServiceNeedTone, serviceNeedAppearance } from './serviceAppearance';
-import { getServiceBadge, WAITING_VISIT_BADGE } from './serviceBadges';
+import { getServiceBadge, PENDING_VISIT_BADGE } from './serviceBadges';
 
 interface ServiceDueRowProps {
   trap: Trap;
@@ -14,7 +14,7 @@ interface ServiceDueRowProps {
   trapType: TrapType | undefined;
   siteName: string | undefined;
   /** A visit that covers the trap is in the outbox. */
-  isWaiting: boolean;
+  hasPendingVisit: boolean;
   now: Date;
   onPress: (trap: Trap, need: ServiceNeed) => void;
 }
@@ -24,7 +24,7 @@ export const ServiceDueRow = memo(function ServiceDueRow({
   need,
   trapType,
   siteName,
-  isWaiting,
+  hasPendingVisit,
   now,
   onPress,
 }: ServiceDueRowProps) {
@@ -37,7 +37,7 @@ export const ServiceDueRow = memo(function ServiceDueRow({
   const badges = trap.serviceNeeds
     .filter(({ kind }) => kind !== need.kind)
     .map(otherNeed => getServiceBadge(otherNeed, trap));
-  if (isWaiting) badges.unshift(WAITING_VISIT_BADGE);
+  if (hasPendingVisit) badges.unshift(PENDING_VISIT_BADGE);
 
   return (
     <ListRow
@@ -51,13 +51,7 @@ export const ServiceDueRow = memo(function ServiceDueRow({
       )}
       onPress={() => onPress(trap, need)}
     >
-      {badges.length > 0 && (
-        <BadgeRow>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </BadgeRow>
-      )}
+      {badges.length > 0 && <BadgeList badges={badges} />}
     </ListRow>
   );
 });

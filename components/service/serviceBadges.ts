@@ -7,7 +7,7 @@ import {
   serviceNeedAppearance,
 } from './serviceAppearance';
 
-export const WAITING_VISIT_BADGE: BadgeProps = {
+export const PENDING_VISIT_BADGE: BadgeProps = {
   label: 'Visit waiting',
   tone: 'warning',
   icon: 'time-outline',

@@ -1,10 +1,4 @@
-import {
-  Avatar,
-  Badge,
-  BadgeRow,
-  ListRow,
-  type BadgeProps,
-} from '@/components/ui';
+import { Avatar, BadgeList, ListRow, type BadgeProps } from '@/components/ui';
 import type { Member, Role } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 
@@ -37,11 +31,7 @@ export function MemberRow({
       )}
       onPress={onPress}
     >
-      <BadgeRow>
-        {badges.map(badge => (
-          <Badge key={badge.label} {...badge} />
-        ))}
-      </BadgeRow>
+      <BadgeList badges={badges} />
     </ListRow>
   );
 }

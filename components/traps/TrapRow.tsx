@@ -1,7 +1,10 @@
 import { memo } from 'react';
 
 import { PinBadge } from '@/components/map/PinBadge';
-import { getServiceBadges } from '@/components/service/serviceBadges';
+import {
+  getServiceBadges,
+  PENDING_VISIT_BADGE,
+} from '@/components/service/serviceBadges';
 import { BadgeList, ListRow, type BadgeProps } from '@/components/ui';
 import type { Trap } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
@@ -26,9 +29,7 @@ function getBadges(trap: Trap, hasPendingVisit: boolean): BadgeProps[] {
   if (isAwaitingSignal(trap)) {
     badges.push({ label: 'Awaiting signal', tone: 'muted' });
   }
-  if (hasPendingVisit) {
-    badges.push({ label: 'Visit waiting', tone: 'warning', icon: 'time' });
-  }
+  if (hasPendingVisit) badges.push(PENDING_VISIT_BADGE);
   return badges;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   getServiceBadge,
-  WAITING_VISIT_BADGE,
+  PENDING_VISIT_BADGE,
 } from '@/components/service/serviceBadges';
 import {
   AppText,
@@ -29,7 +29,7 @@ interface TrapOptionRowProps {
   sharedActions: readonly ServiceActionKind[];
   isSiteShown: boolean;
   /** A visit that covers the trap is already in the outbox. */
-  isWaiting: boolean;
+  hasPendingVisit: boolean;
   /** Why the server refused this trap. */
   rejection?: string;
   onSelect: (options: TrapOption[], isSelected: boolean) => void;
@@ -65,7 +65,7 @@ export const TrapOptionRow = memo(function TrapOptionRow({
   draftTrap,
   sharedActions,
   isSiteShown,
-  isWaiting,
+  hasPendingVisit,
   rejection,
   onSelect,
   onAdjust,
@@ -73,8 +73,8 @@ export const TrapOptionRow = memo(function TrapOptionRow({
   const { label, trap } = option;
   const isSelected = draftTrap?.isSelected ?? false;
   const need = trap?.serviceNeeds[0];
-  const badge = isWaiting
-    ? WAITING_VISIT_BADGE
+  const badge = hasPendingVisit
+    ? PENDING_VISIT_BADGE
     : need && getServiceBadge(need, trap);
   const description = describeTrapOption(option, isSiteShown);
   const error =

@@ -10,6 +10,7 @@ import {
   formatDateTime,
   formatDayHeading,
 } from '@/utils/formatTime';
+import { countCatches } from '@/utils/serviceActions';
 
 import { describeWork } from './visitWording';
 
@@ -18,8 +19,8 @@ interface VisitSummaryCardProps {
   now: Date;
 }
 
-function describeCatches({ traps }: Visit): string | false {
-  const count = traps.reduce((sum, trap) => sum + (trap.catchCount ?? 0), 0);
+function describeCatches(visit: Visit): string | false {
+  const count = countCatches(visit);
   return count > 0 && formatCount(count, 'catch', 'catches');
 }
 

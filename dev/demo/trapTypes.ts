@@ -1,4 +1,5 @@
 import type { CreateTrapTypeRequest } from '@/types/api';
+import { XIGNAL_MAPPING } from '@/utils/uplinkMappingSchema';
 
 export interface DemoTrapType {
   name: string;
@@ -84,9 +85,5 @@ export const XIGNAL_TRAP_TYPE: CreateTrapTypeRequest = {
   requiresEmptying: true,
   consumables: [{ kind: 'bait', intervalDays: 42 }, { kind: 'battery' }],
   signalTimeoutMin: 49 * 60,
-  uplinkMapping: {
-    stateField: 'trapState',
-    triggeredValues: ['trapped'],
-    armedValues: ['normal'],
-  },
+  uplinkMapping: XIGNAL_MAPPING,
 };
