@@ -11,7 +11,6 @@ export interface DatePickerProps {
   title: string;
   mode: 'date' | 'datetime';
   initialValue: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
@@ -21,7 +20,6 @@ function IosDatePicker({
   title,
   mode,
   initialValue,
-  minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
@@ -40,7 +38,6 @@ function IosDatePicker({
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={value}
-        minimumDate={minimumDate}
         maximumDate={maximumDate}
         onValueChange={(_, date) => setValue(date)}
         accentColor={palette.primary}
@@ -62,7 +59,6 @@ function AndroidDatePicker(props: DatePickerProps) {
 const AndroidDialogs = memo(function AndroidDialogs({
   mode,
   initialValue,
-  minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
@@ -86,7 +82,6 @@ const AndroidDialogs = memo(function AndroidDialogs({
       key="date"
       mode="date"
       value={initialValue}
-      minimumDate={minimumDate}
       maximumDate={maximumDate}
       onValueChange={(_, date) =>
         mode === 'date' ? onConfirm(date) : setPickedDay(date)

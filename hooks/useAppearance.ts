@@ -1,10 +1,11 @@
 import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
 
-import { useAppearanceStore } from '@/stores/appearanceStore';
+import { appearanceStore } from '@/stores/appearanceStore';
 import type { ColorScheme } from '@/theme';
 
 export function useAppearance() {
-  const { preference, setPreference } = useAppearanceStore();
+  const { preference, setPreference } = useStore(appearanceStore);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme: ColorScheme =
     preference === 'system' ? systemScheme : preference;

@@ -2,8 +2,12 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { VisitOutboxItem } from '@/services/outbox/outboxFormat';
-import type { VisitFilter } from '@/services/visits.service';
 import { isPending, outboxStore } from '@/stores/outboxStore';
+
+interface VisitFilter {
+  customerId?: string;
+  trapId?: string;
+}
 
 /** Visits that the server does not have yet, newest first, whatever their status. */
 export function useUnsentVisits({

@@ -1,11 +1,19 @@
+import { useCallback } from 'react';
+
+import { useRecord } from '@/hooks/useResource';
+import { useServerQuery } from '@/hooks/useServerQuery';
 import { useSession } from '@/hooks/useSession';
-import { useVisit } from '@/hooks/useVisits';
-import { voidVisit } from '@/services/visits.service';
+import { fetchVisit, voidVisit } from '@/services/visits.service';
 import { trapsStore, visitsStore } from '@/stores/resourceStores';
 
 export function useVisitDetail(visitId: string) {
   const { user, isOwner } = useSession();
-  const { visit, error, refresh } = useVisit(visitId);
+  const recentVisit = useRecord(visitsStore, visitId);
+  const { data, error, refresh } = useServerQuery(
+    useCallback(() => fetchVisit(visitId), [visitId]),
+    { resources: ['visits'], recordId: visitId }
+  );
+  const visit = recentVisit ?? data;
 
   async function markVoid(reason: string): Promise<void> {
     visitsStore.putRecords([await voidVisit(visitId, reason)]);

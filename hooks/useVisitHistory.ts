@@ -35,7 +35,7 @@ export function useVisitHistory(customerId: string) {
   const { name: userName } = useSession().user;
   const drafts = useVisitDrafts();
   const unsentVisits = useUnsentVisits({ customerId });
-  const { items: storedVisits, ...list } = useVisits({ customerId });
+  const { items: storedVisits, ...list } = useVisits(customerId);
 
   const visits = useMemo((): VisitSummary[] => {
     const storedIds = new Set(storedVisits.map(visit => visit.clientId));

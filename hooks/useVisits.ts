@@ -2,14 +2,8 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
-import { useRecord } from '@/hooks/useResource';
-import { useServerQuery } from '@/hooks/useServerQuery';
 import type { PageQuery } from '@/services/pagination';
-import {
-  fetchVisit,
-  fetchVisitPage,
-  type VisitFilter,
-} from '@/services/visits.service';
+import { fetchVisitPage } from '@/services/visits.service';
 import { visitsStore } from '@/stores/resourceStores';
 import type { Visit } from '@/types/api';
 
@@ -32,24 +26,16 @@ function addMissingVisits(
   );
 }
 
-/** The visits that the server has stored, newest first. */
-export function useVisits({
-  customerId,
-  trapId,
-}: VisitFilter): PagedList<Visit> {
+/** A customer's visits that the server has stored, newest first. */
+export function useVisits(customerId: string): PagedList<Visit> {
   const recentVisits = useStore(visitsStore, state => state.items);
   const cachedItems = useMemo(
-    () =>
-      recentVisits.filter(
-        visit =>
-          (!customerId || visit.customerId === customerId) &&
-          (!trapId || visit.trapIds.includes(trapId))
-      ),
-    [recentVisits, customerId, trapId]
+    () => recentVisits.filter(visit => visit.customerId === customerId),
+    [recentVisits, customerId]
   );
   const fetchPage = useCallback(
-    (query: PageQuery) => fetchVisitPage({ ...query, customerId, trapId }),
-    [customerId, trapId]
+    (query: PageQuery) => fetchVisitPage({ ...query, customerId }),
+    [customerId]
   );
   const list = usePagedList(fetchPage, { resources: ['visits'], cachedItems });
   const items = useMemo(
@@ -57,18 +43,4 @@ export function useVisits({
     [list.items, cachedItems, list.hasMore]
   );
   return { ...list, items };
-}
-
-export function useVisit(id: string) {
-  const recentVisit = useRecord(visitsStore, id);
-  const fetchData = useCallback(() => fetchVisit(id), [id]);
-  const { data, status, ...query } = useServerQuery(fetchData, {
-    resources: ['visits'],
-    recordId: id,
-  });
-  return {
-    ...query,
-    visit: recentVisit ?? data,
-    status: recentVisit ? 'ready' : status,
-  };
 }

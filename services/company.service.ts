@@ -1,6 +1,6 @@
 import { sendRequest } from '@/services/httpClient';
-import { hasRecordId } from '@/services/httpErrors';
 import type { Company, UpdateCompanyRequest } from '@/types/api';
+import { hasRecordId } from '@/utils/json';
 
 export function fetchCompany(): Promise<Company> {
   return sendRequest('GET', '/company', { isExpectedBody: hasRecordId });

@@ -4,10 +4,10 @@ import { getAppConfig } from '@/config/appConfig';
 import {
   createResponseError,
   createTransportError,
-  isJsonObject,
 } from '@/services/httpErrors';
 import { ApiError, isConnectionError } from '@/types/errors';
 import { createEventChannel } from '@/utils/eventChannel';
+import { isJsonObject } from '@/utils/json';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 

@@ -2,14 +2,7 @@ import { isAxiosError, isCancel, type AxiosResponse } from 'axios';
 
 import type { ErrorBody } from '@/types/api';
 import { ApiError } from '@/types/errors';
-
-export function isJsonObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-export function hasRecordId(value: unknown): boolean {
-  return isJsonObject(value) && typeof value.id === 'string';
-}
+import { isJsonObject } from '@/utils/json';
 
 function isErrorBody(value: unknown): value is ErrorBody {
   return (

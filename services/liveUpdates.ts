@@ -1,8 +1,7 @@
 import { getAppConfig } from '@/config/appConfig';
-import { isJsonObject } from '@/services/httpErrors';
 import type { LiveMessage, LiveResource } from '@/types/api';
 import { createBackoffTimer } from '@/utils/backoffTimer';
-import { parseJson } from '@/utils/json';
+import { isJsonObject, parseJson } from '@/utils/json';
 
 export const PING_INTERVAL_MS = 20_000;
 export const REPLY_TIMEOUT_MS = 10_000;

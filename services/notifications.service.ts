@@ -1,7 +1,7 @@
 import { sendRequest } from '@/services/httpClient';
-import { isJsonObject } from '@/services/httpErrors';
 import { fetchAllPages, type ListQuery } from '@/services/pagination';
 import type { Notification } from '@/types/api';
+import { isJsonObject } from '@/utils/json';
 
 export function listOpenNotifications(
   query?: ListQuery

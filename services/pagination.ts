@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@/config/limits';
 import { sendRequest } from '@/services/httpClient';
-import { isJsonObject } from '@/services/httpErrors';
 import type { Page } from '@/types/api';
+import { isJsonObject } from '@/utils/json';
 
 export interface PageQuery {
   cursor?: string;

@@ -1,5 +1,4 @@
 import { sendRequest } from '@/services/httpClient';
-import { hasRecordId } from '@/services/httpErrors';
 import type {
   PushTokenRequest,
   SetPasswordRequest,
@@ -7,6 +6,7 @@ import type {
   UpdateUserRequest,
   User,
 } from '@/types/api';
+import { hasRecordId } from '@/utils/json';
 
 export function fetchCurrentUser(): Promise<User> {
   return sendRequest('GET', '/me', { isExpectedBody: hasRecordId });

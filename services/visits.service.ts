@@ -1,19 +1,14 @@
 import { sendRequest } from '@/services/httpClient';
-import { isJsonObject } from '@/services/httpErrors';
 import {
   fetchAllPages,
   fetchPage,
   type PageQuery,
 } from '@/services/pagination';
 import type { CreateVisitRequest, Page, Visit } from '@/types/api';
-
-export interface VisitFilter {
-  customerId?: string;
-  trapId?: string;
-}
+import { isJsonObject } from '@/utils/json';
 
 export function fetchVisitPage(
-  query: VisitFilter & PageQuery
+  query: PageQuery & { customerId?: string }
 ): Promise<Page<Visit>> {
   return fetchPage('/visits', query);
 }

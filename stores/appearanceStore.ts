@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from '@/theme';
@@ -12,7 +12,7 @@ interface AppearanceState {
 }
 
 /** Belongs to the phone and not to a user, so it also applies to the sign-in screen. */
-export const useAppearanceStore = create<AppearanceState>()(
+export const appearanceStore = createStore<AppearanceState>()(
   persist(
     set => ({
       preference: 'system',

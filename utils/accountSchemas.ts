@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/config/limits';
+import {
+  MAX_COMPANY_TIMEOUT_MIN,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  MIN_SIGNAL_TIMEOUT_MIN,
+} from '@/config/limits';
+import { createOptionalIntegerSchema } from '@/utils/fieldSchemas';
 
 import { countCharacters, createRequiredTextSchema } from './fieldSchemas';
 
@@ -21,3 +27,8 @@ export const newPasswordSchema = z
     password => countCharacters(password) <= MAX_PASSWORD_LENGTH,
     `Use at most ${MAX_PASSWORD_LENGTH} characters.`
   );
+
+export const companyTimeoutSchema = createOptionalIntegerSchema(
+  MIN_SIGNAL_TIMEOUT_MIN,
+  MAX_COMPANY_TIMEOUT_MIN
+).pipe(z.number('Enter a number of minutes.'));

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { joinParts } from '@/utils/formatText';
 
 import { formatCount } from './formatText';
 
@@ -66,4 +67,14 @@ export function formatRecentTime(instant: Instant, now: Date): string {
   return differenceInMinutes(now, instant) < MINUTES_PER_HOUR
     ? formatTimeAgo(instant, now)
     : formatDateTime(instant, now);
+}
+
+/** "45 min", "1 hour", "1 hour 30 min". */
+export function formatTimeout(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  return joinParts(
+    [hours > 0 && formatCount(hours, 'hour'), minutes > 0 && `${minutes} min`],
+    ' '
+  );
 }

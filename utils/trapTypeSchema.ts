@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_ACTIVATION_CAPACITY, MAX_INTERVAL_DAYS } from '@/config/limits';
+import {
+  MAX_ACTIVATION_CAPACITY,
+  MAX_INTERVAL_DAYS,
+  MAX_TYPE_TIMEOUT_MIN,
+  MIN_SIGNAL_TIMEOUT_MIN,
+} from '@/config/limits';
 import type {
   ConsumableKind,
   CreateTrapTypeRequest,
@@ -15,14 +20,11 @@ import {
 
 export const CONSUMABLE_KINDS: ConsumableKind[] = ['bait', 'battery', 'gas'];
 
-const MIN_TIMEOUT_MINUTES = 15;
-const MAX_TIMEOUT_MINUTES = 7 * 24 * 60;
-
 const intervalSchema = createOptionalIntegerSchema(1, MAX_INTERVAL_DAYS);
 
 export const typeTimeoutSchema = createOptionalIntegerSchema(
-  MIN_TIMEOUT_MINUTES,
-  MAX_TIMEOUT_MINUTES
+  MIN_SIGNAL_TIMEOUT_MIN,
+  MAX_TYPE_TIMEOUT_MIN
 );
 
 // The fields of a consumable that is switched off are hidden, so they are not checked.

@@ -2,11 +2,9 @@ import { FieldSheet } from '@/components/settings/FieldSheet';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { AppText } from '@/components/ui';
 import { useProfile } from '@/hooks/useProfile';
-import {
-  formatTimeout,
-  signalTimeoutSchema,
-} from '@/utils/companySignalTimeout';
+import { companyTimeoutSchema } from '@/utils/accountSchemas';
 import { joinParts } from '@/utils/formatText';
+import { formatTimeout } from '@/utils/formatTime';
 
 import { EditableRow } from './EditableRow';
 
@@ -39,7 +37,7 @@ export function SignalTimeoutSettings() {
             label="Minutes without a report"
             hint="From 15 to 1,440. Allow for a missed report or two."
             initialText={String(company.signalTimeoutMin)}
-            schema={signalTimeoutSchema}
+            schema={companyTimeoutSchema}
             inputProps={{
               inputMode: 'numeric',
               selectTextOnFocus: true,

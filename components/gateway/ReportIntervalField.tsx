@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { FieldFrame } from '@/components/forms';
 import { Chip, ChipRow } from '@/components/ui';
 import type { UplinkMappingControl } from '@/hooks/useUplinkMappingForm';
-import { formatTimeout } from '@/utils/companySignalTimeout';
+import { formatTimeout } from '@/utils/formatTime';
 import {
   getSignalTimeoutMin,
   REPORT_INTERVALS_MIN,

@@ -8,33 +8,29 @@ import type { TrapState } from '@/types/api';
 
 interface PinBadgeProps {
   state: TrapState;
-  size?: number;
 }
 
+const PIN_SIZE = 36;
+
 /** A trap's map pin, for lists. */
-export function PinBadge({ state, size = 36 }: PinBadgeProps) {
+export function PinBadge({ state }: PinBadgeProps) {
   const palette = usePalette();
   const { tone, icon } = trapStateAppearance[state];
 
   return (
     <View
       testID={`pin-${state}`}
-      style={[
-        styles.pin,
-        {
-          width: size,
-          height: size,
-          backgroundColor: palette.tones[tone].solid,
-        },
-      ]}
+      style={[styles.pin, { backgroundColor: palette.tones[tone].solid }]}
     >
-      <Icon name={icon} size={size / 2} style={styles.glyph} />
+      <Icon name={icon} size={PIN_SIZE / 2} style={styles.glyph} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pin: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { FormTextField } from '@/components/forms';
 import { AppText, Chip, ChipRow } from '@/components/ui';
 import type { TrapTypeControl } from '@/hooks/useTrapTypeForm';
-import { formatTimeout } from '@/utils/companySignalTimeout';
+import { formatTimeout } from '@/utils/formatTime';
 import { typeTimeoutSchema } from '@/utils/trapTypeSchema';
 
 interface SignalTimeoutFieldProps {

@@ -1,7 +1,7 @@
 import { Badge, BadgeRow, ListRow } from '@/components/ui';
 import type { TrapType } from '@/types/api';
-import { formatTimeout } from '@/utils/companySignalTimeout';
 import { formatCount, joinParts } from '@/utils/formatText';
+import { formatTimeout } from '@/utils/formatTime';
 
 import { describeConsumables } from './describeConsumables';
 import { trapTypeIcons } from './trapTypeIcons';

@@ -17,7 +17,6 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,7 +28,6 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
-  disabled,
   style,
 }: ChipProps) {
   const styles = useStyles();
@@ -42,7 +40,6 @@ export function Chip({
       role={role}
       accessibilityLabel={accessibilityLabel}
       aria-checked={isCheckable ? isSelected : undefined}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, style]}
     >

@@ -17,7 +17,6 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: 'plain' | 'primary' | 'secondary' | 'floating';
   isLoading?: boolean;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,7 +26,6 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isLoading = false,
-  disabled,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
@@ -38,7 +36,7 @@ export function IconButton({
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      disabled={isLoading}
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >

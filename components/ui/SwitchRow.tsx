@@ -8,7 +8,6 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the control, because a switch alone is too small for gloves. */
@@ -18,7 +17,6 @@ export function SwitchRow({
   icon,
   value,
   onChange,
-  disabled,
 }: SwitchRowProps) {
   return (
     <ListRow
@@ -29,7 +27,6 @@ export function SwitchRow({
       subtitleLineCount={4}
       icon={icon}
       isChecked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={<SwitchMark isOn={value} />}
     />

@@ -12,7 +12,6 @@ export function BrowserDatePicker({
   title,
   mode,
   initialValue,
-  minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
@@ -37,7 +36,6 @@ export function BrowserDatePicker({
         aria-label={title}
         type={mode === 'date' ? 'date' : 'datetime-local'}
         value={text}
-        min={minimumDate && format(minimumDate, pattern)}
         max={maximumDate && format(maximumDate, pattern)}
         onChange={event => setText(event.target.value)}
         style={{

@@ -12,6 +12,7 @@ import {
   CLUSTER_STATES,
   formatClusterCount,
 } from '@/utils/map/clusterAppearance';
+import { runMain } from './runMain';
 
 interface MarkerDrawing {
   name: string;
@@ -132,16 +133,14 @@ async function generateMarkers(): Promise<void> {
     await page.setContent(await createPageHtml());
     const suffix = scale === 1 ? '' : `@${scale}x`;
     for (const { name } of drawings) {
-      await page
-        .locator(`#${name}`)
-        .screenshot({
-          path: `${OUTPUT_DIRECTORY}/${name}${suffix}.png`,
-          omitBackground: true,
-        });
+      await page.locator(`#${name}`).screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}${suffix}.png`,
+        omitBackground: true,
+      });
     }
   }
   await browser.close();
   await writeImageModule();
 }
 
-void generateMarkers();
+runMain(generateMarkers);

@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { isJsonObject } from '@/services/httpErrors';
 import {
   CACHE_KEY_PREFIX,
   removeKeysByPrefix,
 } from '@/services/storage/storageKeys';
 import { groupBy, hasSameItems } from '@/utils/collections';
-import { parseJson } from '@/utils/json';
+import { isJsonObject, parseJson } from '@/utils/json';
 import { createTaskQueue } from '@/utils/taskQueue';
 
 /** Increment when a cached API type changes: older chunks are then discarded. */

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import type { SecureStorage } from '@/adapters/secureStorage';
-import { hasRecordId } from '@/services/httpErrors';
 import type { Company, Session, User } from '@/types/api';
 import { StorageError } from '@/types/errors';
-import { parseJson } from '@/utils/json';
+import { hasRecordId, parseJson } from '@/utils/json';
 
 // The profile is stored with the token, so that an offline start does not depend on the cache.
 const SESSION_KEY = 'trapward.session';
