@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpBackend } from '../support/backend';
 import { expectLogRow } from '../support/logSteps';
-import { findMarker, getMarker, openMapTab } from '../support/mapMarkers';
+import { findMarker, getMarker } from '../support/mapMarkers';
 import { renderApp } from '../support/renderApp';
 import {
   openTrap,
@@ -29,7 +29,7 @@ it('shows a dragged pin at its new point, and logs the old and new coordinates',
   await screen.findByRole('button', { name: 'Trap actions' });
   await pressButton('Back');
   await pressButton('Back');
-  await openMapTab();
+  await openTab('Map');
   await waitFor(() =>
     expect(getMarker('T-01').props.coordinate).toEqual(coordinate)
   );

@@ -3,8 +3,9 @@ import * as Notifications from 'expo-notifications';
 
 import { waitForPushTokens } from '../support/accountSteps';
 import { setUpBackend } from '../support/backend';
-import { expectPinState, openMapTab } from '../support/mapMarkers';
+import { expectPinState } from '../support/mapMarkers';
 import { renderApp } from '../support/renderApp';
+import { signUpWithTrap } from '../support/trapSteps';
 import { openTab, pressButton } from '../support/userActions';
 
 const PUSH_DEADLINE_MS = 30_000;
@@ -12,13 +13,11 @@ const PUSH_DEADLINE_MS = 30_000;
 const backend = setUpBackend();
 
 it('counts an activation, turns the pin to activated, lists an alert and pushes it', async () => {
-  const account = await backend.signUp();
-  const customer = await account.createCustomer();
-  const trap = await account.createTrap({ customerId: customer.id });
+  const { account, trap } = await signUpWithTrap(backend);
   expect(trap.counter).toBe(0);
   await renderApp(backend, { account });
   await waitForPushTokens(account, ['device-push-token']);
-  await openMapTab();
+  await openTab('Map');
   await expectPinState('T-01', 'ok');
 
   await account.postEvent({ hardwareId: trap.hardwareId });

@@ -6,6 +6,7 @@ import { formatClockTime } from '@/utils/formatTime';
 import { setUpBackend } from '../support/backend';
 import { activateNewTrap } from '../support/offlineSteps';
 import { renderApp } from '../support/renderApp';
+import { openCustomer } from '../support/trapSteps';
 import { openTab, pressButton } from '../support/userActions';
 
 const backend = setUpBackend();
@@ -29,8 +30,7 @@ it('removes a confirmed alert, makes its trap ok, and logs who confirmed and whe
     exact: false,
   });
 
-  await openTab('Customers');
-  await pressButton(/^Harbour Bakery/);
+  await openCustomer();
   expect(
     await screen.findByRole('button', { name: /^T-01.*\bOK\b/ })
   ).toBeOnTheScreen();

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openSetting } from '../support/accountSteps';
 import { setUpBackend } from '../support/backend';
-import { expectPinState, openMapTab } from '../support/mapMarkers';
+import { expectPinState } from '../support/mapMarkers';
 import { renderApp } from '../support/renderApp';
-import { openTab, pressButton } from '../support/userActions';
+import { signUpWithCustomer } from '../support/trapSteps';
+import { openTab, pressButton, selectOption } from '../support/userActions';
 
 const backend = setUpBackend({ SIGNAL_CHECK_CRON: '* * * * * *' });
 
@@ -23,16 +24,15 @@ async function waitForNextSignalCheck() {
 }
 
 it('raises one alert for a silent trap, and restores its pin on a heartbeat', async () => {
-  const account = await backend.signUp();
-  const customer = await account.createCustomer();
+  const { account, customerId } = await signUpWithCustomer(backend);
   const { id, hardwareId } = await account.createTrap({
-    customerId: customer.id,
+    customerId,
   });
   await account.postEvent({ hardwareId, kind: 'heartbeat' });
   await renderApp(backend, { account });
   await openSetting('Notifications');
   await pressButton(/^Signal timeout/);
-  fireEvent.press(await screen.findByRole('radio', { name: '15 min' }));
+  await selectOption('15 min');
   await pressButton('Save');
   await screen.findByText('Signal timeout saved');
   await pressButton('Back');
@@ -45,7 +45,7 @@ it('raises one alert for a silent trap, and restores its pin on a heartbeat', as
     [id]
   );
 
-  await openMapTab();
+  await openTab('Map');
   await expectPinState('T-01', 'no_signal');
   await waitForNextSignalCheck();
   await waitForNextSignalCheck();
@@ -57,6 +57,6 @@ it('raises one alert for a silent trap, and restores its pin on a heartbeat', as
 
   await account.postEvent({ hardwareId, kind: 'heartbeat' });
 
-  await openMapTab();
+  await openTab('Map');
   await expectPinState('T-01', 'ok');
 });

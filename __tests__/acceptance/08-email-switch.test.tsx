@@ -3,14 +3,13 @@ import { waitFor } from '@testing-library/react-native';
 import { fetchUser, openSetting } from '../support/accountSteps';
 import { setUpBackend } from '../support/backend';
 import { renderApp } from '../support/renderApp';
+import { signUpWithTrap } from '../support/trapSteps';
 import { toggleSwitch } from '../support/userActions';
 
 const backend = setUpBackend();
 
 it('mails an activation once e-mail alerts are on, and marks it as sent', async () => {
-  const account = await backend.signUp();
-  const customer = await account.createCustomer();
-  const trap = await account.createTrap({ customerId: customer.id });
+  const { account, trap } = await signUpWithTrap(backend);
   await renderApp(backend, { account });
   await openSetting('Notifications');
   await toggleSwitch('E-mail alerts');

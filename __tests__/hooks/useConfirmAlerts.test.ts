@@ -4,8 +4,7 @@ import { renderHook } from '@testing-library/react-native';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useConfirmAlerts } from '@/hooks/useConfirmAlerts';
 import { outboxStore } from '@/stores/outboxStore';
-
-import { buildNotification } from '../support/serviceRecords';
+import { buildNotification } from '../support/records';
 
 beforeEach(async () => {
   jest.useFakeTimers();

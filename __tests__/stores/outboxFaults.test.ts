@@ -10,7 +10,7 @@ import { outboxEvents } from '@/stores/outboxSender';
 import { customersStore } from '@/stores/resourceStores';
 import { sessionStore } from '@/stores/sessionStore';
 import { synchronizeNow } from '@/stores/synchronizer';
-import type { Notification, Visit } from '@/types/api';
+import type { Visit } from '@/types/api';
 
 import { setUpBackend } from '../support/backend';
 import {
@@ -18,7 +18,8 @@ import {
   startFaultyDevice,
   type FaultyDevice,
 } from '../support/faultyDevice';
-import { buildVisitRequest } from '../support/visitRequest';
+import { activateNewTrap, listOpenAlerts } from '../support/offlineSteps';
+import { buildVisitRequest } from '../support/records';
 
 const backend = setUpBackend();
 let account: Account;
@@ -56,17 +57,14 @@ it.each(FAULT_NAMES)('stores exactly one visit after: %s', async faultName => {
 });
 
 it('reports a confirmation as its own after the first response was lost', async () => {
-  const { hardwareId } = await account.createTrap({ customerId });
-  await account.postEvent({ hardwareId });
+  await activateNewTrap(account, customerId);
   const outcomes: string[] = [];
   const unsubscribe = outboxEvents.subscribe(({ result }) =>
     outcomes.push(result.outcome)
   );
   device.injectFaults(['response lost after the commit']);
 
-  await enqueueConfirmations(
-    await account.api.listAll<Notification>('/notifications?status=open')
-  );
+  await enqueueConfirmations(await listOpenAlerts(account));
   await device.drainOutbox();
   unsubscribe();
 

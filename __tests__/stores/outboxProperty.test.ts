@@ -17,7 +17,7 @@ import {
   startFaultyDevice,
   type FaultName,
 } from '../support/faultyDevice';
-import { buildVisitRequest } from '../support/visitRequest';
+import { buildVisitRequest } from '../support/records';
 
 const backend = setUpBackend();
 

@@ -15,8 +15,7 @@ import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import type { Visit } from '@/types/api';
 import { ApiError } from '@/types/errors';
 import { createVisitDraft } from '@/utils/visitDraft';
-
-import { buildVisitRequest } from '../support/visitRequest';
+import { buildVisitRequest } from '../support/records';
 
 jest.mock('@/services/outbox/sendOutboxItem');
 

@@ -10,8 +10,7 @@ import {
 import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import { StorageError } from '@/types/errors';
 import { createVisitDraft } from '@/utils/visitDraft';
-
-import { buildVisitRequest } from '../support/visitRequest';
+import { buildVisitRequest } from '../support/records';
 
 const multiSetMock = jest.mocked(AsyncStorage.multiSet);
 const diskFullError = new Error('database or disk is full');

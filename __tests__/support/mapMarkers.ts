@@ -1,14 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 
 import { getPinImage } from '@/components/map/markerImages';
 import type { TrapState } from '@/types/api';
 
 type Marker = ReturnType<typeof screen.getByTestId>;
-
-export async function openMapTab(): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Map' }));
-}
 
 /** The react-native-maps marker of a trap, or of a cluster such as "3 traps". */
 export function getMarker(label: string): Marker {

@@ -15,6 +15,19 @@ export async function signUpWithCustomer(backend: TestBackend) {
   return { account, customerId };
 }
 
+/** A new company whose customer Harbour Bakery has the trap T-01. */
+export async function signUpWithTrap(
+  backend: TestBackend,
+  fields?: Partial<Parameters<Account['createTrap']>[0]>
+) {
+  const { account, customerId } = await signUpWithCustomer(backend);
+  return {
+    account,
+    customerId,
+    trap: await account.createTrap({ customerId, ...fields }),
+  };
+}
+
 export function createSite(account: Account, customerId: string, name: string) {
   return account.api.post<Site>('/sites', { customerId, name });
 }

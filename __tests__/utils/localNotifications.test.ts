@@ -1,6 +1,5 @@
 import { buildLocalNotifications } from '@/utils/localNotifications';
-
-import { buildNotification } from '../support/serviceRecords';
+import { buildNotification } from '../support/records';
 
 const signalLoss = buildNotification();
 

@@ -4,8 +4,7 @@ import {
   describeSupplies,
   groupDueTraps,
 } from '@/utils/serviceDue';
-
-import { buildNeed, buildTrap } from '../support/serviceRecords';
+import { buildNeed, buildTrap } from '../support/records';
 
 function buildDueTrap(
   label: string,

@@ -7,8 +7,7 @@ import {
   setTrapsSelected,
   updateTraps,
 } from '@/utils/visitDraft';
-
-import { buildNeed, buildTrapOption } from '../support/serviceRecords';
+import { buildNeed, buildTrapOption } from '../support/records';
 
 const snapTrap = buildTrapOption('T-01', ['bait', 'battery']);
 const gasTrap = buildTrapOption('G-01', ['gas']);

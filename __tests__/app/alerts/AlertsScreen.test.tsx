@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Account } from '@/dev/backend/apiAccount';
-import type { Site } from '@/types/api';
 
 import { setUpBackend } from '../../support/backend';
 import {
@@ -12,6 +11,7 @@ import {
   OFFLINE_TEXT,
 } from '../../support/offlineSteps';
 import { renderApp } from '../../support/renderApp';
+import { createSite } from '../../support/trapSteps';
 import { openTab, pressButton } from '../../support/userActions';
 
 const backend = setUpBackend({ PUSH_RELAY_URL: undefined });
@@ -43,10 +43,7 @@ it('lists alerts newest first', async () => {
 });
 
 it('names the site and the location of an alert', async () => {
-  const site = await account.api.post<Site>('/sites', {
-    customerId,
-    name: 'Mill',
-  });
+  const site = await createSite(account, customerId, 'Mill');
   const { hardwareId } = await account.createTrap({
     customerId,
     siteId: site.id,

@@ -5,7 +5,11 @@ import type { Account } from '@/dev/backend/apiAccount';
 import { setUpBackend } from '../../support/backend';
 import { fillField, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
-import { openCustomer, signUpWithCustomer } from '../../support/trapSteps';
+import {
+  openCustomer,
+  signUpWithCustomer,
+  signUpWithTrap,
+} from '../../support/trapSteps';
 
 const backend = setUpBackend();
 
@@ -56,8 +60,7 @@ it('asks before discarding unsaved input', async () => {
 });
 
 it('refuses to delete a customer that has traps', async () => {
-  const { account, customerId } = await signUpWithCustomer(backend);
-  await account.createTrap({ customerId });
+  const { account } = await signUpWithTrap(backend);
   await openEditForm(account);
 
   await pressButton('Delete customer');

@@ -4,21 +4,21 @@ import * as Clipboard from 'expo-clipboard';
 import { createApiClient } from '@/dev/backend/apiClient';
 import type { Account } from '@/dev/backend/apiAccount';
 import type { Trap } from '@/types/api';
+import { openSetting } from '../../support/accountSteps';
 
 import { setUpBackend } from '../../support/backend';
 import { renderApp } from '../../support/renderApp';
 import { openTrap, signUpWithCustomer } from '../../support/trapSteps';
-import { openTab, pressButton, selectOption } from '../../support/userActions';
+import { pressButton, selectOption } from '../../support/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const backend = setUpBackend();
 const HARDWARE_ID = '70B3D57ED0000001';
 
-async function openSettingsRow(account: Account, name: RegExp) {
+async function openSettingsRow(account: Account, name: string) {
   await renderApp(backend, { account });
-  await openTab('Settings');
-  await pressButton(name);
+  await openSetting(name);
 }
 
 async function postUplink(account: Account, trapState: string) {
@@ -32,7 +32,7 @@ async function postUplink(account: Account, trapState: string) {
 
 describe('Trap gateway', () => {
   it('copies a new key that authenticates events', async () => {
-    await openSettingsRow(await backend.signUp(), /^Trap gateway/);
+    await openSettingsRow(await backend.signUp(), 'Trap gateway');
     await pressButton('Create key');
     await pressButton('Copy gateway key');
 
@@ -53,7 +53,7 @@ describe('Trap gateway', () => {
       gateway.post('/gateway/things-stack', { uplink_message: {} })
     ).rejects.toThrow('422');
 
-    await openSettingsRow(account, /^Trap gateway/);
+    await openSettingsRow(account, 'Trap gateway');
 
     expect(await screen.findByText(/dev_eui/)).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('Unknown devices', () => {
     const { account, customerId } = await signUpWithCustomer(backend);
     const trap = await account.createTrap({ customerId, hardwareId: null });
     await account.postEvent({ hardwareId: HARDWARE_ID });
-    await openSettingsRow(account, /^Unknown devices/);
+    await openSettingsRow(account, 'Unknown devices');
     return { account, trap };
   }
 

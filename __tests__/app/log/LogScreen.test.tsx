@@ -13,20 +13,15 @@ import {
   selectLogFilter,
 } from '../../support/logSteps';
 import { renderApp } from '../../support/renderApp';
-import { createSite, signUpWithCustomer } from '../../support/trapSteps';
+import {
+  createSite,
+  signUpWithCustomer,
+  signUpWithTrap,
+} from '../../support/trapSteps';
 import { openTab, pressButton } from '../../support/userActions';
 import { toggleCheckbox } from '../../support/visitSteps';
 
 const backend = setUpBackend();
-
-async function signUpWithTrap() {
-  const { account, customerId } = await signUpWithCustomer(backend);
-  return {
-    account,
-    customerId,
-    trap: await account.createTrap({ customerId }),
-  };
-}
 
 it('says what the log will hold while it is empty', async () => {
   await renderApp(backend, { account: await backend.signUp() });
@@ -35,7 +30,7 @@ it('says what the log will hold while it is empty', async () => {
 });
 
 it('names the customer, the user and the time of an entry', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend);
   await openLog(backend, account);
   await expectLogRow(
     /^T-01 added \|.* Harbour Bakery · Alex Morgan \| \d\d:\d\d$/
@@ -43,7 +38,7 @@ it('names the customer, the user and the time of an entry', async () => {
 });
 
 it('shows a new entry without a refresh', async () => {
-  const { account, trap } = await signUpWithTrap();
+  const { account, trap } = await signUpWithTrap(backend);
   await openLog(backend, account);
   await account.postEvent({ hardwareId: trap.hardwareId });
   await expectLogRow(/^T-01 activated/);
@@ -66,7 +61,7 @@ it.each([
   { title: 'T-01 added', buttonName: 'Trap actions' },
   { title: 'Note', buttonName: 'Share service report' },
 ])('opens the subject of the row $title', async ({ title, buttonName }) => {
-  const { account, customerId } = await signUpWithTrap();
+  const { account, customerId } = await signUpWithTrap(backend);
   await postNote(account, customerId, 'Door fixed');
   await openLog(backend, account);
   await pressButton(new RegExp(`^${title},`));
@@ -76,7 +71,7 @@ it.each([
 });
 
 it('combines the type and date filters', async () => {
-  const { account, customerId } = await signUpWithTrap();
+  const { account, customerId } = await signUpWithTrap(backend);
   await postNote(account, customerId, 'Old', subDays(new Date(), 20));
   await postNote(account, customerId, 'Recent');
   await openLog(backend, account);
@@ -92,7 +87,7 @@ it('combines the type and date filters', async () => {
 });
 
 it('filters by site', async () => {
-  const { account, customerId } = await signUpWithTrap();
+  const { account, customerId } = await signUpWithTrap(backend);
   const site = await createSite(account, customerId, 'Mill');
   await account.createTrap({ customerId, siteId: site.id, label: 'M-01' });
   await openLog(backend, account);
@@ -101,7 +96,7 @@ it('filters by site', async () => {
 });
 
 it('clears the filters when nothing matches', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend);
   await openLog(backend, account);
   await selectLogFilter('date', 'Last month');
   await pressButton('Clear filters');
@@ -109,7 +104,7 @@ it('clears the filters when nothing matches', async () => {
 });
 
 it('offers a deleted customer and its deleted trap as filters', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend);
   const { id: customerId } = await account.createCustomer({ name: 'Old Mill' });
   const trap = await account.createTrap({ customerId, label: 'M-01' });
   await account.api.delete(`/traps/${trap.id}`);
@@ -123,7 +118,7 @@ it('offers a deleted customer and its deleted trap as filters', async () => {
 });
 
 it('filters the cached entries while offline', async () => {
-  const { account, customerId } = await signUpWithTrap();
+  const { account, customerId } = await signUpWithTrap(backend);
   await account.createTrap({ customerId, label: 'T-02' });
   const app = await openLog(backend, account);
   await pressButton('Filter by trap');

@@ -11,9 +11,9 @@ import {
   findMarker,
   getMarker,
   getMarkerImageSource,
-  openMapTab,
 } from '../../support/mapMarkers';
 import { renderApp } from '../../support/renderApp';
+import { openTab, pressButton, selectOption } from '../../support/userActions';
 
 const backend = setUpBackend();
 
@@ -37,7 +37,7 @@ async function openMap(positions: (Position | null)[]) {
     )
   );
   await renderApp(backend, { account });
-  await openMapTab();
+  await openTab('Map');
   await screen.findByTestId('map-view');
   const activateFirstTrap = () =>
     account.postEvent({ hardwareId: traps[0]?.hardwareId ?? null });
@@ -107,7 +107,7 @@ describe('markers', () => {
   it('lets the user pick among traps at the same position', async () => {
     await openMap([YARD, YARD]);
     fireEvent.press(await findMarker('2 traps'));
-    fireEvent.press(await screen.findByRole('button', { name: /^Show T-2/ }));
+    await pressButton(/^Show T-2/);
     expect(
       await screen.findByRole('button', { name: 'Details of T-2' })
     ).toBeOnTheScreen();
@@ -124,8 +124,8 @@ it('narrows the markers to the chosen customer', async () => {
   });
   await findMarker('K-1');
 
-  fireEvent.press(screen.getByRole('button', { name: /^Filter by customer/ }));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Quayside Hotel' }));
+  await pressButton(/^Filter by customer/);
+  await selectOption('Quayside Hotel');
 
   await waitFor(() =>
     expect(screen.getAllByTestId('map-marker')).toEqual([getMarker('K-1')])
@@ -134,8 +134,8 @@ it('narrows the markers to the chosen customer', async () => {
 
 it('leads from an unplaced trap to the position editor', async () => {
   await openMap([null]);
-  fireEvent.press(await screen.findByRole('button', { name: '1 not placed' }));
-  fireEvent.press(await screen.findByRole('button', { name: /^Place T-1/ }));
+  await pressButton('1 not placed');
+  await pressButton(/^Place T-1/);
   expect(
     await screen.findByRole('heading', { name: 'Place T-1' })
   ).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('My location', () => {
       .mockRejectedValue(new Error('Current location is unavailable'));
     await openMap([YARD]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'My location' }));
+    await pressButton('My location');
 
     expect(await screen.findByText(hint)).toBeOnTheScreen();
     expect(getMarker('T-1')).toBeOnTheScreen();
@@ -175,7 +175,7 @@ describe('My location', () => {
     });
     await openMap([YARD]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'My location' }));
+    await pressButton('My location');
 
     await waitFor(() =>
       expect(screen.getByTestId('map-view')).toHaveProp(

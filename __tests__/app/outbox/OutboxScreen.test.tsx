@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Account } from '@/dev/backend/apiAccount';
 import type { OutboxItem } from '@/services/outbox/outboxFormat';
@@ -13,9 +13,9 @@ import {
   saveVisitNote,
   waitUntilStored,
 } from '../../support/offlineSteps';
+import { buildVisitRequest } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
-import { buildVisitRequest } from '../../support/visitRequest';
+import { fillField, pressButton } from '../../support/userActions';
 
 const backend = setUpBackend();
 let account: Account;
@@ -134,7 +134,7 @@ it('keeps the form and says so when the queue cannot be written', async () => {
 
 it('restores a half-written visit after the app is killed', async () => {
   const device = await renderVisitForm();
-  fireEvent.changeText(await screen.findByLabelText('Note'), 'Gap by the');
+  await fillField('Note', 'Gap by the');
   await waitUntilStored(device, 'Gap by the');
   screen.unmount();
 

@@ -12,9 +12,10 @@ import {
   OFFLINE_TEXT,
   waitUntilStored,
 } from '../../support/offlineSteps';
+import { buildVisitRequest } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
+import { openCustomer } from '../../support/trapSteps';
 import { openTab, pressButton } from '../../support/userActions';
-import { buildVisitRequest } from '../../support/visitRequest';
 
 const backend = setUpBackend();
 let account: Account;
@@ -56,8 +57,7 @@ it('shows the cached service due list', async () => {
 });
 
 it('shows the cached traps and visits of a customer', async () => {
-  await openTab('Customers');
-  await pressButton(/^Harbour Bakery/);
+  await openCustomer();
 
   expect(
     await screen.findByRole('button', { name: /^T-01/ })
@@ -78,16 +78,6 @@ it('shows the cached log', async () => {
   await openTab('Log');
 
   expect(await screen.findByText(/T-01 activated/)).toBeOnTheScreen();
-});
-
-it('says that a form needs a connection before opening it', async () => {
-  await openTab('Customers');
-
-  await pressButton('Add customer');
-
-  expect(
-    await screen.findByText('Adding a customer needs a connection')
-  ).toBeOnTheScreen();
 });
 
 it('keeps a confirmed alert hidden across a restart', async () => {

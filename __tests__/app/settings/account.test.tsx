@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Account } from '@/dev/backend/apiAccount';
 import { addTechnician } from '@/dev/backend/teamAccounts';
@@ -6,7 +6,11 @@ import { addTechnician } from '@/dev/backend/teamAccounts';
 import { fetchUser, openSetting } from '../../support/accountSteps';
 import { setUpBackend } from '../../support/backend';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton } from '../../support/userActions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '../../support/userActions';
 
 const backend = setUpBackend();
 let account: Account;
@@ -85,7 +89,7 @@ it('reports a wrong current password under its field', async () => {
 it('keeps the chosen appearance after a restart', async () => {
   const app = await renderApp(backend, { account });
   await openSetting('Appearance');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await selectOption('Dark');
   await screen.findByLabelText('Appearance, Dark');
 
   app.unmount();

@@ -6,7 +6,7 @@ import { addTechnician } from '@/dev/backend/teamAccounts';
 import { openSetting } from '../../support/accountSteps';
 import { setUpBackend } from '../../support/backend';
 import { renderApp } from '../../support/renderApp';
-import { signUpWithCustomer } from '../../support/trapSteps';
+import { signUpWithTrap } from '../../support/trapSteps';
 import {
   fillField,
   pressButton,
@@ -23,8 +23,7 @@ async function openTrapTypes(account: Account) {
 }
 
 it('shows the consumables and the trap count of a type', async () => {
-  const { account, customerId } = await signUpWithCustomer(backend);
-  await account.createTrap({ customerId });
+  const { account } = await signUpWithTrap(backend);
 
   await openTrapTypes(account);
 

@@ -17,19 +17,11 @@ import {
   selectTrapAction,
   selectTrapType,
   signUpWithCustomer,
+  signUpWithTrap,
 } from '../../support/trapSteps';
 
 const HELD_HARDWARE_ID = '70B3D57ED0000001';
 const backend = setUpBackend();
-
-async function signUpWithTrap() {
-  const { account, customerId } = await signUpWithCustomer(backend);
-  const trap = await account.createTrap({
-    customerId,
-    hardwareId: HELD_HARDWARE_ID,
-  });
-  return { account, customerId, trap };
-}
 
 async function openNewTrapForm(account: Account) {
   await renderApp(backend, { account });
@@ -53,7 +45,7 @@ async function saveAndFetchTrap(account: Account, label: string) {
 }
 
 it('suggests the next label and the type of the newest trap', async () => {
-  const { account, trap } = await signUpWithTrap();
+  const { account, trap } = await signUpWithTrap(backend);
   await openNewTrapForm(account);
 
   expect(await saveAndFetchTrap(account, 'T-02')).toMatchObject({
@@ -62,7 +54,7 @@ it('suggests the next label and the type of the newest trap', async () => {
 });
 
 it('suggests a label again for another customer', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend);
   const { id } = await account.createCustomer({ name: 'Quay Hotel' });
   await account.createTrap({ customerId: id, label: 'K-07' });
   await openNewTrapForm(account);
@@ -74,7 +66,7 @@ it('suggests a label again for another customer', async () => {
 });
 
 it('closes an unchanged form on save without an error', async () => {
-  const { account, trap } = await signUpWithTrap();
+  const { account, trap } = await signUpWithTrap(backend);
   await openEditForm(account);
 
   expect(await saveAndFetchTrap(account, 'T-01')).toEqual(trap);
@@ -98,7 +90,7 @@ it('shows what the chosen type consumes', async () => {
 });
 
 it('refuses a label that is taken in another letter case', async () => {
-  await openNewTrapForm((await signUpWithTrap()).account);
+  await openNewTrapForm((await signUpWithTrap(backend)).account);
 
   await fillField('Label', ' t-01 ');
   await pressButton('Save trap');
@@ -108,7 +100,7 @@ it('refuses a label that is taken in another letter case', async () => {
 });
 
 it('suggests the ID of a quarantined device', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend);
   await account.postEvent({ hardwareId: 'A84041000181C61F' });
   await openNewTrapForm(account);
 
@@ -119,7 +111,9 @@ it('suggests the ID of a quarantined device', async () => {
 });
 
 it('moves a hardware ID from the trap that holds it after confirmation', async () => {
-  const { account, trap } = await signUpWithTrap();
+  const { account, trap } = await signUpWithTrap(backend, {
+    hardwareId: HELD_HARDWARE_ID,
+  });
   await openNewTrapForm(account);
   await fillField('Hardware ID', '70-b3-d5-7e-d0-00-00-01');
 
@@ -134,7 +128,9 @@ it('moves a hardware ID from the trap that holds it after confirmation', async (
 });
 
 it('saves nothing when the user declines to move a hardware ID', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend, {
+    hardwareId: HELD_HARDWARE_ID,
+  });
   await openNewTrapForm(account);
   await fillField('Hardware ID', HELD_HARDWARE_ID);
 
@@ -146,7 +142,7 @@ it('saves nothing when the user declines to move a hardware ID', async () => {
 });
 
 it('saves the position that was picked on the map', async () => {
-  const { account } = await signUpWithTrap();
+  const { account } = await signUpWithTrap(backend);
   await openNewTrapForm(account);
 
   await pressButton(/^Position/);
@@ -179,7 +175,7 @@ it('clears the site of a trap that moves to another customer', async () => {
 });
 
 it('keeps a position that a colleague changed during the edit', async () => {
-  const { account, trap } = await signUpWithTrap();
+  const { account, trap } = await signUpWithTrap(backend);
   await openEditForm(account);
   await fillField('Location note', 'Behind the oven');
   await account.api.put(`/traps/${trap.id}/position`, { lat: 10, lng: 20 });

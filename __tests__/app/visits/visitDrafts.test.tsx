@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setUpBackend } from '../../support/backend';
 import { waitUntilStored } from '../../support/offlineSteps';
 import { renderApp } from '../../support/renderApp';
-import { openCustomer, signUpWithCustomer } from '../../support/trapSteps';
+import { openCustomer, signUpWithTrap } from '../../support/trapSteps';
 import { fillField, openTab, pressButton } from '../../support/userActions';
 import {
   saveVisit,
@@ -14,8 +14,7 @@ import {
 const backend = setUpBackend();
 
 async function startDraft() {
-  const { account, customerId } = await signUpWithCustomer(backend);
-  const trap = await account.createTrap({ customerId });
+  const { account, trap } = await signUpWithTrap(backend);
   const app = await renderApp(backend, { account });
   await openCustomer();
   await pressButton('New visit');

@@ -3,13 +3,12 @@ import {
   describeServiceNeed,
 } from '@/components/service/describeServiceStatus';
 import type { ConsumableStatus } from '@/types/api';
-
 import {
   buildConsumable,
   buildNeed,
   buildTrap,
   buildTrapType,
-} from '../../support/serviceRecords';
+} from '../../support/records';
 
 const NOW = new Date('2027-01-10T09:00:00Z');
 const trapType = buildTrapType([

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type {
   ConsumableKind,
   ConsumableStatus,
+  CreateVisitRequest,
   Notification,
   ServiceNeed,
   ServiceNeedKind,
@@ -118,5 +121,18 @@ export function buildNotification(id = 'notification'): Notification {
     confirmedBy: null,
     confirmedByName: null,
     emailStatus: 'off',
+  };
+}
+
+export function buildVisitRequest(
+  fields: Partial<CreateVisitRequest> = {}
+): CreateVisitRequest {
+  return {
+    clientId: randomUUID(),
+    customerId: randomUUID(),
+    at: new Date().toISOString(),
+    note: 'Droppings behind the boiler',
+    traps: [],
+    ...fields,
   };
 }
