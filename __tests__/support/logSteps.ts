@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { MAX_BATCH_TRAP_COUNT } from '@/config/limits';
 import type { Account } from '@/dev/backend/apiAccount';
 import type { TestBackend } from '@/dev/backend/testBackend';
 import type { Visit } from '@/types/api';
-import { splitIntoChunks } from '@/utils/collections';
 
 import { renderApp } from './renderApp';
 import { openTab, pressButton, selectOption } from './userActions';
@@ -58,22 +56,6 @@ export function postNote(
     note,
     traps: [],
   });
-}
-
-/** Adds `trapCount` traps, each of which writes one log entry. */
-export async function createTraps(
-  account: Account,
-  customerId: string,
-  trapCount: number
-) {
-  const { id: typeId } = await account.findTrapType('Snap trap');
-  const allLabels = Array.from(
-    { length: trapCount },
-    (_, index) => `B-${index + 1}`
-  );
-  for (const labels of splitIntoChunks(allLabels, MAX_BATCH_TRAP_COUNT)) {
-    await account.api.post('/traps/batch', { customerId, typeId, labels });
-  }
 }
 
 /** Launches the app and waits for the Log tab's first rows. */

@@ -59,7 +59,7 @@ export function LogExportSheet({ selection, onClose }: LogExportSheetProps) {
           <ListRow
             icon="grid-outline"
             title="CSV"
-            subtitle="For spreadsheets, of any length"
+            subtitle="For spreadsheets, no limit"
             onPress={() => shareLog('csv')}
           />
           <ListRow

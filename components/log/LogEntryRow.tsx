@@ -69,7 +69,8 @@ export function LogEntryRow({
         ', '
       )}
       title={title}
-      titleLineCount={3}
+      // A title ends with what happened, so it is never cut short.
+      titleLineCount={0}
       subtitle={subtitle}
       // Only a visit's entries have a screen that shows their whole text.
       subtitleLineCount={entry.visitId ? 3 : 0}
@@ -83,6 +84,7 @@ export function LogEntryRow({
           <AppText
             variant="caption"
             color="textSecondary"
+            numberOfLines={3}
             style={styles.byline}
           >
             {byline}

@@ -23,7 +23,7 @@ const INSET_PX = 16;
 /** More traps get a taller frame and smaller markers. */
 function getFrame(trapCount: number) {
   if (trapCount <= 15)
-    return { minHeight: 200, maxHeight: 300, markerRadius: 10 };
+    return { minHeight: 200, maxHeight: 264, markerRadius: 10 };
   if (trapCount <= 60)
     return { minHeight: 320, maxHeight: 520, markerRadius: 10 };
   return { minHeight: 620, maxHeight: 860, markerRadius: 9 };

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_PDF_ROW_COUNT } from '@/config/limits';
+import { createTraps } from '@/dev/backend/trapBatches';
+
 import { pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
@@ -81,4 +84,32 @@ test('log with long names', async ({ app, backend, page }) => {
   await pressButton(page, 'Export');
   await pressButton(page, /^PDF/);
   await savePrintedDocument(page, 'log-long-names');
+});
+
+test('log of all customers', async ({ app, demo, page }) => {
+  await app.stallRequests('GET /log');
+  await app.open(demo);
+  await app.openTab('Log');
+  await app.capture('log-loading');
+
+  await app.restoreRequests();
+  await pressButton(page, 'Filter by date');
+  await page.getByRole('radio', { name: 'Last 30 days' }).click();
+  await pressButton(page, 'Export');
+  await pressButton(page, /^PDF/);
+  await savePrintedDocument(page, 'log-all-customers');
+
+  await pressButton(page, 'Filter by trap');
+  await app.capture('log-filter-trap');
+  await pressButton(page, 'Close');
+
+  await createTraps(
+    demo,
+    (await demo.createCustomer({ name: 'Depot' })).id,
+    MAX_PDF_ROW_COUNT
+  );
+  await pressButton(page, 'Export');
+  await pressButton(page, /^PDF/);
+  await expect(page.getByText('Too many entries for a PDF')).toBeVisible();
+  await app.capture('log-export-limit');
 });

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
+import { createTraps } from '@/dev/backend/trapBatches';
 import type { LogItem } from '@/utils/logItems';
 
 import { setUpBackend } from '../../support/backend';
 import {
-  createTraps,
   expectLogRow,
   expectLogTitles,
   openLog,

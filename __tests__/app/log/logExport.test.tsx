@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { MAX_PDF_ROW_COUNT } from '@/config/limits';
+import { createTraps } from '@/dev/backend/trapBatches';
 
 import { setUpBackend } from '../../support/backend';
 import {
@@ -12,12 +13,7 @@ import {
   startLogExport,
   waitForSharedFile,
 } from '../../support/exportSteps';
-import {
-  createTraps,
-  openLog,
-  postNote,
-  selectLogFilter,
-} from '../../support/logSteps';
+import { openLog, postNote, selectLogFilter } from '../../support/logSteps';
 import { signUpWithCustomer } from '../../support/trapSteps';
 import { pressButton } from '../../support/userActions';
 
