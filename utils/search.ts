@@ -1,9 +1,27 @@
+/** Letters that Unicode does not decompose, as typed on an English keyboard. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+};
+
 /** Drops letter case, accents and separators, so that "t 01" finds "T-01". */
 function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/[ßæœøłđ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/[\u0300-\u036f\s:_.,'’-]/g, '');
+}
+
+/** Appends the first field without its number's zero padding, so that "t1" finds "T-01". */
+function createSearchText(fields: (string | null | undefined)[]): string {
+  const text = normalizeSearchText(fields.join('|'));
+  const match = /^([^\d|]*)0+(\d+)/.exec(text);
+  return match ? `${text}|${match[1]}${match[2]}` : text;
 }
 
 /**
@@ -21,7 +39,7 @@ export function createSearchIndex<Item>(
     if (terms.length === 0) return items;
 
     const texts = (searchTexts ??= items.map(item =>
-      normalizeSearchText(getFields(item).join('|'))
+      createSearchText(getFields(item))
     ));
     return items.filter((_, index) =>
       terms.every(term => texts[index]?.includes(term))
