@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ListContent,
@@ -9,19 +10,28 @@ import {
 } from '@/components/layout';
 import { ServiceDueHeader } from '@/components/service/ServiceDueHeader';
 import { ServiceDueRow } from '@/components/service/ServiceDueRow';
-import { EmptyState, GroupedItem, Icon, ListRow } from '@/components/ui';
+import {
+  EmptyState,
+  GroupedItem,
+  Icon,
+  ListGroup,
+  ListRow,
+} from '@/components/ui';
 import { useCustomers } from '@/hooks/useCustomers';
 import { useNow } from '@/hooks/useNow';
+import { useRequireConnection } from '@/hooks/useRequireConnection';
 import { useServiceDue } from '@/hooks/useServiceDue';
 import { useSession } from '@/hooks/useSession';
 import { useSites } from '@/hooks/useSites';
 import { useTrapTypes } from '@/hooks/useTrapTypes';
 import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
 import { useVisitDrafts } from '@/hooks/useVisitDrafts';
+import { spacing } from '@/theme';
 import type { ServiceNeed, Trap } from '@/types/api';
 import { formatCount } from '@/utils/formatText';
 import {
   createServiceDueRows,
+  describeSupplies,
   type ServiceDueListRow,
 } from '@/utils/serviceDue';
 
@@ -29,6 +39,7 @@ export function ServiceDueList() {
   const navigation = useNavigation();
   const now = useNow();
   const { isOwner } = useSession();
+  const requireConnection = useRequireConnection();
   const { dueTraps, hasTraps, status, error, refresh } = useServiceDue();
   const { customersById } = useCustomers();
   const { sitesById } = useSites();
@@ -45,9 +56,10 @@ export function ServiceDueList() {
   const openTrap = useCallback(
     (trap: Trap, need: ServiceNeed) =>
       need.kind === 'detection' && isOwner
-        ? navigation.navigate('UplinkMapping', { typeId: trap.typeId })
+        ? requireConnection('Setting up detection') &&
+          navigation.navigate('UplinkMapping', { typeId: trap.typeId })
         : navigation.navigate('TrapDetail', { trapId: trap.id }),
-    [navigation, isOwner]
+    [navigation, isOwner, requireConnection]
   );
 
   function renderRow({
@@ -114,8 +126,23 @@ export function ServiceDueList() {
       </ScrollContent>
     );
   }
+  const hasSeveralSupplyLists =
+    rows.filter(row => row.type === 'customer' && row.supplies).length > 1;
   return (
     <ListContent
+      ListHeaderComponent={
+        hasSeveralSupplyLists ? (
+          <View style={styles.total}>
+            <ListGroup>
+              <ListRow
+                icon="briefcase-outline"
+                title="To bring, for all customers"
+                subtitle={describeSupplies(dueTraps)}
+              />
+            </ListGroup>
+          </View>
+        ) : null
+      }
       data={rows}
       keyExtractor={row => `${row.type}:${row.id}`}
       getItemType={row => row.type}
@@ -124,3 +151,5 @@ export function ServiceDueList() {
     />
   );
 }
+
+const styles = StyleSheet.create({ total: { paddingBottom: spacing.lg } });

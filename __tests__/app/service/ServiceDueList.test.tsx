@@ -33,6 +33,16 @@ it('says what to bring', async () => {
   expect(screen.getByText('Bring 1 gas canister, 1 bait')).toBeOnTheScreen();
 });
 
+it('adds up what to bring for several customers', async () => {
+  const { account } = await openServiceDue();
+
+  const hotel = await account.createCustomer({ name: 'Quayside Hotel' });
+  const trap = await account.createTrap({ customerId: hotel.id });
+  await postVisit(account, trap, ['bait_changed'], subDays(new Date(), 34));
+
+  expect(await screen.findByText('1 gas canister, 2 baits')).toBeOnTheScreen();
+});
+
 it('preselects the due traps, each with its own actions', async () => {
   const { account } = await openServiceDue();
 
