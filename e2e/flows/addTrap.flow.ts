@@ -17,7 +17,13 @@ test('a new account adds a customer and a trap placed on the map', async ({
   await page.getByLabel('Trap type').selectOption({ label: 'Snap trap' });
   await page.getByLabel('Location note').fill('Flour store');
   await pressButton(page, /^Position/);
-  await page.getByTestId('map').click({ position: { x: 120, y: 200 } });
+  // The map opens on the world, so the first taps zoom in.
+  await expect(async () => {
+    await page.getByTestId('map').click({ position: { x: 120, y: 200 } });
+    await expect(
+      page.getByRole('button', { name: 'Confirm position' })
+    ).toBeEnabled({ timeout: 200 });
+  }).toPass();
   await pressButton(page, 'Confirm position');
   await pressButton(page, 'Save trap');
 

@@ -70,6 +70,8 @@ export function createAppDriver(page: Page, previewUrl: string) {
           headers: { 'Access-Control-Allow-Origin': '*' },
         })
       ),
+    /** Unlike `setOnline(false)`, this still lets the preview reload. */
+    abortAllRequests: () => interceptRequests('', request => request.abort()),
     restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
     setOnline: (isOnline: boolean) => page.context().setOffline(!isOnline),
   };
