@@ -12,5 +12,7 @@ export const radii = {
 /** The smallest side of anything tappable: technicians wear gloves. */
 export const TOUCH_TARGET_SIZE = 48;
 
-/** Limits text scaling where the layout has a fixed width, such as a tab. */
+export const MAX_FONT_SCALE = 2;
+
+/** Limits text scaling in bars that do not scroll and in cells of a fixed width. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   IconTile,
+  useIsLargeText,
 } from '@/components/ui';
 import { createThemedStyles, usePalette } from '@/contexts/ThemeContext';
 import { spacing } from '@/theme';
@@ -31,6 +32,7 @@ export const AlertCard = memo(function AlertCard({
 }: AlertCardProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const { trapLabel, customerName, siteName, locationNote } = notification;
   const { label, icon, tone } = alertAppearance[notification.kind];
   const location = joinParts([siteName, locationNote]);
@@ -44,6 +46,7 @@ export const AlertCard = memo(function AlertCard({
       <Pressable
         role="button"
         accessibilityLabel={`Open ${trapLabel} at ${customerName}`}
+        accessibilityHint={`${label}, ${timeText}`}
         onPress={() => onOpen(notification)}
         style={({ pressed }) => [
           StyleSheet.absoluteFill,
@@ -72,15 +75,19 @@ export const AlertCard = memo(function AlertCard({
         />
       </View>
       <View pointerEvents="none" style={styles.details}>
-        <View style={styles.customerLine}>
+        <View style={!isLargeText && styles.customerLine}>
           <AppText
             variant="bodyStrong"
             numberOfLines={2}
-            style={styles.customer}
+            style={!isLargeText && styles.customer}
           >
             {customerName}
           </AppText>
-          <AppText variant="detail" color="textTertiary" style={styles.time}>
+          <AppText
+            variant="detail"
+            color="textTertiary"
+            style={!isLargeText && styles.time}
+          >
             {timeText}
           </AppText>
         </View>

@@ -38,9 +38,7 @@ export function FieldFrame({
     <View style={styles.field}>
       {!isLabelHidden && (
         <View aria-hidden style={styles.labelLine}>
-          <AppText variant="bodyStrong" style={styles.text}>
-            {label}
-          </AppText>
+          <AppText variant="bodyStrong">{label}</AppText>
           {isOptional && (
             <AppText variant="detail" color="textTertiary">
               Optional
@@ -73,7 +71,13 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   errorLine: { flexDirection: 'row', gap: spacing.xs },
   errorIcon: { marginTop: 1 },
   text: { flex: 1 },

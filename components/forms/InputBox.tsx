@@ -7,7 +7,12 @@ import {
   usePalette,
   useThemeScheme,
 } from '@/contexts/ThemeContext';
-import { spacing, textVariants, TOUCH_TARGET_SIZE } from '@/theme';
+import {
+  MAX_FONT_SCALE,
+  spacing,
+  textVariants,
+  TOUCH_TARGET_SIZE,
+} from '@/theme';
 
 import { useControlStyles } from './controlStyles';
 
@@ -46,7 +51,7 @@ export function InputBox({
       {icon && <Icon name={icon} color="textTertiary" />}
       <TextInput
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textTertiary}
         style={[styles.input, inputProps.multiline && styles.multiline, style]}
         onFocus={event => {

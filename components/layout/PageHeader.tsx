@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface PageHeaderProps {
   title: string;
@@ -15,11 +15,7 @@ export function PageHeader({ title, subtitle, action }: PageHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="pageTitle"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <AppText role="heading" variant="pageTitle">
           {title}
         </AppText>
         {subtitle ? (

@@ -2,6 +2,7 @@ import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactTextScope } from '@/components/ui';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { spacing } from '@/theme';
@@ -20,8 +21,10 @@ export function Screen({ header, toolbar, footer, children }: ScreenProps) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {header}
-      {banner}
+      <CompactTextScope>
+        {header}
+        {banner}
+      </CompactTextScope>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <View style={styles.content}>{children}</View>
       {footer}

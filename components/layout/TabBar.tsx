@@ -1,9 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import {
+  AppText,
+  CompactTextScope,
+  Icon,
+  TAB_LIST_ROLE,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { brandColors, COMPACT_MAX_FONT_SCALE, radii, spacing } from '@/theme';
+import { brandColors, radii, spacing } from '@/theme';
 
 export interface TabIcons {
   selected: IconName;
@@ -27,7 +34,7 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}
     >
       {state.routes.map((route, index) => {
@@ -81,15 +88,16 @@ export function TabBar({
                 </View>
               )}
             </View>
-            <AppText
-              variant={isSelected ? 'badge' : 'caption'}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {route.name}
-            </AppText>
+            <CompactTextScope>
+              <AppText
+                variant={isSelected ? 'badge' : 'caption'}
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {route.name}
+              </AppText>
+            </CompactTextScope>
           </Touchable>
         );
       })}

@@ -1,8 +1,7 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { LocationFailure } from '@/adapters/location';
-import { Button, useAnnouncement } from '@/components/ui';
-import { spacing } from '@/theme';
+import { ButtonRow, useAnnouncement } from '@/components/ui';
 
 import { MapMessage } from './MapMessage';
 
@@ -36,28 +35,17 @@ export function LocationHint({
   useAnnouncement(hints[failure].title);
   return (
     <MapMessage icon="locate-outline" tone="warning" {...hints[failure]}>
-      <View style={styles.buttons}>
-        <Button
-          label="Not now"
-          variant="secondary"
-          onPress={onDismiss}
-          style={styles.button}
-        />
-        {failure === 'denied' ? (
-          <Button
-            label="Open settings"
-            onPress={() => void Linking.openSettings()}
-            style={styles.button}
-          />
-        ) : (
-          <Button label="Try again" onPress={onRetry} style={styles.button} />
-        )}
-      </View>
+      <ButtonRow
+        buttons={[
+          { label: 'Not now', variant: 'secondary', onPress: onDismiss },
+          failure === 'denied'
+            ? {
+                label: 'Open settings',
+                onPress: () => void Linking.openSettings(),
+              }
+            : { label: 'Try again', onPress: onRetry },
+        ]}
+      />
     </MapMessage>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
-});

@@ -12,7 +12,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, CompactTextScope, IconButton } from '@/components/ui';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/theme';
 
@@ -83,18 +83,20 @@ export function BottomSheet({
         >
           <View style={styles.header}>
             <View style={styles.expanded}>
-              <AppText role="heading" variant="panelTitle" numberOfLines={2}>
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText
-                  variant="detail"
-                  color="textTertiary"
-                  numberOfLines={2}
-                >
-                  {subtitle}
+              <CompactTextScope>
+                <AppText role="heading" variant="panelTitle" numberOfLines={2}>
+                  {title}
                 </AppText>
-              ) : null}
+                {subtitle ? (
+                  <AppText
+                    variant="detail"
+                    color="textTertiary"
+                    numberOfLines={2}
+                  >
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </CompactTextScope>
             </View>
             <IconButton
               icon="close"

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   AppText,
-  Button,
+  ButtonRow,
   IconTile,
   useAnnouncement,
   type IconName,
@@ -39,6 +40,7 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   useAnnouncement(`${title} ${message}`);
 
   useEffect(() => {
@@ -53,7 +55,16 @@ export function ConfirmDialog({
   }, [onClose]);
 
   return (
-    <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[
+        styles.backdrop,
+        {
+          paddingTop: insets.top + spacing.lg,
+          paddingBottom: insets.bottom + spacing.lg,
+        },
+      ]}
+    >
       <View
         role="alertdialog"
         aria-modal
@@ -69,22 +80,20 @@ export function ConfirmDialog({
             {message}
           </AppText>
         </ScrollView>
-        <View style={styles.buttons}>
-          {cancelLabel !== null && (
-            <Button
-              label={cancelLabel}
-              variant="secondary"
-              onPress={() => onClose(false)}
-              style={styles.button}
-            />
-          )}
-          <Button
-            label={confirmLabel}
-            variant={tone === 'danger' ? 'danger' : 'primary'}
-            onPress={() => onClose(true)}
-            style={styles.button}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            cancelLabel !== null && {
+              label: cancelLabel,
+              variant: 'secondary',
+              onPress: () => onClose(false),
+            },
+            {
+              label: confirmLabel,
+              variant: tone === 'danger' ? 'danger' : 'primary',
+              onPress: () => onClose(true),
+            },
+          ]}
+        />
       </View>
     </Animated.View>
   );
@@ -95,13 +104,13 @@ const useStyles = createThemedStyles(palette => ({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     backgroundColor: palette.backdrop,
   },
   dialog: {
     width: '100%',
     maxWidth: 380,
-    maxHeight: '85%',
+    flexShrink: 1,
     gap: spacing.xl,
     padding: 20,
     borderWidth: 1,
@@ -112,6 +121,4 @@ const useStyles = createThemedStyles(palette => ({
   content: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   title: { marginTop: spacing.sm, textAlign: 'center' },
   message: { textAlign: 'center' },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
 }));

@@ -3,7 +3,13 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import {
+  AppText,
+  CompactTextScope,
+  Icon,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { usePalette } from '@/contexts/ThemeContext';
 import { radii, spacing, type Tone } from '@/theme';
 
@@ -34,13 +40,12 @@ export function Toast({
   const defaultIcon = tone === 'success' ? 'checkmark-circle' : 'alert-circle';
 
   return (
-    <Animated.View
-      entering={FadeInDown}
-      exiting={FadeOut}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
       pointerEvents="box-none"
       style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <Animated.View entering={FadeInDown} exiting={FadeOut}>
         <Touchable
           accessibilityLabel={message}
           onPress={() => {
@@ -56,21 +61,23 @@ export function Toast({
           ]}
         >
           <Icon name={icon ?? defaultIcon} size={22} color="onPrimary" />
-          <AppText
-            variant="bodyStrong"
-            color="onPrimary"
-            style={styles.message}
-          >
-            {message}
-          </AppText>
+          <CompactTextScope>
+            <AppText
+              variant="bodyStrong"
+              color="onPrimary"
+              style={styles.message}
+            >
+              {message}
+            </AppText>
+          </CompactTextScope>
           <Icon
             name={onPress ? 'chevron-forward' : 'close'}
             size={18}
             color="onPrimary"
           />
         </Touchable>
-      </KeyboardStickyView>
-    </Animated.View>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 

@@ -66,9 +66,10 @@ export function ExportErrorNotice({ error }: { error: unknown }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: 110 },
 });

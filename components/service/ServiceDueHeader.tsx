@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button } from '@/components/ui';
+import { AppText, Button, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/theme';
 
 interface ServiceDueHeaderProps {
@@ -18,10 +18,17 @@ export function ServiceDueHeader({
   isFirst,
   onOpenVisit,
 }: ServiceDueHeaderProps) {
+  const isLargeText = useIsLargeText();
   const buttonLabel = hasDraft ? 'Continue visit' : 'New visit';
   return (
-    <View style={[styles.header, !isFirst && styles.spaced]}>
-      <View style={styles.titles}>
+    <View
+      style={[
+        styles.header,
+        !isLargeText && styles.row,
+        !isFirst && styles.spaced,
+      ]}
+    >
+      <View style={!isLargeText && styles.titles}>
         <AppText role="heading" variant="rowTitle" numberOfLines={2}>
           {customerName}
         </AppText>
@@ -37,16 +44,15 @@ export function ServiceDueHeader({
         label={buttonLabel}
         accessibilityLabel={`${buttonLabel} at ${customerName}`}
         onPress={onOpenVisit}
-        style={styles.button}
+        style={!isLargeText && styles.button}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingBottom: spacing.md,
   },

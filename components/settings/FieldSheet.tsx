@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 
 import { TextField } from '@/components/forms';
 import type { InputBoxProps } from '@/components/forms/InputBox';
-import { BottomSheet } from '@/components/modals';
+import { BottomSheet, SHEET_OPEN_DURATION_MS } from '@/components/modals';
 import { Button, Chip, ChipRow, Notice } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { ApiError, type ApiErrorCode } from '@/types/errors';
@@ -62,6 +63,18 @@ export function FieldSheet<Value>({
     text.trim() !== '' &&
     text !== initialText &&
     !presets?.some(preset => preset.text === text);
+  const inputRef = useRef<TextInput>(null);
+  const hasPresets = presets !== undefined;
+
+  // `autoFocus` opens no keyboard on Android, because the sheet's window has no focus yet.
+  useEffect(() => {
+    if (hasPresets) return undefined;
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      SHEET_OPEN_DURATION_MS
+    );
+    return () => clearTimeout(timer);
+  }, [hasPresets]);
 
   function changeText(nextText: string) {
     setText(nextText);
@@ -119,12 +132,12 @@ export function FieldSheet<Value>({
       }
     >
       <TextField
+        ref={inputRef}
         label={label}
         hint={hint}
         error={error}
         value={text}
         onChangeText={changeText}
-        autoFocus={!presets}
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={submit}

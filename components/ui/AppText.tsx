@@ -1,7 +1,10 @@
-import { Text, type TextProps } from 'react-native';
+import { createContext, useContext, type PropsWithChildren } from 'react';
+import { PixelRatio, Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@/contexts/ThemeContext';
 import {
+  COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
   textVariants,
   type Palette,
   type TextVariant,
@@ -14,6 +17,17 @@ export type ForegroundColor =
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
+}
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the text size in a part that does not scroll, which would otherwise crowd out the content. */
+export function CompactTextScope({ children }: PropsWithChildren) {
+  return (
+    <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
 }
 
 export function getForegroundColor(
@@ -34,13 +48,19 @@ export function getForegroundColor(
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps) {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  // Larger text gets more lines, so that it is cut at about the same word.
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
+  const lineFactor = Math.max(1, Math.round(fontScale));
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={numberOfLines && numberOfLines * lineFactor}
       style={[
         textVariants[variant],
         { color: getForegroundColor(palette, color) },

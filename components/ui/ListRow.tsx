@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -50,9 +51,21 @@ export function ListRow({
 }: ListRowProps) {
   const hasChevron =
     onPress && trailing === undefined && isChecked === undefined;
+  // Large text needs the width of the icon tile and of the value.
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <AppText
+      variant="detail"
+      color="textTertiary"
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ??
+        (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
         <AppText variant="rowTitle" numberOfLines={titleLineCount}>
           {title}
@@ -66,13 +79,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
         {children ? <View style={styles.children}>{children}</View> : null}
       </View>
-      {value ? (
-        <AppText variant="detail" color="textTertiary" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-forward" size={18} color="textTertiary" />
@@ -81,11 +91,13 @@ export function ListRow({
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  const label = accessibilityLabel ?? joinParts([title, subtitle, value], ', ');
   return (
     <Touchable
       role={role}
-      accessibilityLabel={
-        accessibilityLabel ?? joinParts([title, subtitle, value], ', ')
+      accessibilityLabel={label}
+      accessibilityHint={
+        subtitle && !label.includes(subtitle) ? subtitle : undefined
       }
       aria-checked={isChecked}
       disabled={disabled}

@@ -47,10 +47,12 @@ export function SectionLabel({ title }: Pick<SectionHeaderProps, 'title'>) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     minHeight: 36,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: 130 },
   label: { marginTop: spacing.xs },
 });

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, CompactTextScope } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value extends string> {
   segments: { value: Value; label: string }[];
@@ -12,14 +13,18 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** VoiceOver knows a tab only by the `tabbar` role of its parent, which Android rejects. */
+export const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function SegmentedControl<Value extends string>({
   segments,
   selectedValue,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" style={styles.track}>
+    <View accessibilityRole={TAB_LIST_ROLE} style={styles.track}>
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -29,16 +34,18 @@ export function SegmentedControl<Value extends string>({
             accessibilityLabel={label}
             aria-selected={isSelected}
             onPress={() => onChange(value)}
-            style={styles.target}
+            style={[styles.target, isLargeText ? styles.fitted : styles.equal]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="bodyStrong"
-                color={isSelected ? 'textPrimary' : 'textSecondary'}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
+              <CompactTextScope>
+                <AppText
+                  variant="bodyStrong"
+                  color={isSelected ? 'textPrimary' : 'textSecondary'}
+                  style={styles.label}
+                >
+                  {label}
+                </AppText>
+              </CompactTextScope>
             </View>
           </Touchable>
         );
@@ -54,7 +61,9 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: radii.card,
     backgroundColor: palette.tones.brand.fill,
   },
-  target: { flex: 1, paddingVertical: spacing.xs, paddingHorizontal: 2 },
+  target: { paddingVertical: spacing.xs, paddingHorizontal: 2 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '@/components/ui';
+import { AppText, Icon, Touchable, useIsLargeText } from '@/components/ui';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { radii, spacing } from '@/theme';
 import type { ServiceActionKind } from '@/types/api';
@@ -25,6 +25,7 @@ interface ActionGridProps {
 /** Unlike chips, the tiles keep their positions when ticked, so quick taps do not miss. */
 export function ActionGrid({ choices, trapLabel, onChange }: ActionGridProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {choices.map(({ action, state, caption }) => {
@@ -33,7 +34,10 @@ export function ActionGrid({ choices, trapLabel, onChange }: ActionGridProps) {
         const color = isChecked ? 'onPrimary' : 'textSecondary';
         const name = joinParts([actionLabels[action], trapLabel], ' at ');
         return (
-          <View key={action} style={styles.cell}>
+          <View
+            key={action}
+            style={[styles.cell, isLargeText && styles.wideCell]}
+          >
             <Touchable
               role="checkbox"
               aria-checked={state}
@@ -74,6 +78,7 @@ export function ActionGrid({ choices, trapLabel, onChange }: ActionGridProps) {
 const useStyles = createThemedStyles(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '50%', padding: spacing.xs },
+  wideCell: { width: '100%' },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',

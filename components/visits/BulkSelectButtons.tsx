@@ -1,7 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Button } from '@/components/ui';
-import { spacing } from '@/theme';
+import { ButtonRow } from '@/components/ui';
 
 interface BulkSelectButtonsProps {
   areAllSelected: boolean;
@@ -17,25 +14,20 @@ export function BulkSelectButtons({
   onSelectDue,
 }: BulkSelectButtonsProps) {
   return (
-    <View style={styles.line}>
-      <Button
-        variant="secondary"
-        label={areAllSelected ? 'Clear all' : 'Select all'}
-        onPress={() => onSetAll(!areAllSelected)}
-        style={styles.button}
-      />
-      <Button
-        variant="secondary"
-        label="Select due"
-        disabled={!hasDueTraps}
-        onPress={onSelectDue}
-        style={styles.button}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          variant: 'secondary',
+          label: areAllSelected ? 'Clear all' : 'Select all',
+          onPress: () => onSetAll(!areAllSelected),
+        },
+        {
+          variant: 'secondary',
+          label: 'Select due',
+          disabled: !hasDueTraps,
+          onPress: onSelectDue,
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

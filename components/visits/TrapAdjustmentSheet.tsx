@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { FieldFrame, TextField } from '@/components/forms';
 import { BottomSheet } from '@/components/modals';
-import { Button } from '@/components/ui';
+import { ButtonRow } from '@/components/ui';
 import type {
   DraftDetails,
   DraftTrap,
@@ -48,17 +48,16 @@ export function TrapAdjustmentSheet({
       subtitle={describeTrapOption(option)}
       onClose={onClose}
       footer={
-        <View style={styles.buttons}>
-          {nextOption && (
-            <Button
-              variant="secondary"
-              label="Next trap"
-              onPress={() => onAdjust(nextOption)}
-              style={styles.button}
-            />
-          )}
-          <Button label="Done" onPress={onClose} style={styles.button} />
-        </View>
+        <ButtonRow
+          buttons={[
+            nextOption && {
+              label: 'Next trap',
+              variant: 'secondary',
+              onPress: () => onAdjust(nextOption),
+            },
+            { label: 'Done', onPress: onClose },
+          ]}
+        />
       }
     >
       <KeyboardAwareScrollView
@@ -100,6 +99,4 @@ export function TrapAdjustmentSheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });
