@@ -12,7 +12,7 @@ import { MapUnavailable } from '@/components/map/MapUnavailable';
 import { PositionSummary } from '@/components/map/PositionSummary';
 import { SelectedMarker, TrapMarkers } from '@/components/map/TrapMarkers';
 import { SequenceButtons } from '@/components/traps/SequenceButtons';
-import { Button, Notice } from '@/components/ui';
+import { Button, CompactTextScope, Notice } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -117,15 +117,17 @@ export function PositionEditor({
           </map.View>
           {(choice === null || editor.isZoomedOut) && (
             <View pointerEvents="none" style={styles.hint}>
-              <Notice
-                tone="info"
-                icon="hand-left-outline"
-                message={
-                  editor.isZoomedOut
-                    ? 'Use your location, or tap the map to zoom in until you see the building.'
-                    : 'Tap the map where the trap stands, or hold the pin and drag it.'
-                }
-              />
+              <CompactTextScope>
+                <Notice
+                  tone="info"
+                  icon="hand-left-outline"
+                  message={
+                    editor.isZoomedOut
+                      ? 'Use your location, or tap the map to zoom in until you see the building.'
+                      : 'Tap the map where the trap stands, or hold the pin and drag it.'
+                  }
+                />
+              </CompactTextScope>
             </View>
           )}
         </>

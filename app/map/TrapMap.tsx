@@ -13,7 +13,7 @@ import { TrapCard } from '@/components/map/TrapCard';
 import { TrapListSheet } from '@/components/map/TrapListSheet';
 import { SelectedMarker, TrapMarkers } from '@/components/map/TrapMarkers';
 import { OptionSheet } from '@/components/modals';
-import { IconButton } from '@/components/ui';
+import { CompactTextScope, IconButton } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -110,13 +110,15 @@ export function TrapMap({ focus, onChangeFocus }: TrapMapProps) {
       </map.View>
 
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <MapFilters
-        customerName={customersById.get(focus.customerId ?? '')?.name}
-        unplacedCount={unplacedTraps.length}
-        onPressCustomer={() => setOpenSheet('customers')}
-        onPressUnplaced={() => setOpenSheet('unplaced')}
-      />
-      {banner}
+      <CompactTextScope>
+        <MapFilters
+          customerName={customersById.get(focus.customerId ?? '')?.name}
+          unplacedCount={unplacedTraps.length}
+          onPressCustomer={() => setOpenSheet('customers')}
+          onPressUnplaced={() => setOpenSheet('unplaced')}
+        />
+        {banner}
+      </CompactTextScope>
       <MapOverlay>
         <IconButton
           variant="floating"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { alertAppearance } from '@/components/alerts/alertAppearance';
-import { Button, ListGroup, ListRow } from '@/components/ui';
+import { Button, ListGroup, ListRow, useIsLargeText } from '@/components/ui';
 import { useConfirmAlerts } from '@/hooks/useConfirmAlerts';
 import { useNotifications } from '@/hooks/useNotifications';
 import { formatCount, joinParts } from '@/utils/formatText';
@@ -19,6 +19,7 @@ export function TrapAlerts({ trapId, now }: TrapAlertsProps) {
   const { notifications } = useNotifications();
   const confirmAlerts = useConfirmAlerts();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isLargeText = useIsLargeText();
   const alerts = notifications.filter(alert => alert.trapId === trapId);
   if (alerts.length === 0) return null;
 
@@ -32,6 +33,14 @@ export function TrapAlerts({ trapId, now }: TrapAlertsProps) {
       {visibleAlerts.map(alert => {
         const { label, icon, tone } = alertAppearance[alert.kind];
         const timeText = formatRecentTime(alert.occurredAt, now);
+        const confirmButton = (
+          <Button
+            variant="secondary"
+            label="Confirm"
+            accessibilityLabel={`Confirm alert, ${label}, ${timeText}`}
+            onPress={() => confirmAlerts([alert])}
+          />
+        );
         return (
           <ListRow
             key={alert.id}
@@ -42,15 +51,10 @@ export function TrapAlerts({ trapId, now }: TrapAlertsProps) {
               timeText,
               alert.signalRestoredAt && 'Signal is back',
             ])}
-            trailing={
-              <Button
-                variant="secondary"
-                label="Confirm"
-                accessibilityLabel={`Confirm alert, ${label}, ${timeText}`}
-                onPress={() => confirmAlerts([alert])}
-              />
-            }
-          />
+            trailing={!isLargeText && confirmButton}
+          >
+            {isLargeText && confirmButton}
+          </ListRow>
         );
       })}
       {hiddenCount > 0 && (

@@ -1,13 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
-import { FormSection, FormTextField } from '@/components/forms';
+import { FieldRow, FormSection, FormTextField } from '@/components/forms';
 import { getNextFieldProps } from '@/components/forms/focusChain';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { LabelPreview } from '@/components/traps/LabelPreview';
 import { Button } from '@/components/ui';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useTrapBatchForm } from '@/hooks/useTrapBatchForm';
-import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatCount } from '@/utils/formatText';
 
@@ -43,35 +40,27 @@ export function TrapBatchFormScreen({
       </FormSection>
 
       <FormSection title="Labels" icon="pricetags-outline">
-        <View style={styles.fieldRow}>
-          <View style={styles.field}>
-            <FormTextField
-              control={control}
-              name="firstLabel"
-              label="First label"
-              autoCapitalize="characters"
-              autoCorrect={false}
-              {...getNextFieldProps(form, 'trapCount')}
-            />
-          </View>
-          <View style={styles.field}>
-            <FormTextField
-              control={control}
-              name="trapCount"
-              label="Number of traps"
-              inputMode="numeric"
-              returnKeyType="done"
-              selectTextOnFocus
-            />
-          </View>
-        </View>
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="firstLabel"
+            label="First label"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...getNextFieldProps(form, 'trapCount')}
+          />
+
+          <FormTextField
+            control={control}
+            name="trapCount"
+            label="Number of traps"
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+          />
+        </FieldRow>
         {hasLabels && <LabelPreview labels={labels} isTaken={isTaken} />}
       </FormSection>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldRow: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
-});

@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Icon, Touchable, type IconName } from '@/components/ui';
+import {
+  AppText,
+  Icon,
+  Touchable,
+  useIsLargeText,
+  type IconName,
+} from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { useControlStyles } from './controlStyles';
@@ -27,6 +33,7 @@ export function SelectField({
   ...frameProps
 }: SelectFieldProps) {
   const controlStyles = useControlStyles();
+  const isLargeText = useIsLargeText();
   const displayText = valueText ?? placeholder;
 
   return (
@@ -50,7 +57,7 @@ export function SelectField({
         >
           {displayText}
         </AppText>
-        {actionLabel ? (
+        {actionLabel && !isLargeText ? (
           <AppText variant="bodyStrong" color="brand">
             {actionLabel}
           </AppText>

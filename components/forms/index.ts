@@ -1,4 +1,5 @@
 export { FieldFrame } from './FieldFrame';
+export { FieldRow } from './FieldRow';
 export { FormSection } from './FormSection';
 export { InputButton } from './InputButton';
 export { SearchField } from './SearchField';

@@ -27,7 +27,7 @@ export function Screen({ header, toolbar, footer, children }: ScreenProps) {
       </CompactTextScope>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <View style={styles.content}>{children}</View>
-      {footer}
+      <CompactTextScope>{footer}</CompactTextScope>
     </View>
   );
 }

@@ -13,8 +13,9 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, CompactTextScope, IconButton } from '@/components/ui';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { radii, spacing } from '@/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -104,17 +105,20 @@ export function BottomSheet({
               onPress={onClose}
             />
           </View>
-          {hasList ? (
-            <View style={[styles.content, styles.expanded]}>{children}</View>
-          ) : (
-            <ScrollView
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {/* The control that opened the sheet may be in a `CompactTextScope`. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            {hasList ? (
+              <View style={[styles.content, styles.expanded]}>{children}</View>
+            ) : (
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </MaxFontScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -119,6 +119,6 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.card,
   },
   content: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
-  title: { marginTop: spacing.sm, textAlign: 'center' },
-  message: { textAlign: 'center' },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm, textAlign: 'center' },
+  message: { alignSelf: 'stretch', textAlign: 'center' },
 }));

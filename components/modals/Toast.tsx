@@ -64,6 +64,7 @@ export function Toast({
           <CompactTextScope>
             <AppText
               variant="bodyStrong"
+              numberOfLines={4}
               color="onPrimary"
               style={styles.message}
             >

@@ -1,11 +1,10 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField } from '@/components/forms';
+import { FieldRow, FormTextField } from '@/components/forms';
 import { consumableAppearance } from '@/components/service/serviceAppearance';
 import { AppText, SwitchRow } from '@/components/ui';
 import type { TrapTypeControl } from '@/hooks/useTrapTypeForm';
-import { spacing } from '@/theme';
 import type { ConsumableKind } from '@/types/api';
 
 interface ConsumableRuleFieldsProps {
@@ -40,9 +39,10 @@ export function ConsumableRuleFields({
       />
       {field.value && (
         <View style={styles.limits}>
-          {LIMIT_FIELDS.map(({ name, label, unit }) => (
-            <View key={name} style={styles.limit}>
+          <FieldRow>
+            {LIMIT_FIELDS.map(({ name, label, unit }) => (
               <FormTextField
+                key={name}
                 control={control}
                 name={`rules.${kind}.${name}`}
                 label={label}
@@ -52,8 +52,8 @@ export function ConsumableRuleFields({
                 returnKeyType="done"
                 trailing={<AppText color="textTertiary">{unit}</AppText>}
               />
-            </View>
-          ))}
+            ))}
+          </FieldRow>
         </View>
       )}
     </>
@@ -61,11 +61,5 @@ export function ConsumableRuleFields({
 }
 
 const styles = StyleSheet.create({
-  limits: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingBottom: 14,
-  },
-  limit: { flex: 1 },
+  limits: { paddingHorizontal: 14, paddingBottom: 14 },
 });

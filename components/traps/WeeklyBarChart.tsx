@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { usePalette } from '@/contexts/ThemeContext';
-import { brandColors, spacing } from '@/theme';
+import { brandColors, COMPACT_MAX_FONT_SCALE, spacing } from '@/theme';
 import type { WeeklyCount } from '@/types/api';
 import { formatNumber } from '@/utils/formatText';
 import { formatDate } from '@/utils/formatTime';
@@ -42,7 +42,11 @@ export function WeeklyBarChart({ weeks, now, isOnNavy }: WeeklyBarChartProps) {
     >
       <View style={styles.bars}>
         {counts.every(count => count === 0) && (
-          <AppText variant="detail" style={[styles.emptyText, textStyle]}>
+          <AppText
+            variant="detail"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={[styles.emptyText, textStyle]}
+          >
             No activations in {weeks.length} weeks
           </AppText>
         )}

@@ -19,7 +19,7 @@ interface AppTextProps extends TextProps {
   color?: ForegroundColor;
 }
 
-const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /** Limits the text size in a part that does not scroll, which would otherwise crowd out the content. */
 export function CompactTextScope({ children }: PropsWithChildren) {

@@ -6,6 +6,7 @@ import { spacing } from '@/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionHeaderProps {
   title: string;
@@ -15,16 +16,19 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, icon, action }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
-      {icon && <IconTile icon={icon} size={32} shape="disc" />}
-      <AppText
-        role="heading"
-        variant={icon ? 'rowTitle' : 'panelTitle'}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+    <View style={[styles.line, isLargeText && styles.wrapping]}>
+      <View style={[styles.line, styles.titleLine]}>
+        {icon && <IconTile icon={icon} size={32} shape="disc" />}
+        <AppText
+          role="heading"
+          variant={icon ? 'rowTitle' : 'panelTitle'}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      </View>
       {action}
     </View>
   );
@@ -45,14 +49,9 @@ export function SectionLabel({ title }: Pick<SectionHeaderProps, 'title'>) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: spacing.sm,
-    minHeight: 36,
-  },
-  title: { flexGrow: 1, flexBasis: 130 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  titleLine: { flexGrow: 1, flexShrink: 1, minHeight: 36 },
+  title: { flexShrink: 1 },
   label: { marginTop: spacing.xs },
 });

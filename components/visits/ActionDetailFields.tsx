@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
-import { FieldFrame, InputButton, TextField } from '@/components/forms';
+import {
+  FieldFrame,
+  FieldRow,
+  InputButton,
+  TextField,
+} from '@/components/forms';
 import { AppText, Chip, ChipRow } from '@/components/ui';
 import type { DraftDetails } from '@/services/outbox/visitDraftFormat';
-import { spacing } from '@/theme';
 import type { ServiceActionKind } from '@/types/api';
 import { FINDINGS } from '@/utils/serviceActions';
 import { validateDetails } from '@/utils/visitValidation';
@@ -19,6 +21,8 @@ interface ActionDetailFieldsProps {
 }
 
 type TextDetail = Exclude<keyof DraftDetails, 'finding'>;
+
+const FIELD_WEIGHTS = [4, 3];
 
 /** The optional fields that go with an inspection, a bait change and an emptying. */
 export function ActionDetailFields({
@@ -68,62 +72,49 @@ export function ActionDetailFields({
         </FieldFrame>
       )}
       {actions.includes('bait_changed') && (
-        <View style={styles.line}>
-          <View style={styles.text}>
-            <TextField
-              label="Bait product"
-              {...getFieldProps('baitProduct', 'Optional')}
-            />
-          </View>
-          <View style={styles.number}>
-            <TextField
-              label="Bait amount"
-              inputMode="decimal"
-              trailing={<AppText color="textTertiary">g</AppText>}
-              {...getFieldProps('baitAmountGrams', 'Optional')}
-            />
-          </View>
-        </View>
+        <FieldRow weights={FIELD_WEIGHTS}>
+          <TextField
+            label="Bait product"
+            {...getFieldProps('baitProduct', 'Optional')}
+          />
+
+          <TextField
+            label="Bait amount"
+            inputMode="decimal"
+            trailing={<AppText color="textTertiary">g</AppText>}
+            {...getFieldProps('baitAmountGrams', 'Optional')}
+          />
+        </FieldRow>
       )}
       {actions.includes('emptied') && (
-        <View style={styles.line}>
-          <View style={styles.stepper}>
-            <TextField
-              label="Catches"
-              inputMode="numeric"
-              hint={catchCountText === '0' ? 'A false trigger' : undefined}
-              trailing={
-                <>
-                  <InputButton
-                    icon="remove"
-                    accessibilityLabel="One catch fewer"
-                    onPress={() => stepCatchCount(-1)}
-                  />
-                  <InputButton
-                    icon="add"
-                    accessibilityLabel="One catch more"
-                    onPress={() => stepCatchCount(1)}
-                  />
-                </>
-              }
-              {...getFieldProps('catchCount', '')}
-            />
-          </View>
-          <View style={styles.number}>
-            <TextField
-              label="Species"
-              {...getFieldProps('species', 'Optional')}
-            />
-          </View>
-        </View>
+        <FieldRow weights={FIELD_WEIGHTS}>
+          <TextField
+            label="Catches"
+            inputMode="numeric"
+            hint={catchCountText === '0' ? 'A false trigger' : undefined}
+            trailing={
+              <>
+                <InputButton
+                  icon="remove"
+                  accessibilityLabel="One catch fewer"
+                  onPress={() => stepCatchCount(-1)}
+                />
+                <InputButton
+                  icon="add"
+                  accessibilityLabel="One catch more"
+                  onPress={() => stepCatchCount(1)}
+                />
+              </>
+            }
+            {...getFieldProps('catchCount', '')}
+          />
+
+          <TextField
+            label="Species"
+            {...getFieldProps('species', 'Optional')}
+          />
+        </FieldRow>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 4 },
-  stepper: { flex: 4, minWidth: 156 },
-  number: { flex: 3 },
-});
