@@ -26,7 +26,9 @@ CREATE TABLE trap_events (
 );
 CREATE UNIQUE INDEX trap_events_duplicate_key
     ON trap_events (company_id, hardware_key, device_time, kind, activation_index);
-CREATE INDEX trap_events_activation_idx ON trap_events (trap_id, occurred_at) WHERE kind = 'activation';
+-- A trap's rows are scattered over the table, so a report reads this index and notifications_trap_idx alone.
+CREATE INDEX trap_events_activation_idx ON trap_events (trap_id, occurred_at)
+    INCLUDE (id, customer_id, site_id, received_at, requires_emptying) WHERE kind = 'activation';
 
 CREATE TYPE notification_kind AS ENUM ('activation', 'signal_lost');
 CREATE TYPE email_status AS ENUM ('off', 'pending', 'sent', 'failed');
@@ -57,7 +59,7 @@ CREATE TABLE notifications (
     PRIMARY KEY (company_id, id)
 );
 CREATE INDEX notifications_open_idx ON notifications (company_id, id) WHERE confirmed_at IS NULL;
-CREATE INDEX notifications_trap_idx ON notifications (trap_id, id);
+CREATE INDEX notifications_trap_idx ON notifications (trap_id, id) INCLUDE (confirmed_at);
 
 -- A company has a row from its first gateway key on.
 CREATE TABLE gateways (

@@ -44,7 +44,7 @@ CREATE TABLE visit_traps (
     bait_amount_grams double precision CHECK (bait_amount_grams >= 0),
     PRIMARY KEY (visit_id, trap_id)
 );
-CREATE INDEX visit_traps_trap_idx ON visit_traps (trap_id, at, visit_id);
+CREATE INDEX visit_traps_trap_idx ON visit_traps (trap_id, at, visit_id) INCLUDE (voided);
 
 CREATE TABLE service_actions (
     id uuid NOT NULL,
@@ -56,4 +56,4 @@ CREATE TABLE service_actions (
     PRIMARY KEY (visit_id, trap_id, action),
     FOREIGN KEY (visit_id, trap_id) REFERENCES visit_traps
 );
-CREATE INDEX service_actions_latest_idx ON service_actions (trap_id, action, at) WHERE NOT voided;
+CREATE INDEX service_actions_latest_idx ON service_actions (trap_id, action, at) INCLUDE (visit_id) WHERE NOT voided;

@@ -86,7 +86,7 @@ async fn list_activations(
     sqlx::query_as!(
         Activation,
         "SELECT trap_id, occurred_at, received_at, requires_emptying,
-                (SELECT confirmed_at FROM notifications WHERE company_id = e.company_id AND id = e.id)
+                (SELECT confirmed_at FROM notifications WHERE trap_id = e.trap_id AND id = e.id)
          FROM trap_events e
          WHERE trap_id = ANY($5) AND kind = 'activation' AND occurred_at >= $3 AND occurred_at < $4
            AND customer_id = $1 AND ($2::uuid IS NULL OR site_id = $2)",

@@ -11,6 +11,7 @@ use super::scope::ReportParams;
 use crate::auth::CurrentUser;
 use crate::customers::model::Customer;
 use crate::customers::queries::require_customer;
+use crate::database::begin_snapshot;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Path, Query};
 use crate::sites::model::Site;
@@ -34,10 +35,7 @@ async fn get_customer_report(
 ) -> ApiResult<Json<CustomerReport>> {
     let scope = params.parse(id)?;
     // One snapshot, so that the totals and the tables agree.
-    let mut transaction = state
-        .pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?;
+    let mut transaction = begin_snapshot(&state.pool).await?;
     let customer = require_customer(&mut transaction, user.company_id, id).await?;
     let site = match scope.site_id {
         Some(site_id) => Some(require_site(&mut transaction, &customer, site_id).await?),

@@ -13,6 +13,7 @@ use super::response::{load_traps, require_trap};
 use super::update::ChangedTraps;
 use super::{create, update};
 use crate::auth::CurrentUser;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::http::{IdsParams, Json, Page, PageParams, PageRequest, Path, Query};
 use crate::live::LiveResource;
@@ -39,9 +40,9 @@ async fn list_traps(
     Query(params): Query<TrapListParams>,
 ) -> ApiResult<Json<Page<Trap>>> {
     let ids = ids.parse()?;
-    let mut connection = state.pool.acquire().await?;
+    let mut transaction = begin_snapshot(&state.pool).await?;
     let keys = list_keys(
-        &mut connection,
+        &mut transaction,
         user.company_id,
         &params,
         ids.as_deref(),
@@ -50,12 +51,13 @@ async fn list_traps(
     .await?;
     let page = page.build_page(keys, Clone::clone).map(|(_, id)| id);
     let items = load_traps(
-        &mut connection,
+        &mut transaction,
         user.company_id,
         &page.items,
         state.clock.now(),
     )
     .await?;
+    transaction.commit().await?;
     Ok(Json(Page {
         items,
         next_cursor: page.next_cursor,

@@ -10,6 +10,7 @@ use super::queries::{self, VisitKey};
 use super::validation::validate_visit;
 use super::void;
 use crate::auth::CurrentUser;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::http::{
     IdsParams, Json, MAX_TEXT_LENGTH, Page, PageParams, PageRequest, Path, Query, Validator,
@@ -38,9 +39,9 @@ async fn list_visits(
 ) -> ApiResult<Json<Page<Visit>>> {
     let ids = ids.parse()?;
     let limit = page.get_fetch_limit();
-    let mut connection = state.pool.acquire().await?;
+    let mut transaction = begin_snapshot(&state.pool).await?;
     let visits = queries::list_visits(
-        &mut connection,
+        &mut transaction,
         user.company_id,
         &params,
         ids.as_deref(),
@@ -48,6 +49,7 @@ async fn list_visits(
         limit,
     )
     .await?;
+    transaction.commit().await?;
     Ok(Json(page.build_page(visits, |visit| {
         (visit.header.at, visit.header.id)
     })))
