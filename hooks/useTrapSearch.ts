@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useCustomers } from '@/hooks/useCustomers';
 import { useSites } from '@/hooks/useSites';
 import type { Trap } from '@/types/api';
-import { createSearchIndex } from '@/utils/search';
+import { createSearch } from '@/utils/search';
 
 /** The `traps` that match `query`: by label first, then by hardware ID, location, site or customer. */
 export function useTrapSearch(
@@ -12,25 +12,17 @@ export function useTrapSearch(
 ): readonly Trap[] {
   const { customersById } = useCustomers();
   const { sitesById } = useSites();
-  const indexes = useMemo(
-    () => [
-      createSearchIndex(traps, trap => [trap.label]),
-      createSearchIndex(traps, trap => [
+  const searchTraps = useMemo(
+    () =>
+      createSearch((trap: Trap) => [
         trap.label,
         trap.hardwareId,
         trap.locationNote,
         sitesById.get(trap.siteId ?? '')?.name,
         customersById.get(trap.customerId)?.name,
       ]),
-    ],
-    [customersById, sitesById, traps]
+    [customersById, sitesById]
   );
 
-  return useMemo(
-    () =>
-      query.trim() === ''
-        ? traps
-        : [...new Set(indexes.flatMap(searchTraps => searchTraps(query)))],
-    [indexes, query, traps]
-  );
+  return useMemo(() => searchTraps(traps, query), [query, searchTraps, traps]);
 }

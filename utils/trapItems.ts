@@ -7,7 +7,8 @@ export interface TrapItem {
   type: 'trap';
   id: string;
   trap: Trap;
-  subtitle: string;
+  /** Returns the subtitle. Only the rows on screen call it. */
+  describeTrap: DescribeTrap;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -29,7 +30,7 @@ export function createTrapItems(
     type: 'trap',
     id: trap.id,
     trap,
-    subtitle: describeTrap(trap),
+    describeTrap,
     isFirst: index === 0,
     isLast: index === traps.length - 1,
   }));

@@ -21,7 +21,7 @@ export function TrapListItem({ item, hasPendingVisit }: TrapListItemProps) {
     <GroupedItem isFirst={item.isFirst} isLast={item.isLast}>
       <TrapRow
         trap={item.trap}
-        subtitle={item.subtitle}
+        subtitle={item.describeTrap(item.trap)}
         hasPendingVisit={hasPendingVisit}
         onPress={openTrap}
       />
