@@ -66,7 +66,7 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
             message="Every alert, visit and note is kept here for good, starting with your first trap."
           >
             <Button
-              label="Go to Customers"
+              label="Go to customers"
               onPress={() => navigation.navigate('Customers')}
             />
           </EmptyState>

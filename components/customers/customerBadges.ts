@@ -29,7 +29,7 @@ const TRAP_CONDITIONS: TrapCondition[] = [
   },
   { text: 'not placed', tone: 'info', isMet: trap => trap.lat === null },
   {
-    text: 'awaiting signal',
+    text: 'waiting for signal',
     tone: 'muted',
     isMet: isAwaitingSignal,
   },

@@ -40,7 +40,7 @@ export function LocationHint({
           { label: 'Not now', variant: 'secondary', onPress: onDismiss },
           failure === 'denied'
             ? {
-                label: 'Open settings',
+                label: 'Open phone settings',
                 onPress: () => void Linking.openSettings(),
               }
             : { label: 'Try again', onPress: onRetry },

@@ -27,7 +27,7 @@ function getBadges(trap: Trap, hasPendingVisit: boolean): BadgeProps[] {
     ...getServiceBadges(trap),
   ];
   if (isAwaitingSignal(trap)) {
-    badges.push({ label: 'Awaiting signal', tone: 'muted' });
+    badges.push({ label: 'Waiting for first signal', tone: 'muted' });
   }
   if (hasPendingVisit) badges.push(PENDING_VISIT_BADGE);
   return badges;

@@ -17,6 +17,8 @@ interface ActionDetailFieldsProps {
   details: DraftDetails;
   /** The values that apply while a field is blank. */
   defaults?: DraftDetails;
+  /** Whether the catch count goes to several traps, and could be taken for their total. */
+  isCatchCountShared?: boolean;
   onChange: (details: DraftDetails) => void;
 }
 
@@ -29,6 +31,7 @@ export function ActionDetailFields({
   actions,
   details,
   defaults = {},
+  isCatchCountShared = false,
   onChange,
 }: ActionDetailFieldsProps) {
   const errors = validateDetails(details, actions);
@@ -89,7 +92,7 @@ export function ActionDetailFields({
       {actions.includes('emptied') && (
         <FieldRow weights={FIELD_WEIGHTS}>
           <TextField
-            label="Catches"
+            label={isCatchCountShared ? 'Catches per trap' : 'Catches'}
             inputMode="numeric"
             hint={catchCountText === '0' ? 'A false trigger' : undefined}
             trailing={

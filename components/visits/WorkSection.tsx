@@ -71,6 +71,9 @@ export function WorkSection({
       <ActionDetailFields
         actions={appliedActions}
         details={details}
+        isCatchCountShared={coverage.some(
+          ({ action, appliedCount }) => action === 'emptied' && appliedCount > 1
+        )}
         onChange={onChangeDetails}
       />
       {hasDetails && selectedCount > 1 && (
