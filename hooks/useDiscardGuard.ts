@@ -2,16 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 import type { DialogOptions } from '@/components/modals/ConfirmDialog';
+import { DISCARD_DIALOG } from '@/components/modals/discardDialog';
 import { useDialog } from '@/contexts/DialogContext';
-
-const DISCARD_DIALOG: DialogOptions = {
-  title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
-  icon: 'trash-outline',
-  tone: 'danger',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-};
 
 /**
  * Asks before the user leaves a form with unsaved input. Call the returned
@@ -19,7 +11,7 @@ const DISCARD_DIALOG: DialogOptions = {
  */
 export function useDiscardGuard(
   hasUnsavedInput: boolean,
-  dialogOptions = DISCARD_DIALOG
+  dialogOptions: DialogOptions = DISCARD_DIALOG
 ): () => void {
   const navigation = useNavigation();
   const showDialog = useDialog();

@@ -82,7 +82,11 @@ export function PositionEditor({
             position={choice?.position ?? subject.position}
             accuracyMeters={choice?.accuracyMeters ?? null}
           />
-          <SequenceButtons onSkip={sequence?.onNext} isSaving={isSaving}>
+          <SequenceButtons
+            onSkip={sequence?.onNext}
+            hasUnsavedInput={choice !== null}
+            isSaving={isSaving}
+          >
             <Button
               label="Confirm position"
               icon="checkmark"

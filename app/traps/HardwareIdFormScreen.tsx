@@ -65,7 +65,11 @@ function HardwareIdForm({ trap, onSelectTrap }: HardwareIdFormProps) {
       }
       error={submitError}
       submitButton={
-        <SequenceButtons onSkip={onNext} isSaving={isSubmitting}>
+        <SequenceButtons
+          onSkip={onNext}
+          hasUnsavedInput={form.formState.isDirty}
+          isSaving={isSubmitting}
+        >
           <Button
             label={onNext ? 'Save and continue' : 'Save'}
             isLoading={isSubmitting}

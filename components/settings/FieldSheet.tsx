@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { TextField } from '@/components/forms';
 import type { InputBoxProps } from '@/components/forms/InputBox';
 import { BottomSheet, SHEET_OPEN_DURATION_MS } from '@/components/modals';
+import { DISCARD_DIALOG } from '@/components/modals/discardDialog';
 import { Button, Chip, ChipRow, Notice } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { ApiError, type ApiErrorCode } from '@/types/errors';
@@ -114,17 +115,21 @@ export function FieldSheet<Value>({
         // The question is inline, because the sheet would cover a dialog.
         isConfirmingDiscard ? (
           <Notice
-            tone="danger"
-            icon="trash-outline"
-            title="Discard your changes?"
-            message="What you entered here has not been saved."
+            tone={DISCARD_DIALOG.tone}
+            icon={DISCARD_DIALOG.icon}
+            title={DISCARD_DIALOG.title}
+            message={DISCARD_DIALOG.message}
           >
             <Button
               variant="outline"
-              label="Keep editing"
+              label={DISCARD_DIALOG.cancelLabel}
               onPress={() => setIsConfirmingDiscard(false)}
             />
-            <Button variant="outline" label="Discard" onPress={onClose} />
+            <Button
+              variant="outline"
+              label={DISCARD_DIALOG.confirmLabel}
+              onPress={onClose}
+            />
           </Notice>
         ) : (
           <Button label={submitLabel} isLoading={isSaving} onPress={submit} />

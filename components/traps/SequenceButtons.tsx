@@ -1,21 +1,31 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DISCARD_DIALOG } from '@/components/modals/discardDialog';
 import { Button } from '@/components/ui';
+import { useDialog } from '@/contexts/DialogContext';
 import { spacing } from '@/theme';
 
 interface SequenceButtonsProps extends PropsWithChildren {
   /** Absent when no trap follows. */
   onSkip: (() => void) | undefined;
+  hasUnsavedInput: boolean;
   isSaving: boolean;
 }
 
 /** Skip, beside the main button of a screen that goes from trap to trap. */
 export function SequenceButtons({
   onSkip,
+  hasUnsavedInput,
   isSaving,
   children,
 }: SequenceButtonsProps) {
+  const showDialog = useDialog();
+
+  async function requestSkip() {
+    if (!hasUnsavedInput || (await showDialog(DISCARD_DIALOG))) onSkip?.();
+  }
+
   return (
     <View style={styles.row}>
       {onSkip && (
@@ -23,7 +33,7 @@ export function SequenceButtons({
           variant="secondary"
           label="Skip"
           disabled={isSaving}
-          onPress={onSkip}
+          onPress={requestSkip}
         />
       )}
       <View style={styles.mainButton}>{children}</View>

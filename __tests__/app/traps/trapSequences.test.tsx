@@ -107,6 +107,16 @@ describe('entering hardware IDs', () => {
     });
   });
 
+  it('asks before Skip discards a typed ID', async () => {
+    await openNewTraps();
+    await pressButton('Enter hardware IDs');
+    await fillField('Hardware ID', '70B3');
+
+    await pressButton('Skip');
+
+    expect(await findHeading('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('asks before it moves an ID that was entered twice', async () => {
     await openNewTraps();
     await pressButton('Enter hardware IDs');
