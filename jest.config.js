@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expected dates in tests must not depend on the machine's time zone.
 process.env.TZ = 'UTC';
 
@@ -44,6 +46,10 @@ const createProject = platform => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // With a cold cache, the first render also transforms React Native.
+  // Each worker's server may take 21 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 3),
+  // Every launch of the app leaves its modules on the worker's heap.
+  workerIdleMemoryLimit: '1GB',
+  // With a cold cache, the first render also transforms React Native's lazy modules.
   testTimeout: 180_000,
 };

@@ -18,6 +18,16 @@ interface RenderAppOptions {
   device?: Device;
 }
 
+function requireApp() {
+  return {
+    ...jest.requireActual<typeof AppRootModule>('@/app/AppRoot'),
+    ...jest.requireActual<typeof NativeAdaptersModule>('@/adapters/native'),
+  };
+}
+
+// A cold cache transforms the whole app here, where no test timeout applies.
+requireApp();
+
 const devices = new Set<Device>();
 
 afterEach(() => {
@@ -38,10 +48,7 @@ export async function renderApp(
 
   const device = options.device ?? (await createDevice(backend.url));
   devices.add(device);
-  const { AppRoot, nativeAdapters } = device.loadModules(() => ({
-    ...jest.requireActual<typeof AppRootModule>('@/app/AppRoot'),
-    ...jest.requireActual<typeof NativeAdaptersModule>('@/adapters/native'),
-  }));
+  const { AppRoot, nativeAdapters } = device.loadModules(requireApp);
   const adapters = { ...nativeAdapters, ...options.adapters };
   if (options.account) {
     await writeSession(adapters.secureStorage, options.account.session);
