@@ -10,6 +10,7 @@ import { trapsStore } from '@/stores/resourceStores';
 import type { Trap } from '@/types/api';
 import type { TrapCluster } from '@/utils/map/clusterIndex';
 import { getPosition, getPositions } from '@/utils/map/region';
+import { isUnplaced } from '@/utils/trapSetup';
 
 import { useClusteredMap } from './useClusteredMap';
 import { useCustomerTraps, useTraps } from './useTraps';
@@ -33,7 +34,7 @@ export function useTrapMap(focus: MapFocus) {
   const { traps: allTraps, trapsById } = useTraps();
   const customerTraps = useCustomerTraps(focus.customerId);
   const traps = focus.customerId ? customerTraps : allTraps;
-  const hasPlacedTraps = traps.some(trap => trap.lat !== null);
+  const hasPlacedTraps = !traps.every(isUnplaced);
 
   const [selection, setSelection] = useState({ focus, trapId: focus.trapId });
   if (selection.focus !== focus) setSelection({ focus, trapId: focus.trapId });
@@ -73,7 +74,7 @@ export function useTrapMap(focus: MapFocus) {
     ...camera,
     trapsById,
     hasPlacedTraps,
-    unplacedTraps: traps.filter(trap => trap.lat === null),
+    unplacedTraps: traps.filter(isUnplaced),
     selectedTrap,
     selectedPosition: selectedTrap && getPosition(selectedTrap),
     selectTrap,

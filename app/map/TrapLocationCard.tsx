@@ -1,9 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SelectedMarker } from '@/components/map/TrapMarkers';
 import { AppText, Card, ListRow, Touchable } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
 import type { Trap } from '@/types/api';
 import { formatCoordinates, joinParts } from '@/utils/formatText';
@@ -18,6 +19,7 @@ const MAP_WIDTH_METERS = 160;
 
 export function TrapLocationCard({ trap }: TrapLocationCardProps) {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { width } = useWindowDimensions();
   const { map } = useAdapters();
   const requireConnection = useRequireConnection();
@@ -30,12 +32,10 @@ export function TrapLocationCard({ trap }: TrapLocationCardProps) {
         <Touchable
           accessibilityLabel="Show on the map"
           onPress={() =>
-            navigation.dispatch(
-              StackActions.popTo('Tabs', {
-                screen: 'Map',
-                params: { trapId: trap.id },
-              })
-            )
+            openTab({
+              screen: 'Map',
+              params: { trapId: trap.id },
+            })
           }
         >
           <View aria-hidden pointerEvents="none" style={styles.map}>

@@ -20,6 +20,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useCustomers } from '@/hooks/useCustomers';
 import { useNow } from '@/hooks/useNow';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
 import { useTrapMap, type MapFocus } from '@/hooks/useTrapMap';
 import { formatCount } from '@/utils/formatText';
@@ -33,6 +34,7 @@ export function TrapMap({ focus, onChangeFocus }: TrapMapProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isFocused = useIsFocused();
   const banner = useContext(ScreenBannerContext);
   const { map } = useAdapters();
@@ -76,9 +78,7 @@ export function TrapMap({ focus, onChangeFocus }: TrapMapProps) {
       <NoPinsMessage
         unplacedCount={unplacedTraps.length}
         onPlaceTraps={() => setOpenSheet('unplaced')}
-        onOpenCustomers={() =>
-          navigation.navigate('Tabs', { screen: 'Customers' })
-        }
+        onOpenCustomers={() => openTab({ screen: 'Customers' })}
       />
     );
   }

@@ -4,6 +4,7 @@ import { ActionSheet } from '@/components/modals';
 import { useDeleteTrap } from '@/hooks/useDeleteTrap';
 import { useRequireConnection } from '@/hooks/useRequireConnection';
 import type { Trap } from '@/types/api';
+import { isUnplaced } from '@/utils/trapSetup';
 
 interface TrapMenuProps {
   trap: Trap;
@@ -35,7 +36,7 @@ export function TrapMenu({ trap, onClose }: TrapMenuProps) {
           onPress: () => openEditor('Editing a trap', 'TrapForm'),
         },
         {
-          label: trap.lat === null ? 'Place on the map' : 'Adjust position',
+          label: isUnplaced(trap) ? 'Place on the map' : 'Adjust position',
           icon: 'location-outline',
           onPress: () => openEditor('Placing a trap', 'AdjustPosition'),
         },

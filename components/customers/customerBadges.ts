@@ -3,6 +3,7 @@ import type { BadgeProps } from '@/components/ui';
 import type { Tone } from '@/theme';
 import type { Trap } from '@/types/api';
 import { formatNumber } from '@/utils/formatText';
+import { isUnplaced } from '@/utils/trapSetup';
 
 interface TrapCondition {
   text: string;
@@ -27,7 +28,7 @@ const TRAP_CONDITIONS: TrapCondition[] = [
     tone: 'warning',
     isMet: trap => trap.serviceNeeds.some(need => need.kind !== 'no_signal'),
   },
-  { text: 'not placed', tone: 'info', isMet: trap => trap.lat === null },
+  { text: 'not placed', tone: 'info', isMet: isUnplaced },
   {
     text: 'waiting for signal',
     tone: 'muted',

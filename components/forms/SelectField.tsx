@@ -19,7 +19,6 @@ interface SelectFieldProps extends FieldFrameProps {
   /** Takes the position of the chevron, as in "Change time". */
   actionLabel?: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 /** A field whose value is chosen elsewhere: in a sheet, a picker or another screen. */
@@ -29,7 +28,6 @@ export function SelectField({
   icon,
   actionLabel,
   onPress,
-  disabled,
   ...frameProps
 }: SelectFieldProps) {
   const controlStyles = useControlStyles();
@@ -41,7 +39,6 @@ export function SelectField({
       <Touchable
         accessibilityLabel={`${frameProps.label}, ${displayText}`}
         accessibilityHint={getFieldHint(frameProps)}
-        disabled={disabled}
         onPress={() => onPress()}
         style={[
           controlStyles.box,

@@ -15,6 +15,7 @@ import { spacing } from '@/theme';
 import type { CustomerReport, DurationSummary } from '@/types/api';
 import { formatCount, formatNumber } from '@/utils/formatText';
 import { formatDayRange } from '@/utils/period';
+import { isUnplaced } from '@/utils/trapSetup';
 
 import { MonthlyChart } from './MonthlyChart';
 import {
@@ -34,7 +35,7 @@ function describeDurations(durations: DurationSummary): string {
 export function ReportPreview({ report }: { report: CustomerReport }) {
   const { summary, months, traps } = report;
   const unplacedCount = traps.filter(
-    trap => trap.lat === null && !trap.removed
+    trap => isUnplaced(trap) && !trap.removed
   ).length;
 
   return (

@@ -1,5 +1,5 @@
-import { pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 
 test('a new account adds a customer and a trap placed on the map', async ({
   app,

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 
 test('downloads the log as CSV', async ({ app, backend, page }) => {
   const account = await backend.signUp();

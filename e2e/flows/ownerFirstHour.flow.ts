@@ -2,9 +2,12 @@ import { createApiClient } from '@/dev/backend/apiClient';
 import { createEmailAddress, readCode } from '@/dev/backend/teamAccounts';
 import type { Site, Trap } from '@/types/api';
 
-import { openSearchResult } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
-import { fillField, pressButton } from '../support/pageActions';
+import {
+  fillField,
+  openSearchResult,
+  pressButtonByPrefix,
+} from '../support/pageActions';
 import { createTrapSeries, SERIES_LABELS } from '../support/trapSeries';
 
 test('signs up and adds a customer with a site and 40 traps', async ({
@@ -14,24 +17,24 @@ test('signs up and adds a customer with a site and 40 traps', async ({
 }) => {
   const login = { email: createEmailAddress(), password: 'mouse trap 42' };
   await app.open();
-  await pressButton(page, 'Create an account');
+  await pressButtonByPrefix(page, 'Create an account');
   await fillField(page, 'Your name', 'Dana Whitlock ');
   await fillField(page, 'Company name', 'Whitlock & Sons');
   await fillField(page, 'E-mail', ` ${login.email.toUpperCase()} `);
   await fillField(page, 'Password', login.password);
-  await pressButton(page, 'Create account');
+  await pressButtonByPrefix(page, 'Create account');
 
-  await pressButton(page, 'Add your first customer');
+  await pressButtonByPrefix(page, 'Add your first customer');
   await fillField(page, 'Name', 'Bäckerei Ørsted ');
-  await pressButton(page, 'Save customer');
+  await pressButtonByPrefix(page, 'Save customer');
   await openSearchResult(page, 'Bäckerei');
-  await pressButton(page, 'Add site');
+  await pressButtonByPrefix(page, 'Add site');
   await fillField(page, 'Name', 'Bakehouse');
-  await pressButton(page, 'Save site');
-  await pressButton(page, 'Add several');
+  await pressButtonByPrefix(page, 'Save site');
+  await pressButtonByPrefix(page, 'Add several');
   await page.getByLabel('Trap type').selectOption({ label: 'Snap trap' });
   await fillField(page, 'Number of traps', ' 40');
-  await pressButton(page, 'Add 40 traps');
+  await pressButtonByPrefix(page, 'Add 40 traps');
 
   await expect(page.getByText('40 traps are not on the map')).toBeVisible();
   const { api } = await backend.signIn(login);
@@ -52,16 +55,16 @@ test('places 40 traps with two taps each', async ({
   await context.setGeolocation({ latitude: 51.4495, longitude: -2.6012 });
   await app.open(owner);
   await openSearchResult(page, 'Harbour Bakery');
-  await pressButton(page, 'Place traps');
-  await pressButton(page, 'Use my location');
-  await pressButton(page, 'Confirm position');
+  await pressButtonByPrefix(page, 'Place traps');
+  await pressButtonByPrefix(page, 'Use my location');
+  await pressButtonByPrefix(page, 'Confirm position');
 
   for (const [index, label] of SERIES_LABELS.slice(1).entries()) {
     await page.getByRole('heading', { name: `Place ${label}` }).waitFor();
     const x = 30 + (index % 8) * 45;
     const y = 110 + Math.floor(index / 8) * 40;
     await page.getByTestId('map').click({ position: { x, y } });
-    await pressButton(page, 'Confirm position');
+    await pressButtonByPrefix(page, 'Confirm position');
   }
 
   await expect(page.getByRole('button', { name: 'New visit' })).toBeVisible();
@@ -79,7 +82,7 @@ test('enters 40 hardware IDs with the keyboard alone', async ({
   await createTrapSeries(owner);
   await app.open(owner);
   await openSearchResult(page, 'Harbour Bakery');
-  await pressButton(page, 'Enter hardware IDs');
+  await pressButtonByPrefix(page, 'Enter hardware IDs');
 
   for (const label of SERIES_LABELS) {
     await page.getByRole('heading', { name: `${label} · Snap trap` }).waitFor();
@@ -103,14 +106,14 @@ test('gets the first activation in the app and by e-mail', async ({
   const { id: customerId } = await owner.createCustomer();
   await owner.createTrap({ customerId, hardwareId: '70:b3:d5 7e' });
   await app.open(owner);
-  await pressButton(page, 'Connect your traps');
-  await pressButton(page, 'Create key');
+  await pressButtonByPrefix(page, 'Connect your traps');
+  await pressButtonByPrefix(page, 'Create key');
   const gatewayKey = await page.getByText(/^twk_/).innerText();
-  await pressButton(page, 'Back');
+  await pressButtonByPrefix(page, 'Back');
   await app.openTab('Settings');
-  await pressButton(page, 'Notifications');
+  await pressButtonByPrefix(page, 'Notifications');
   await page.getByRole('switch', { name: 'E-mail alerts' }).click();
-  await pressButton(page, 'Back');
+  await pressButtonByPrefix(page, 'Back');
   await page.getByText('Push and e-mail').waitFor();
   await app.openTab('Alerts');
 
@@ -138,24 +141,24 @@ test('invites a technician, who joins by code', async ({
   const email = createEmailAddress();
   await app.open(owner);
   await app.openTab('Settings');
-  await pressButton(page, 'Team');
-  await pressButton(page, 'Invite a technician');
+  await pressButtonByPrefix(page, 'Team');
+  await pressButtonByPrefix(page, 'Invite a technician');
   await fillField(page, 'E-mail', `${email.toUpperCase()} `);
-  await pressButton(page, 'Send invite');
+  await pressButtonByPrefix(page, 'Send invite');
   await page.getByText('Invite sent').waitFor();
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Sign out');
+  await pressButtonByPrefix(page, 'Back');
+  await pressButtonByPrefix(page, 'Sign out');
   await page
     .getByRole('alertdialog')
     .getByRole('button', { name: 'Sign out' })
     .click();
 
-  await pressButton(page, 'E-mail me a code instead');
+  await pressButtonByPrefix(page, 'E-mail me a code instead');
   await fillField(page, 'E-mail', email);
-  await pressButton(page, 'Send code');
+  await pressButtonByPrefix(page, 'Send code');
   await fillField(page, 'Six-digit code', await readCode(backend, email));
   await fillField(page, 'Your name', 'Sam Rivers');
-  await pressButton(page, 'Join team');
+  await pressButtonByPrefix(page, 'Join team');
 
   await app.openTab('Customers');
   await expect(

@@ -7,9 +7,12 @@ import type { TestBackend } from '@/dev/backend/testBackend';
 import { DEMO_TECHNICIAN } from '@/dev/demo/logins';
 import type { Visit } from '@/types/api';
 
-import { openSearchResult } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
-import { fillField, pressButton } from '../support/pageActions';
+import {
+  fillField,
+  openSearchResult,
+  pressButtonByPrefix,
+} from '../support/pageActions';
 import { createTrapSeries } from '../support/trapSeries';
 
 async function signUpTechnician(backend: TestBackend) {
@@ -20,8 +23,8 @@ async function signUpTechnician(backend: TestBackend) {
 
 async function fillVisitForAllTraps(page: Page) {
   await openSearchResult(page, 'Harbour Bakery');
-  await pressButton(page, 'New visit');
-  await pressButton(page, 'Select all');
+  await pressButtonByPrefix(page, 'New visit');
+  await pressButtonByPrefix(page, 'Select all');
   await page.getByRole('checkbox', { name: 'Inspection', exact: true }).click();
   await page.getByRole('checkbox', { name: /^Bait changed/ }).click();
   await fillField(page, 'Bait amount', '12,5 g');
@@ -37,14 +40,14 @@ test('confirms the alerts and works through a customer’s due service', async (
     name: 'New visit at Harbour Bakery',
   });
   await app.open(await backend.signIn(DEMO_TECHNICIAN));
-  await pressButton(page, 'Confirm all');
-  await pressButton(page, 'Tap again');
+  await pressButtonByPrefix(page, 'Confirm all');
+  await pressButtonByPrefix(page, 'Tap again');
   await expect(page.getByText('No open alerts')).toBeVisible();
 
   await page.getByRole('tab', { name: /^Service due/ }).click();
   await expect(page.getByText('To bring, for all customers')).toBeVisible();
   await visitButton.click();
-  await pressButton(page, 'Save visit');
+  await pressButtonByPrefix(page, 'Save visit');
 
   await page.getByRole('tab', { name: /^Service due/ }).waitFor();
   await expect(visitButton).toBeHidden();
@@ -64,7 +67,7 @@ test('resumes a half-written visit after a restart', async ({
 
   await page.reload();
   await openSearchResult(page, 'Harbour Bakery');
-  await pressButton(page, 'New visit');
+  await pressButtonByPrefix(page, 'New visit');
 
   await expect(page.getByText('Save visit · 80 actions')).toBeVisible();
   await expect(page.getByLabel('Note', { exact: true })).toHaveValue(
@@ -83,7 +86,7 @@ test('uploads an offline 40-trap visit once, after a restart', async ({
   await fillVisitForAllTraps(page);
 
   await app.abortAllRequests();
-  await pressButton(page, 'Save visit');
+  await pressButtonByPrefix(page, 'Save visit');
   await banner.waitFor();
   await page.reload();
   await banner.waitFor();
@@ -119,14 +122,14 @@ test('voids a visit and corrects the bait amount of all its traps', async ({
   await app.open(technician);
   await openSearchResult(page, 'Harbour Bakery');
   await page.getByRole('tab', { name: 'Visits' }).click();
-  await pressButton(page, 'Visit ');
+  await pressButtonByPrefix(page, 'Visit ');
 
-  await pressButton(page, 'Void this visit');
+  await pressButtonByPrefix(page, 'Void this visit');
   await fillField(page, 'Reason', '200 g was a typo');
-  await pressButton(page, 'Void visit');
-  await pressButton(page, 'Correct and register again');
+  await pressButtonByPrefix(page, 'Void visit');
+  await pressButtonByPrefix(page, 'Correct and register again');
   await fillField(page, 'Bait amount', '20');
-  await pressButton(page, 'Save visit');
+  await pressButtonByPrefix(page, 'Save visit');
 
   await expect
     .poll(async () => {
@@ -143,12 +146,12 @@ test('prints the report of one site for an auditor', async ({
 }) => {
   await app.open(await backend.signIn(DEMO_TECHNICIAN));
   await openSearchResult(page, 'Harbour Bakery');
-  await pressButton(page, 'Report');
-  await pressButton(page, 'Site');
+  await pressButtonByPrefix(page, 'Report');
+  await pressButtonByPrefix(page, 'Site');
   await page.getByRole('radio', { name: /^Bakehouse/ }).click();
   await page.getByText('Activity by month').waitFor();
 
-  await pressButton(page, 'Share PDF');
+  await pressButtonByPrefix(page, 'Share PDF');
 
   const report = page.frameLocator('#print-frame').locator('body');
   await expect(report).toContainText('Flour store, behind the silo');

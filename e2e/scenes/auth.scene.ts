@@ -4,12 +4,12 @@ import { inviteTechnician, readCode } from '@/dev/backend/teamAccounts';
 
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
-import { fillField, pressButton } from '../support/pageActions';
+import { fillField, pressButtonByPrefix } from '../support/pageActions';
 
 async function requestCode(page: Page, email: string, buttonName: string) {
   await fillField(page, 'E-mail', email);
-  await pressButton(page, buttonName);
-  await pressButton(page, 'Send code');
+  await pressButtonByPrefix(page, buttonName);
+  await pressButtonByPrefix(page, 'Send code');
 }
 
 test('sign in and sign up', async ({ app, page }) => {
@@ -19,15 +19,15 @@ test('sign in and sign up', async ({ app, page }) => {
 
   await fillField(page, 'E-mail', 'maya@kestrel.example');
   await fillField(page, 'Password', 'not the password');
-  await pressButton(page, 'Sign in');
+  await pressButtonByPrefix(page, 'Sign in');
   await expect(page.getByText('is not right')).toBeVisible();
   await app.capture('auth-sign-in-refused');
 
-  await pressButton(page, 'Create an account');
+  await pressButtonByPrefix(page, 'Create an account');
   await expect(page.getByText('Company name')).toBeVisible();
   await app.capture('auth-sign-up');
 
-  await pressButton(page, 'Create account');
+  await pressButtonByPrefix(page, 'Create account');
   await expect(page.getByText('Enter your name.')).toBeVisible();
   await app.capture('auth-sign-up-invalid');
 });
@@ -39,11 +39,11 @@ test('ended session and forgotten password', async ({ app, backend, page }) => {
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await app.capture('auth-session-ended');
 
-  await pressButton(page, 'Forgot password?');
+  await pressButtonByPrefix(page, 'Forgot password?');
   await expect(page.getByText('Forgot your password?')).toBeVisible();
   await app.capture('auth-forgot-password');
 
-  await pressButton(page, 'Send code');
+  await pressButtonByPrefix(page, 'Send code');
   await fillField(page, 'Six-digit code', '042');
   await app.capture('auth-code');
 

@@ -1,6 +1,6 @@
-import { openSearchResult, pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
+import { openSearchResult, pressButton } from '../support/pageActions';
 
 test('customer list', async ({ app, demo, page }) => {
   await app.open(demo);

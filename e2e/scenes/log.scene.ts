@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { MAX_PDF_ROW_COUNT } from '@/config/limits';
 import { createTraps } from '@/dev/backend/trapBatches';
 
-import { pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
+import { pressButton } from '../support/pageActions';
 import { savePrintedDocument } from '../support/printedDocument';
 
 function waitForRows(page: Page) {

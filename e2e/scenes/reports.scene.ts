@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openSearchResult, pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
+import { openSearchResult, pressButton } from '../support/pageActions';
 import { savePrintedDocument } from '../support/printedDocument';
 
 async function openReport(page: Page, customerName: string) {

@@ -4,7 +4,7 @@ import { DEMO_TECHNICIAN } from '@/dev/demo/logins';
 
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
-import { fillField, pressButton } from '../support/pageActions';
+import { fillField, pressButtonByPrefix } from '../support/pageActions';
 
 test('owner', async ({ app, demo, page }) => {
   await app.open(demo);
@@ -12,46 +12,46 @@ test('owner', async ({ app, demo, page }) => {
   await expect(page.getByText('2 members')).toBeVisible();
   await app.capture('settings', { height: 1050 });
 
-  await pressButton(page, 'Appearance');
+  await pressButtonByPrefix(page, 'Appearance');
   await app.capture('settings-appearance');
-  await pressButton(page, 'Close');
+  await pressButtonByPrefix(page, 'Close');
 
-  await pressButton(page, 'Notifications');
+  await pressButtonByPrefix(page, 'Notifications');
   await app.capture('settings-notifications');
-  await pressButton(page, 'Signal timeout');
+  await pressButtonByPrefix(page, 'Signal timeout');
   await app.capture('settings-signal-timeout');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
+  await pressButtonByPrefix(page, 'Close');
+  await pressButtonByPrefix(page, 'Back');
 
-  await pressButton(page, 'Maya');
+  await pressButtonByPrefix(page, 'Maya');
   await app.capture('settings-profile');
-  await pressButton(page, 'Change password');
+  await pressButtonByPrefix(page, 'Change password');
   await app.capture('settings-password');
 });
 
 test('team', async ({ app, demo, page }) => {
   await app.open(demo);
   await app.openTab('Settings');
-  await pressButton(page, 'Team');
+  await pressButtonByPrefix(page, 'Team');
   await expect(page.getByText('Pending')).toBeVisible();
   await app.capture('team');
 
-  await pressButton(page, 'priya');
+  await pressButtonByPrefix(page, 'priya');
   await app.capture('team-invite-actions');
-  await pressButton(page, 'Close');
+  await pressButtonByPrefix(page, 'Close');
 
-  await pressButton(page, 'Invite a technician');
+  await pressButtonByPrefix(page, 'Invite a technician');
   await fillField(page, 'E-mail', DEMO_TECHNICIAN.email);
-  await pressButton(page, 'Send invite');
+  await pressButtonByPrefix(page, 'Send invite');
   await expect(page.getByText('already on your team')).toBeVisible();
   await app.capture('team-invite-refused');
-  await pressButton(page, 'Close');
+  await pressButtonByPrefix(page, 'Close');
   await app.capture('team-invite-discard');
-  await pressButton(page, 'Discard');
+  await pressButtonByPrefix(page, 'Discard');
 
-  await pressButton(page, 'Tom');
+  await pressButtonByPrefix(page, 'Tom');
   await app.capture('team-member');
-  await pressButton(page, 'Remove from team');
+  await pressButtonByPrefix(page, 'Remove from team');
   await app.capture('team-member-removal');
 });
 
@@ -64,15 +64,15 @@ test('technician with push denied', async ({ app, backend, page }) => {
   );
   await app.open(technician);
   await app.openTab('Settings');
-  await pressButton(page, 'Notifications');
+  await pressButtonByPrefix(page, 'Notifications');
   await app.capture('settings-push-denied');
 
-  await pressButton(page, 'Turn on e-mail alerts');
+  await pressButtonByPrefix(page, 'Turn on e-mail alerts');
   await expect(page.getByText('Alerts now go to')).toBeVisible();
   await app.capture('settings-push-denied-with-email');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Team');
+  await pressButtonByPrefix(page, 'Back');
+  await pressButtonByPrefix(page, 'Team');
   await app.capture('team-read-only');
 });
 
@@ -80,7 +80,7 @@ test('team that fails to load', async ({ app, demo, page }) => {
   await app.failRequests('GET /members');
   await app.open(demo);
   await app.openTab('Settings');
-  await pressButton(page, 'Team');
+  await pressButtonByPrefix(page, 'Team');
   await expect(page.getByText('Could not load the team')).toBeVisible();
   await app.capture('team-error');
 });
@@ -103,15 +103,15 @@ test.describe('without a relay', () => {
     await expect(page.getByText('2 members')).toBeVisible();
     await app.capture('settings-long-names');
 
-    await pressButton(page, 'Notifications');
+    await pressButtonByPrefix(page, 'Notifications');
     await app.capture('settings-no-relay');
-    await pressButton(page, 'Back');
+    await pressButtonByPrefix(page, 'Back');
 
-    await pressButton(page, 'Team');
+    await pressButtonByPrefix(page, 'Team');
     await app.capture('team-long-names');
 
-    await pressButton(page, 'Bartholomew');
-    await pressButton(page, 'Hand over');
+    await pressButtonByPrefix(page, 'Bartholomew');
+    await pressButtonByPrefix(page, 'Hand over');
     await app.capture('team-hand-over-long-names');
   });
 });

@@ -1,6 +1,5 @@
-import { openSearchResult } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/pageActions';
+import { openSearchResult, pressButtonByPrefix } from '../support/pageActions';
 import { createTrapSeries } from '../support/trapSeries';
 
 test('setting up a series of traps', async ({ app, backend, page }) => {
@@ -11,14 +10,14 @@ test('setting up a series of traps', async ({ app, backend, page }) => {
   await expect(page.getByText('40 traps are not on the map')).toBeVisible();
   await app.capture('customer-unplaced-traps');
 
-  await pressButton(page, 'Place traps');
+  await pressButtonByPrefix(page, 'Place traps');
   await app.capture('position-editor-zoomed-out');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Enter hardware IDs');
+  await pressButtonByPrefix(page, 'Back');
+  await pressButtonByPrefix(page, 'Enter hardware IDs');
   await app.capture('hardware-id-form');
 
-  await pressButton(page, 'Save and continue');
+  await pressButtonByPrefix(page, 'Save and continue');
   await expect(page.getByText('Enter the ID printed')).toBeVisible();
   await app.capture('hardware-id-form-invalid');
 });

@@ -1,7 +1,7 @@
 import { DEMO_TECHNICIAN } from '@/dev/demo/logins';
 
-import { pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 
 test('trap types', async ({ app, demo, page }) => {
   await app.open(demo);

@@ -1,8 +1,8 @@
 import type { Trap } from '@/types/api';
 
-import { openSearchResult, pressButton } from '../support/customerSteps';
 import { expect, test } from '../support/fixtures';
 import { createLongNamesAccount } from '../support/longNames';
+import { openSearchResult, pressButton } from '../support/pageActions';
 
 const LABELS_BY_CONDITION = {
   'needs-emptying': 'T-03',
