@@ -19,12 +19,18 @@ export function SectionHeader({ title, icon, action }: SectionHeaderProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.line, isLargeText && styles.wrapping]}>
-      <View style={[styles.line, styles.titleLine]}>
+      <View
+        style={[
+          styles.line,
+          styles.titleLine,
+          !isLargeText && styles.shrinking,
+        ]}
+      >
         {icon && <IconTile icon={icon} size={32} shape="disc" />}
         <AppText
           role="heading"
           variant={icon ? 'rowTitle' : 'panelTitle'}
-          style={styles.title}
+          style={styles.shrinking}
         >
           {title}
         </AppText>
@@ -51,7 +57,8 @@ export function SectionLabel({ title }: Pick<SectionHeaderProps, 'title'>) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
-  titleLine: { flexGrow: 1, flexShrink: 1, minHeight: 36 },
-  title: { flexShrink: 1 },
+  titleLine: { flexGrow: 1, maxWidth: '100%', minHeight: 36 },
+  // Yoga never wraps a row whose only flexible child both grows and shrinks.
+  shrinking: { flexShrink: 1 },
   label: { marginTop: spacing.xs },
 });

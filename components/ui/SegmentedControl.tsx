@@ -57,13 +57,14 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(palette => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: 2,
     borderRadius: radii.card,
     backgroundColor: palette.tones.brand.fill,
   },
   target: { paddingVertical: spacing.xs, paddingHorizontal: 2 },
   equal: { flex: 1 },
-  fitted: { flexGrow: 1, flexShrink: 1 },
+  fitted: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
