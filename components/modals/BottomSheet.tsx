@@ -32,7 +32,10 @@ export const SHEET_OPEN_DURATION_MS = 220;
 // An `entering` animation would pin the sheet to the position that it had at
 // the start, although the keyboard or loaded content may have moved it since.
 const openAnimation = {
-  animationName: { from: { transform: [{ translateY: '100%' }] } },
+  animationName: {
+    from: { transform: [{ translateY: '100%' }] },
+    to: { transform: [{ translateY: '0%' }] },
+  },
   animationDuration: SHEET_OPEN_DURATION_MS,
   animationTimingFunction: 'ease-out',
 } as const;
