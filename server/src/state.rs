@@ -9,7 +9,7 @@ use crate::auth::AuthState;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::delivery::Delivery;
-use crate::gateway::IngestBatcher;
+use crate::gateway::{IngestBatcher, KeyLookups};
 use crate::live::LiveHub;
 
 /// A cheaply cloned handle to what handlers and background tasks share.
@@ -23,6 +23,7 @@ pub struct Services {
     pub auth: AuthState,
     pub delivery: Delivery,
     pub ingest_batcher: IngestBatcher,
+    pub key_lookups: KeyLookups,
     pub live: LiveHub,
     /// Shutdown waits for the tasks spawned here.
     pub tasks: TaskTracker,
@@ -36,6 +37,7 @@ impl AppState {
             auth: AuthState::new(&config)?,
             delivery: Delivery::new(&config)?,
             ingest_batcher: IngestBatcher::default(),
+            key_lookups: KeyLookups::default(),
             live: LiveHub::default(),
             tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),

@@ -7,6 +7,7 @@ use sha2::{Digest, Sha256};
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::shared_reads::SharedReads;
 use super::status::record_rejection;
 use crate::database::retry_once;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -23,6 +24,17 @@ pub struct Gateway {
     pub last_event_at: Option<DateTime<Utc>>,
 }
 
+#[derive(Clone)]
+pub struct KeyRow {
+    company_id: Uuid,
+    key_created_at: DateTime<Utc>,
+    last_event_at: Option<DateTime<Utc>>,
+    is_current: bool,
+}
+
+/// A lookup per request would cost more than the merged ingestion that follows it.
+pub type KeyLookups = SharedReads<ApiResult<Option<KeyRow>>>;
+
 impl FromRequestParts<AppState> for Gateway {
     type Rejection = ApiError;
 
@@ -31,16 +43,11 @@ impl FromRequestParts<AppState> for Gateway {
         let key = get_bearer_token(&parts.headers)
             .ok_or_else(|| reject("the Authorization header must be `Bearer <gateway key>`"))?;
         let key_hash = hash_key(key);
-        let row = retry_once(|| {
-            sqlx::query!(
-                r#"SELECT company_id, key_created_at, last_event_at, key_hash = $1 AS "is_current!"
-               FROM gateways WHERE key_hash = $1 OR previous_key_hash = $1"#,
-                key_hash,
-            )
-            .fetch_optional(&state.pool)
-        })
-        .await?
-        .ok_or_else(|| reject("the gateway key is unknown"))?;
+        let row = state
+            .key_lookups
+            .read_value(&key_hash, find_key(&state.pool, &key_hash))
+            .await?
+            .ok_or_else(|| reject("the gateway key is unknown"))?;
 
         if !row.is_current {
             let error = reject("the gateway key has been replaced; send the current key");
@@ -53,6 +60,19 @@ impl FromRequestParts<AppState> for Gateway {
             last_event_at: row.last_event_at,
         })
     }
+}
+
+async fn find_key(pool: &PgPool, key_hash: &[u8]) -> ApiResult<Option<KeyRow>> {
+    let start_query = || {
+        sqlx::query_as!(
+            KeyRow,
+            r#"SELECT company_id, key_created_at, last_event_at, key_hash = $1 AS "is_current!"
+               FROM gateways WHERE key_hash = $1 OR previous_key_hash = $1"#,
+            key_hash,
+        )
+        .fetch_optional(pool)
+    };
+    Ok(retry_once(start_query).await?)
 }
 
 /// Creates the company's key, which ends its previous one, and returns it. Only its hash is stored.

@@ -10,10 +10,12 @@ pub mod model;
 pub mod quarantine;
 mod retention;
 mod routes;
+mod shared_reads;
 mod status;
 mod uplink_fields;
 mod webhooks;
 
 pub use batcher::IngestBatcher;
+pub use key::KeyLookups;
 pub use retention::delete_expired_events;
 pub use routes::routes;
