@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { ListCell } from './ListCell';
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -41,6 +42,7 @@ export function ListContent<Item>({
   }, [listProps.data]);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       contentContainerStyle={padding}
       keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 
+import { ListCell } from '@/components/layout/ListCell';
 import { BottomSheet } from '@/components/modals';
 import { trapStateAppearance } from '@/components/traps/trapStateAppearance';
 import { AppText, GroupedItem, ListGroup, ListRow } from '@/components/ui';
@@ -72,6 +73,7 @@ export function TrapListSheet({
     >
       {hasList ? (
         <FlashList
+          CellRendererComponent={ListCell}
           data={traps}
           renderItem={({ item, index }) => (
             <GroupedItem

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { SearchField } from '@/components/forms';
+import { ListCell } from '@/components/layout/ListCell';
 import {
   GroupedItem,
   ListGroup,
@@ -90,6 +91,7 @@ export function OptionSheet<Value>({
     <BottomSheet hasList title={title} onClose={onClose}>
       <SearchField label="Search" query={query} onChange={setQuery} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={matches}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

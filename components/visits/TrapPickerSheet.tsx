@@ -8,6 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { SearchField } from '@/components/forms';
+import { ListCell } from '@/components/layout/ListCell';
 import { BottomSheet } from '@/components/modals';
 import {
   Button,
@@ -133,6 +134,7 @@ export function TrapPickerSheet({
     >
       <SearchField label="Search traps" query={query} onChange={setQuery} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
