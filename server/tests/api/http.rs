@@ -100,3 +100,10 @@ async fn invalid_query_parameter_is_named(pool: PgPool) {
             .expect_field_error(parameter, expected_code);
     }
 }
+
+#[sqlx::test]
+async fn responses_forbid_caching(pool: PgPool) {
+    let owner = TestApp::new(pool).create_owner().await;
+    let response = owner.get("/customers").await;
+    assert_eq!(response.headers["cache-control"], "no-store");
+}
