@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { version } from 'react-native/package.json';
 
 declare const nodeGlobals: Record<string, unknown>;
@@ -9,6 +9,9 @@ Object.assign(globalThis, nodeGlobals);
 // The preset reports version 1000, for which React Navigation calls a deprecated API.
 const [major, minor] = version.split('.').map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
+// The preset's text size is 200%, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // The default of 1 second is too short with a cold cache or a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
