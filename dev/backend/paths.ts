@@ -9,7 +9,12 @@ export const getPackageBinaryPath = (name: string) =>
 
 /** `name` is relative to Cargo's debug output directory. */
 export function getCargoBinaryPath(name: string): string {
-  const binaryPath = path.join(SERVER_DIRECTORY, 'target/debug', name);
+  const binaryPath = path.resolve(
+    SERVER_DIRECTORY,
+    process.env.CARGO_TARGET_DIR || 'target',
+    'debug',
+    name
+  );
   if (!existsSync(binaryPath)) {
     throw new Error(`${binaryPath} is missing; run "npm run build:server".`);
   }
