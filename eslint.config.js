@@ -23,13 +23,18 @@ const COLOR_PATTERN =
   '/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(\\d/i';
 
 const DEV_IMPORT_PATTERN = {
-  regex: '^(@/|\\./|(\\.\\./)+)(dev|e2e|__tests__)(/|$)',
+  regex: '^(@/|\\./)(dev|e2e|__tests__)(/|$)',
   message: 'Product code must not import dev/, e2e/ or __tests__/.',
+};
+
+const PARENT_IMPORT_PATTERN = {
+  regex: '^\\.\\./',
+  message: 'Import a file of another directory through "@/".',
 };
 
 function restrictImports(files, directories) {
   const layerPatterns = directories.map(directory => ({
-    regex: `^(@/|(\\.\\./)+)${directory}(/|$)`,
+    regex: `^@/${directory}(/|$)`,
     allowTypeImports: true,
     message: `Importing ${directory}/ here reverses the order screen, hook, store, service.`,
   }));
@@ -38,7 +43,13 @@ function restrictImports(files, directories) {
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [DEV_IMPORT_PATTERN, ...layerPatterns] },
+        {
+          patterns: [
+            DEV_IMPORT_PATTERN,
+            PARENT_IMPORT_PATTERN,
+            ...layerPatterns,
+          ],
+        },
       ],
     },
   };
@@ -61,6 +72,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       // React Navigation's route types are merged in through such an interface.
@@ -70,6 +82,17 @@ module.exports = defineConfig([
       ],
       '@typescript-eslint/no-explicit-any': 'error',
       'max-lines': ['error', 300],
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            'internal',
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+        },
+      ],
       // tsc reports the same errors, and these rules parse every dependency.
       'import/default': 'off',
       'import/export': 'off',

@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { PAGE_MARGIN_PT, PAGE_MARGIN_STYLE, PAGE_SIZE_PT } from '@/theme/page';
-import { createTaskQueue } from '@/utils/taskQueue';
+import { createTaskQueue } from '@/utils/async/taskQueue';
 
 import { getExportFile } from './files';
 

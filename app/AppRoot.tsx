@@ -11,17 +11,16 @@ import {
 } from 'react-native-safe-area-context';
 
 import type { Adapters } from '@/adapters/types';
-import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { ErrorBoundary } from '@/components/layout';
 import { AdaptersContext } from '@/contexts/AdaptersContext';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { ColorSchemeContext } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
-import { useAppearance } from '@/hooks/useAppearance';
-import { useSessionStatus } from '@/hooks/useSession';
-import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
+import { useSessionStatus } from '@/hooks/auth/useSession';
+import { useSessionLifecycle } from '@/hooks/auth/useSessionLifecycle';
+import { useAppearance } from '@/hooks/settings/useAppearance';
 import { fontAssets, palettes } from '@/theme';
-
-import { RootNavigator } from './navigation/RootNavigator';
 
 interface AppRootProps {
   adapters: Adapters;

@@ -1,10 +1,11 @@
-import { sendRequest } from '@/services/httpClient';
 import type {
   CodeVerification,
   LoginRequest,
   Session,
   SignupRequest,
 } from '@/types/api';
+
+import { sendRequest } from './httpClient';
 
 export function signUp(request: SignupRequest): Promise<Session> {
   return sendRequest('POST', '/auth/signup', { data: request });

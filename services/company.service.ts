@@ -1,6 +1,7 @@
-import { sendRequest } from '@/services/httpClient';
 import type { Company, UpdateCompanyRequest } from '@/types/api';
 import { hasRecordId } from '@/utils/json';
+
+import { sendRequest } from './httpClient';
 
 export function fetchCompany(): Promise<Company> {
   return sendRequest('GET', '/company', { isExpectedBody: hasRecordId });

@@ -1,5 +1,3 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages, type ListQuery } from '@/services/pagination';
 import type {
   CreateCustomerRequest,
   Customer,
@@ -7,6 +5,9 @@ import type {
   CustomerStatistics,
   UpdateCustomerRequest,
 } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages, type ListQuery } from './pagination';
 
 export function listCustomers(query?: ListQuery): Promise<Customer[]> {
   return fetchAllPages('/customers', query);

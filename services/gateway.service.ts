@@ -1,6 +1,7 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages } from '@/services/pagination';
 import type { GatewayKey, GatewayStatus, QuarantinedDevice } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages } from './pagination';
 
 export function fetchGatewayStatus(): Promise<GatewayStatus> {
   return sendRequest('GET', '/company/gateway');

@@ -1,13 +1,11 @@
 import { create, type AxiosRequestConfig } from 'axios';
 
 import { getAppConfig } from '@/config/appConfig';
-import {
-  createResponseError,
-  createTransportError,
-} from '@/services/httpErrors';
 import { ApiError, isConnectionError } from '@/types/errors';
-import { createEventChannel } from '@/utils/eventChannel';
+import { createEventChannel } from '@/utils/async/eventChannel';
 import { isJsonObject } from '@/utils/json';
+
+import { createResponseError, createTransportError } from './httpErrors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 

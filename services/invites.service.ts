@@ -1,6 +1,7 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages } from '@/services/pagination';
 import type { Invite } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages } from './pagination';
 
 export function listInvites(): Promise<Invite[]> {
   return fetchAllPages('/invites');

@@ -1,6 +1,6 @@
 import { getAppConfig } from '@/config/appConfig';
 import type { LiveMessage, LiveResource } from '@/types/api';
-import { createBackoffTimer } from '@/utils/backoffTimer';
+import { createBackoffTimer } from '@/utils/async/backoffTimer';
 import { isJsonObject, parseJson } from '@/utils/json';
 
 export const PING_INTERVAL_MS = 20_000;

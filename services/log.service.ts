@@ -1,6 +1,7 @@
-import { createDownloadRequest } from '@/services/httpClient';
-import { fetchPage, type PageQuery } from '@/services/pagination';
 import type { LogEntry, LogKind, Page } from '@/types/api';
+
+import { createDownloadRequest } from './httpClient';
+import { fetchPage, type PageQuery } from './pagination';
 
 export interface LogFilter {
   customerId?: string;

@@ -1,6 +1,7 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages } from '@/services/pagination';
 import type { Member, UpdateMemberRequest } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages } from './pagination';
 
 export function listMembers(): Promise<Member[]> {
   return fetchAllPages('/members');

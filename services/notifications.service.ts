@@ -1,7 +1,8 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages, type ListQuery } from '@/services/pagination';
 import type { Notification } from '@/types/api';
 import { isJsonObject } from '@/utils/json';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages, type ListQuery } from './pagination';
 
 export function listOpenNotifications(
   query?: ListQuery

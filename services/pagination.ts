@@ -1,7 +1,8 @@
 import { MAX_PAGE_SIZE } from '@/config/limits';
-import { sendRequest } from '@/services/httpClient';
 import type { Page } from '@/types/api';
 import { isJsonObject } from '@/utils/json';
+
+import { sendRequest } from './httpClient';
 
 export interface PageQuery {
   cursor?: string;

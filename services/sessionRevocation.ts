@@ -1,7 +1,8 @@
 import type { SecureStorage } from '@/adapters/secureStorage';
-import { revokeSession } from '@/services/auth.service';
 import { hasErrorCode } from '@/types/errors';
-import { createTaskQueue } from '@/utils/taskQueue';
+import { createTaskQueue } from '@/utils/async/taskQueue';
+
+import { revokeSession } from './auth.service';
 
 // The server sends push messages to the phone until the session is revoked.
 const REVOCATION_KEY = 'trapward.revocation';

@@ -1,6 +1,7 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages, type ListQuery } from '@/services/pagination';
 import type { CreateSiteRequest, Site, UpdateSiteRequest } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages, type ListQuery } from './pagination';
 
 export function listSites(query?: ListQuery): Promise<Site[]> {
   return fetchAllPages('/sites', query);

@@ -1,11 +1,12 @@
-import { sendRequest } from '@/services/httpClient';
-import { fetchAllPages, type ListQuery } from '@/services/pagination';
 import type {
   CreateTrapTypeRequest,
   TrapType,
   UpdateTrapTypeRequest,
   UplinkField,
 } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages, type ListQuery } from './pagination';
 
 export function listTrapTypes(query?: ListQuery): Promise<TrapType[]> {
   return fetchAllPages('/trap-types', query);

@@ -1,10 +1,3 @@
-import { sendRequest } from '@/services/httpClient';
-import {
-  fetchAllPages,
-  fetchPage,
-  type ListQuery,
-  type PageQuery,
-} from '@/services/pagination';
 import type {
   CounterResetRequest,
   CreateTrapBatchRequest,
@@ -16,6 +9,14 @@ import type {
   TrapStatistics,
   UpdateTrapRequest,
 } from '@/types/api';
+
+import { sendRequest } from './httpClient';
+import {
+  fetchAllPages,
+  fetchPage,
+  type ListQuery,
+  type PageQuery,
+} from './pagination';
 
 export function listTraps(query?: ListQuery): Promise<Trap[]> {
   return fetchAllPages('/traps', query);

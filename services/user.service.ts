@@ -1,4 +1,3 @@
-import { sendRequest } from '@/services/httpClient';
 import type {
   PushTokenRequest,
   SetPasswordRequest,
@@ -7,6 +6,8 @@ import type {
   User,
 } from '@/types/api';
 import { hasRecordId } from '@/utils/json';
+
+import { sendRequest } from './httpClient';
 
 export function fetchCurrentUser(): Promise<User> {
   return sendRequest('GET', '/me', { isExpectedBody: hasRecordId });

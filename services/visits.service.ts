@@ -1,11 +1,8 @@
-import { sendRequest } from '@/services/httpClient';
-import {
-  fetchAllPages,
-  fetchPage,
-  type PageQuery,
-} from '@/services/pagination';
 import type { CreateVisitRequest, Page, Visit } from '@/types/api';
 import { isJsonObject } from '@/utils/json';
+
+import { sendRequest } from './httpClient';
+import { fetchAllPages, fetchPage, type PageQuery } from './pagination';
 
 export function fetchVisitPage(
   query: PageQuery & { customerId?: string }

@@ -1,5 +1,5 @@
 import type { LiveResource } from '@/types/api';
-import { createEventChannel } from '@/utils/eventChannel';
+import { createEventChannel } from '@/utils/async/eventChannel';
 
 /** Without `resource`, anything may have changed. Without `ids`, any of its records. */
 export interface Change {

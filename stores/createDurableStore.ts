@@ -9,7 +9,7 @@ import {
 } from '@/services/storage/durableStorage';
 import { getUserKeyPrefix } from '@/services/storage/storageKeys';
 import { StorageError } from '@/types/errors';
-import { createTaskQueue } from '@/utils/taskQueue';
+import { createTaskQueue } from '@/utils/async/taskQueue';
 
 export interface DurableStore<Value> extends StoreApi<StoredRecords<Value>> {
   open: (userId: string) => Promise<void>;

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { MAX_PAGE_SIZE } from '@/config/limits';
 import type { PageQuery } from '@/services/pagination';
 import type { Page } from '@/types/api';
+import { coalesceCalls, createTaskQueue } from '@/utils/async/taskQueue';
 import { reuseIfEqual } from '@/utils/collections';
-import { coalesceCalls, createTaskQueue } from '@/utils/taskQueue';
 
 const PAGE_SIZE = 50;
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { coalesceCalls } from '@/utils/async/taskQueue';
 import { reuseIfEqual } from '@/utils/collections';
-import { coalesceCalls } from '@/utils/taskQueue';
 
 interface QueryState<Data> {
   data: Data | undefined;

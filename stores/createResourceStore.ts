@@ -4,18 +4,19 @@ import {
   createRecordCache,
   type RecordCache,
 } from '@/services/storage/recordCache';
+
 import {
   patchRecords,
   replaceRecords,
   type RecordRules,
   type RecordSet,
-} from '@/stores/recordSet';
+} from './recordSet';
 import {
   createResourceLoader,
   type LoadResult,
   type ResourceLoader,
   type ResourceSource,
-} from '@/stores/resourceLoader';
+} from './resourceLoader';
 
 const CACHE_WRITE_DELAY_MS = 500;
 

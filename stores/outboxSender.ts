@@ -5,18 +5,19 @@ import {
   sendOutboxItem,
   type SendResult,
 } from '@/services/outbox/sendOutboxItem';
+import { ApiError } from '@/types/errors';
+import { createBackoffTimer } from '@/utils/async/backoffTimer';
+import { createEventChannel } from '@/utils/async/eventChannel';
+import { coalesceCalls } from '@/utils/async/taskQueue';
+import { describeRejection } from '@/utils/visits/describeRejection';
+
 import {
   isPending,
   outboxStore,
   removeOutboxItem,
   setOutboxItemStatus,
-} from '@/stores/outboxStore';
-import { notificationsStore, visitsStore } from '@/stores/resourceStores';
-import { ApiError } from '@/types/errors';
-import { createBackoffTimer } from '@/utils/backoffTimer';
-import { describeRejection } from '@/utils/describeRejection';
-import { createEventChannel } from '@/utils/eventChannel';
-import { coalesceCalls } from '@/utils/taskQueue';
+} from './outboxStore';
+import { notificationsStore, visitsStore } from './resourceStores';
 
 const MAX_RETRY_DELAY_MS = 120_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { outboxFormat, type OutboxItem } from '@/services/outbox/outboxFormat';
-import { createDurableStore } from '@/stores/createDurableStore';
-import { customersStore, trapsStore } from '@/stores/resourceStores';
-import { discardVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import type { CreateVisitRequest, Notification } from '@/types/api';
-import type { Rejection } from '@/utils/describeRejection';
+import type { Rejection } from '@/utils/visits/describeRejection';
+
+import { createDurableStore } from './createDurableStore';
+import { customersStore, trapsStore } from './resourceStores';
+import { discardVisitDraft, visitDraftsStore } from './visitDraftsStore';
 
 export const outboxStore = createDurableStore<OutboxItem>({
   name: 'outbox',

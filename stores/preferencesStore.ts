@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createDurableStore } from '@/stores/createDurableStore';
+import { createDurableStore } from './createDurableStore';
 
 const preferencesSchema = z.object({
   hasPromptedForPush: z.boolean().optional(),

@@ -2,11 +2,8 @@ import { createStore } from 'zustand';
 
 import type { PushPermission, PushSender } from '@/adapters/pushSender';
 import { registerPushToken } from '@/services/user.service';
-import {
-  putProfile,
-  refreshProfile,
-  sessionStore,
-} from '@/stores/sessionStore';
+
+import { putProfile, refreshProfile, sessionStore } from './sessionStore';
 
 export interface PushState {
   /** Null until the system has answered. */

@@ -1,5 +1,5 @@
 import { MAX_IDS_PER_REQUEST } from '@/config/limits';
-import { coalesceCalls } from '@/utils/taskQueue';
+import { coalesceCalls } from '@/utils/async/taskQueue';
 
 export interface ResourceSource<Item> {
   fetchAll: () => Promise<Item[]>;

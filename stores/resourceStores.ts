@@ -11,7 +11,6 @@ import { listSites } from '@/services/sites.service';
 import { listTraps } from '@/services/traps.service';
 import { listTrapTypes } from '@/services/trapTypes.service';
 import { fetchVisitPage, listVisitsByIds } from '@/services/visits.service';
-import { createResourceStore } from '@/stores/createResourceStore';
 import type {
   Customer,
   GatewayStatus,
@@ -26,6 +25,8 @@ import type {
   Visit,
 } from '@/types/api';
 import { getNaturalSortKey } from '@/utils/naturalOrder';
+
+import { createResourceStore } from './createResourceStore';
 
 const RECENT_VISIT_COUNT = 100;
 const RECENT_LOG_ENTRY_COUNT = 200;

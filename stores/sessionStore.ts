@@ -18,13 +18,14 @@ import {
   removeKeysByPrefix,
 } from '@/services/storage/storageKeys';
 import { fetchCurrentUser } from '@/services/user.service';
-import { outboxStore, removeQueuedDrafts } from '@/stores/outboxStore';
-import { preferencesStore } from '@/stores/preferencesStore';
-import { resourceStores } from '@/stores/resourceStores';
-import { visitDraftsStore } from '@/stores/visitDraftsStore';
 import type { Session } from '@/types/api';
+import { createTaskQueue } from '@/utils/async/taskQueue';
 import { reuseIfEqual } from '@/utils/collections';
-import { createTaskQueue } from '@/utils/taskQueue';
+
+import { outboxStore, removeQueuedDrafts } from './outboxStore';
+import { preferencesStore } from './preferencesStore';
+import { resourceStores } from './resourceStores';
+import { visitDraftsStore } from './visitDraftsStore';
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';

@@ -2,13 +2,14 @@ import { AppState } from 'react-native';
 
 import { openLiveConnection } from '@/services/liveUpdates';
 import { subscribeToNetwork } from '@/services/networkMonitor';
-import { changeEvents } from '@/stores/changeEvents';
-import { connectionStore, setIsOnline } from '@/stores/connectionStore';
-import { senderStore, startOutboxSender } from '@/stores/outboxSender';
-import { resourceStores } from '@/stores/resourceStores';
-import { refreshProfile } from '@/stores/sessionStore';
 import type { LiveResource } from '@/types/api';
-import { createBackoffTimer } from '@/utils/backoffTimer';
+import { createBackoffTimer } from '@/utils/async/backoffTimer';
+
+import { changeEvents } from './changeEvents';
+import { connectionStore, setIsOnline } from './connectionStore';
+import { senderStore, startOutboxSender } from './outboxSender';
+import { resourceStores } from './resourceStores';
+import { refreshProfile } from './sessionStore';
 
 const MAX_CATCH_UP_DELAY_MS = 30_000;
 /** Heartbeats and due dates change traps without a live update. */

@@ -2,7 +2,8 @@ import {
   visitDraftFormat,
   type VisitDraft,
 } from '@/services/outbox/visitDraftFormat';
-import { createDurableStore } from '@/stores/createDurableStore';
+
+import { createDurableStore } from './createDurableStore';
 
 export const visitDraftsStore = createDurableStore<VisitDraft>({
   name: 'drafts',

@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode, FieldError } from '@/types/api';
+import type { ErrorBody, ErrorCode, FieldError } from './api';
 
 /** `unexpected_response` is an answer that is not the API's, such as a captive portal's page. */
 export type TransportErrorCode = 'network' | 'timeout' | 'unexpected_response';

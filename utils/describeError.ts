@@ -1,7 +1,8 @@
 import type { FieldError } from '@/types/api';
 import { ApiError, StorageError, type ApiErrorCode } from '@/types/errors';
-import { formatNumber } from '@/utils/formatText';
-import { formatDuration } from '@/utils/formatTime';
+
+import { formatNumber } from './formatText';
+import { formatDuration } from './formatTime';
 
 const FALLBACK_TEXT = 'Something went wrong. Try again.';
 const STORAGE_TEXT =

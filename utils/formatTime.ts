@@ -2,9 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import { joinParts } from '@/utils/formatText';
 
-import { formatCount } from './formatText';
+import { formatCount, joinParts } from './formatText';
 
 /** An RFC 3339 time from the API, or a `Date`. Output is in the device time zone. */
 type Instant = string | Date;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpBackend } from '../support/backend';
-import { fillField, openTab, pressButton } from '../support/userActions';
 import { renderApp } from '../support/renderApp';
+import { fillField, openTab, pressButton } from '../support/userActions';
 
 const backend = setUpBackend();
 

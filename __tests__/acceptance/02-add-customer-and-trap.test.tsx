@@ -3,10 +3,10 @@ import { screen, within } from '@testing-library/react-native';
 import { palettes } from '@/theme';
 
 import { setUpBackend } from '../support/backend';
-import { fillField, openTab, pressButton } from '../support/userActions';
 import { expectLogRow } from '../support/logSteps';
 import { renderApp } from '../support/renderApp';
 import { openCustomer, selectTrapType } from '../support/trapSteps';
+import { fillField, openTab, pressButton } from '../support/userActions';
 
 const backend = setUpBackend();
 

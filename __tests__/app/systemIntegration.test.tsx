@@ -32,7 +32,7 @@ it('hides a sheet when a tapped notification covers its screen', async () => {
   await screen.findByText('T-01');
   expect(
     screen.queryByText('Follows your phone', { includeHiddenElements: true })
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });
 
 it('announces the error of a field and repeats it on focus', async () => {

@@ -1,12 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
 import type { Account } from '@/dev/backend/apiAccount';
+import { outboxEvents } from '@/stores/outboxSender';
 import {
   enqueueConfirmations,
   enqueueVisit,
   outboxStore,
 } from '@/stores/outboxStore';
-import { outboxEvents } from '@/stores/outboxSender';
 import { customersStore } from '@/stores/resourceStores';
 import { sessionStore } from '@/stores/sessionStore';
 import { synchronizeNow } from '@/stores/synchronizer';

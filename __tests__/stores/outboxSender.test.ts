@@ -14,7 +14,8 @@ import {
 import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import type { Visit } from '@/types/api';
 import { ApiError } from '@/types/errors';
-import { createVisitDraft } from '@/utils/visitDraft';
+import { createVisitDraft } from '@/utils/visits/visitDraft';
+
 import { buildVisitRequest } from '../support/records';
 
 jest.mock('@/services/outbox/sendOutboxItem');

@@ -9,7 +9,8 @@ import {
 } from '@/stores/outboxStore';
 import { saveVisitDraft, visitDraftsStore } from '@/stores/visitDraftsStore';
 import { StorageError } from '@/types/errors';
-import { createVisitDraft } from '@/utils/visitDraft';
+import { createVisitDraft } from '@/utils/visits/visitDraft';
+
 import { buildVisitRequest } from '../support/records';
 
 const multiSetMock = jest.mocked(AsyncStorage.multiSet);

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Account } from '@/dev/backend/apiAccount';

@@ -10,8 +10,8 @@ import type {
   Trap,
   TrapType,
 } from '@/types/api';
-import { getOfferedActions } from '@/utils/serviceActions';
-import type { TrapOption } from '@/utils/visitDraft';
+import { getOfferedActions } from '@/utils/service/serviceActions';
+import type { TrapOption } from '@/utils/visits/visitDraft';
 
 const CREATED_AT = '2027-01-01T00:00:00Z';
 

@@ -6,10 +6,10 @@ import {
 } from '@/components/alerts/alertTexts';
 import { PageHeader, PendingContent, Screen } from '@/components/layout';
 import { Notice, SegmentedControl } from '@/components/ui';
-import { useConnection } from '@/hooks/useConnection';
-import { useNotifications } from '@/hooks/useNotifications';
-import { useServiceDue } from '@/hooks/useServiceDue';
-import { useTraps } from '@/hooks/useTraps';
+import { useNotifications } from '@/hooks/alerts/useNotifications';
+import { useConnection } from '@/hooks/data/useConnection';
+import { useServiceDue } from '@/hooks/service/useServiceDue';
+import { useTraps } from '@/hooks/traps/useTraps';
 import { isConnectionError } from '@/types/errors';
 import type { TabScreenProps } from '@/types/navigation';
 import { describeError } from '@/utils/describeError';

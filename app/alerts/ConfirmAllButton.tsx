@@ -1,5 +1,5 @@
 import { Button, useAnnouncement } from '@/components/ui';
-import { useConfirmAll } from '@/hooks/useConfirmAlerts';
+import { useConfirmAll } from '@/hooks/alerts/useConfirmAlerts';
 import type { Notification } from '@/types/api';
 import { formatCount } from '@/utils/formatText';
 

@@ -1,7 +1,7 @@
 import { DeliveryCoverageNotice } from '@/app/settings/DeliveryCoverageNotice';
 import { SetupChecklist } from '@/components/alerts/SetupChecklist';
-import { usePreferences } from '@/hooks/usePreferences';
-import { useSetupSteps } from '@/hooks/useSetupSteps';
+import { useSetupSteps } from '@/hooks/alerts/useSetupSteps';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 
 export function SetupGuide() {
   const steps = useSetupSteps();

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
 import { NoOpenInvite } from '@/components/auth/NoOpenInvite';
-import { FormTextField } from '@/components/forms';
 import {
   companyNameInputProps,
+  FormTextField,
   personNameInputProps,
-} from '@/components/forms/accountFields';
+} from '@/components/forms';
 import {
   Avatar,
   Button,
@@ -16,7 +16,7 @@ import {
   Notice,
   SelectionMark,
 } from '@/components/ui';
-import { useAccountSetupForm } from '@/hooks/useAccountSetupForm';
+import { useAccountSetupForm } from '@/hooks/auth/useAccountSetupForm';
 import type { RootScreenProps } from '@/types/navigation';
 
 /** Follows the code of an address without an account: the user joins a company or creates one. */

@@ -4,7 +4,7 @@ import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
 import { CodeField } from '@/components/auth/CodeField';
 import { AppText, Button, Notice } from '@/components/ui';
-import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { useCodeEntry } from '@/hooks/auth/useCodeEntry';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 

@@ -1,8 +1,7 @@
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { FormTextField } from '@/components/forms';
-import { emailInputProps } from '@/components/forms/accountFields';
+import { emailInputProps, FormTextField } from '@/components/forms';
 import { Button, Notice } from '@/components/ui';
-import { useCodeRequestForm } from '@/hooks/useCodeRequestForm';
+import { useCodeRequestForm } from '@/hooks/auth/useCodeRequestForm';
 import type { CodeRequestPurpose, RootScreenProps } from '@/types/navigation';
 
 const textsByPurpose: Record<

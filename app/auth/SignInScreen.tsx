@@ -2,15 +2,15 @@ import { StyleSheet } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
-import { FormTextField } from '@/components/forms';
 import {
   emailInputProps,
+  FormTextField,
+  getNextFieldProps,
   PasswordField,
-} from '@/components/forms/accountFields';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+} from '@/components/forms';
 import { Button, Notice } from '@/components/ui';
-import { useSessionExpiry } from '@/hooks/useSession';
-import { useSignInForm } from '@/hooks/useSignInForm';
+import { useSessionExpiry } from '@/hooks/auth/useSession';
+import { useSignInForm } from '@/hooks/auth/useSignInForm';
 import { spacing } from '@/theme';
 import type { CodeRequestPurpose, RootScreenProps } from '@/types/navigation';
 import { formatCount } from '@/utils/formatText';

@@ -1,16 +1,16 @@
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
-import { FormTextField } from '@/components/forms';
 import {
   companyNameInputProps,
   emailInputProps,
+  FormTextField,
+  getNextFieldProps,
   PasswordField,
   personNameInputProps,
-} from '@/components/forms/accountFields';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+} from '@/components/forms';
 import { Button, Notice } from '@/components/ui';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSignUpForm } from '@/hooks/useSignUpForm';
+import { useSignUpForm } from '@/hooks/auth/useSignUpForm';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import type { CodeRequestPurpose, RootScreenProps } from '@/types/navigation';
 
 export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {

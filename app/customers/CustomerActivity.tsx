@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { PendingState } from '@/components/layout';
 
+import { PendingState } from '@/components/layout';
 import { WeeklyBarChart } from '@/components/traps/WeeklyBarChart';
 import {
   AppText,
@@ -11,11 +11,11 @@ import {
   ProgressBar,
   SectionLabel,
 } from '@/components/ui';
+import { useCustomerStatistics } from '@/hooks/traps/useStatistics';
+import { useTraps } from '@/hooks/traps/useTraps';
 import { useNow } from '@/hooks/useNow';
-import { useCustomerStatistics } from '@/hooks/useStatistics';
-import { useTraps } from '@/hooks/useTraps';
 import { spacing } from '@/theme';
-import { describeTrend, sumCounts } from '@/utils/activationTrend';
+import { describeTrend, sumCounts } from '@/utils/customers/activationTrend';
 import { formatCount, formatNumber } from '@/utils/formatText';
 
 interface CustomerActivityProps {

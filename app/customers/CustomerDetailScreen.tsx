@@ -4,10 +4,10 @@ import { SiteHeader } from '@/components/customers/SiteHeader';
 import { SearchField } from '@/components/forms';
 import { Footer, ListContent, Screen, StackHeader } from '@/components/layout';
 import { Button, IconButton, NoResultsState } from '@/components/ui';
-import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
-import { useCustomer } from '@/hooks/useCustomers';
-import { useCustomerTrapList } from '@/hooks/useCustomerTrapList';
-import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
+import { useCustomerNavigation } from '@/hooks/customers/useCustomerNavigation';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useCustomerTrapList } from '@/hooks/customers/useCustomerTrapList';
+import { usePendingTrapIds } from '@/hooks/outbox/useUnsentVisits';
 import type { Customer } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 

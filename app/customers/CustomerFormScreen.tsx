@@ -1,11 +1,14 @@
 import { useState } from 'react';
 
-import { FormSection, FormTextField } from '@/components/forms';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+import {
+  FormSection,
+  FormTextField,
+  getNextFieldProps,
+} from '@/components/forms';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { Button } from '@/components/ui';
-import { useCustomerForm } from '@/hooks/useCustomerForm';
-import { useCustomer } from '@/hooks/useCustomers';
+import { useCustomerForm } from '@/hooks/customers/useCustomerForm';
+import { useCustomer } from '@/hooks/customers/useCustomers';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { MissingCustomerScreen } from './MissingCustomerScreen';

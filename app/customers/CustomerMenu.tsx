@@ -1,6 +1,6 @@
 import { ActionSheet } from '@/components/modals';
-import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
-import { useTrapSetup } from '@/hooks/useTrapSetup';
+import { useCustomerNavigation } from '@/hooks/customers/useCustomerNavigation';
+import { useTrapSetup } from '@/hooks/traps/useTrapSetup';
 import type { Customer } from '@/types/api';
 import { formatCount } from '@/utils/formatText';
 

@@ -6,9 +6,9 @@ import { CustomerPanel } from '@/components/customers/CustomerPanel';
 import { ShortcutRow } from '@/components/customers/ShortcutRow';
 import { SegmentedControl } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
-import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
-import { useCustomerSites } from '@/hooks/useSites';
-import { useCustomerTraps } from '@/hooks/useTraps';
+import { useCustomerNavigation } from '@/hooks/customers/useCustomerNavigation';
+import { useCustomerSites } from '@/hooks/customers/useSites';
+import { useCustomerTraps } from '@/hooks/traps/useTraps';
 import { spacing } from '@/theme';
 import type { Customer } from '@/types/api';
 

@@ -20,9 +20,9 @@ import {
 import {
   useCustomerList,
   type CustomerListItem,
-} from '@/hooks/useCustomerList';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
+} from '@/hooks/customers/useCustomerList';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { usePendingTrapIds } from '@/hooks/outbox/useUnsentVisits';
 import { spacing } from '@/theme';
 import type { Customer } from '@/types/api';
 import type { TabScreenProps } from '@/types/navigation';

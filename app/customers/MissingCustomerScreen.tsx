@@ -1,6 +1,6 @@
-import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { useOpenTab } from '@/hooks/useOpenTab';
-import { useCustomerLookup } from '@/hooks/useRecordLookup';
+import { MissingRecordScreen } from '@/components/layout';
+import { useCustomerLookup } from '@/hooks/data/useRecordLookup';
+import { useOpenTab } from '@/hooks/navigation/useOpenTab';
 
 export function MissingCustomerScreen({ customerId }: { customerId: string }) {
   const lookup = useCustomerLookup(customerId);

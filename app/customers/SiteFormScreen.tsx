@@ -1,12 +1,15 @@
 import { useState } from 'react';
 
-import { FormSection, FormTextField } from '@/components/forms';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+import {
+  FormSection,
+  FormTextField,
+  getNextFieldProps,
+} from '@/components/forms';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { Button } from '@/components/ui';
-import { useCustomer } from '@/hooks/useCustomers';
-import { useSiteForm } from '@/hooks/useSiteForm';
-import { useSite } from '@/hooks/useSites';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useSiteForm } from '@/hooks/customers/useSiteForm';
+import { useSite } from '@/hooks/customers/useSites';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function SiteFormScreen({ route }: RootScreenProps<'SiteForm'>) {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ShortcutRow } from '@/components/customers/ShortcutRow';
 import { PendingState } from '@/components/layout';
 import { Button, EmptyState } from '@/components/ui';
-import { useCustomerNavigation } from '@/hooks/useCustomerNavigation';
-import type { useCustomerTrapList } from '@/hooks/useCustomerTrapList';
+import { useCustomerNavigation } from '@/hooks/customers/useCustomerNavigation';
+import type { useCustomerTrapList } from '@/hooks/customers/useCustomerTrapList';
 import { spacing } from '@/theme';
 
 interface TrapListFooterProps {

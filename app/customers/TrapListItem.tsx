@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 
 import { TrapRow } from '@/components/traps/TrapRow';
 import { GroupedItem } from '@/components/ui';
-import type { TrapItem } from '@/utils/trapItems';
 import type { Trap } from '@/types/api';
+import type { TrapItem } from '@/utils/traps/trapItems';
 
 interface TrapListItemProps {
   item: TrapItem;

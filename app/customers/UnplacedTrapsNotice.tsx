@@ -1,7 +1,7 @@
 import { Button, Notice } from '@/components/ui';
-import { useTrapSetup } from '@/hooks/useTrapSetup';
+import { useTrapSetup } from '@/hooks/traps/useTrapSetup';
 import { formatCount } from '@/utils/formatText';
-import { lacksHardwareId } from '@/utils/trapSetup';
+import { lacksHardwareId } from '@/utils/traps/trapSetup';
 
 /** Leads from newly added traps to their positions and hardware IDs. */
 export function UnplacedTrapsNotice({ customerId }: { customerId: string }) {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { OptionSheet } from '@/components/modals';
-import { useCustomers } from '@/hooks/useCustomers';
-import { useTraps } from '@/hooks/useTraps';
+import { useCustomers } from '@/hooks/customers/useCustomers';
+import { useTraps } from '@/hooks/traps/useTraps';
 import type { Trap } from '@/types/api';
 import { joinParts } from '@/utils/formatText';
 

@@ -10,10 +10,10 @@ import {
   Notice,
   SectionHeader,
 } from '@/components/ui';
-import { useGatewayKey } from '@/hooks/useGatewayKey';
+import { useSession } from '@/hooks/auth/useSession';
+import { useGatewayKey } from '@/hooks/gateway/useGatewayKey';
+import { useQuarantinedDevices } from '@/hooks/gateway/useQuarantinedDevices';
 import { useNow } from '@/hooks/useNow';
-import { useQuarantinedDevices } from '@/hooks/useQuarantinedDevices';
-import { useSession } from '@/hooks/useSession';
 import type { GatewayStatus } from '@/types/api';
 import { formatCount } from '@/utils/formatText';
 import { formatDate, formatTimeAgo } from '@/utils/formatTime';

@@ -6,7 +6,7 @@ import {
   ScrollContent,
   StackHeader,
 } from '@/components/layout';
-import { useGatewayStatus } from '@/hooks/useGatewayStatus';
+import { useGatewayStatus } from '@/hooks/gateway/useGatewayStatus';
 
 import { GatewayDetails } from './GatewayDetails';
 

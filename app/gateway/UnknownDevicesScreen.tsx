@@ -11,11 +11,11 @@ import {
   StackHeader,
 } from '@/components/layout';
 import { AppText, EmptyState } from '@/components/ui';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useQuarantineActions } from '@/hooks/gateway/useQuarantineActions';
+import { useQuarantinedDevices } from '@/hooks/gateway/useQuarantinedDevices';
+import { useTraps } from '@/hooks/traps/useTraps';
 import { useNow } from '@/hooks/useNow';
-import { useQuarantineActions } from '@/hooks/useQuarantineActions';
-import { useQuarantinedDevices } from '@/hooks/useQuarantinedDevices';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { useTraps } from '@/hooks/useTraps';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 

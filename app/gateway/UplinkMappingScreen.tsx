@@ -9,8 +9,8 @@ import {
   StackHeader,
 } from '@/components/layout';
 import { Button, Notice } from '@/components/ui';
-import { useTrapType, useTrapTypes } from '@/hooks/useTrapTypes';
-import { useUplinkMappingForm } from '@/hooks/useUplinkMappingForm';
+import { useUplinkMappingForm } from '@/hooks/gateway/useUplinkMappingForm';
+import { useTrapType, useTrapTypes } from '@/hooks/trapTypes/useTrapTypes';
 import type { TrapType } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 import { describeError } from '@/utils/describeError';

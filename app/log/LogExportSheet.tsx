@@ -6,9 +6,9 @@ import {
 } from '@/components/reports/ExportStatus';
 import { Button, Card, ListGroup, ListRow, Notice } from '@/components/ui';
 import { MAX_PDF_ROW_COUNT } from '@/config/limits';
-import { useLogExport } from '@/hooks/useLogExport';
+import { useLogExport } from '@/hooks/log/useLogExport';
 import { formatNumber, joinParts } from '@/utils/formatText';
-import { describeFilters, type LogSelection } from '@/utils/logSelection';
+import { describeFilters, type LogSelection } from '@/utils/log/logSelection';
 
 interface LogExportSheetProps {
   selection: LogSelection;

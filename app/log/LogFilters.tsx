@@ -7,7 +7,7 @@ import {
   selectRecord,
   type LogFilterName,
   type LogSelection,
-} from '@/utils/logSelection';
+} from '@/utils/log/logSelection';
 import type { PeriodPreset } from '@/utils/period';
 
 import { RecordFilterSheet } from './RecordFilterSheet';

@@ -7,10 +7,10 @@ import {
   ScrollContent,
 } from '@/components/layout';
 import { Button, EmptyState } from '@/components/ui';
-import { useLogEntries } from '@/hooks/useLogEntries';
-import { useLogSelection } from '@/hooks/useLogSelection';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useLogEntries } from '@/hooks/log/useLogEntries';
+import { useLogSelection } from '@/hooks/log/useLogSelection';
 import { useNow } from '@/hooks/useNow';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
 import type { TabScreenProps } from '@/types/navigation';
 
 import { LogExportSheet } from './LogExportSheet';

@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListContent } from '@/components/layout';
-import { PagedListFooter } from '@/components/layout/PagedListFooter';
+import { ListContent, PagedListFooter } from '@/components/layout';
 import { LogEntryRow } from '@/components/log/LogEntryRow';
 import { GroupedItem, SectionLabel } from '@/components/ui';
-import type { PagedList } from '@/hooks/usePagedList';
-import { useTraps } from '@/hooks/useTraps';
+import type { PagedList } from '@/hooks/data/usePagedList';
+import { useTraps } from '@/hooks/traps/useTraps';
 import { spacing } from '@/theme';
 import type { LogEntry } from '@/types/api';
 import { formatClockTime, formatDayHeading } from '@/utils/formatTime';
-import { createLogItems } from '@/utils/logItems';
+import { createLogItems } from '@/utils/log/logItems';
 
 interface LogTimelineProps {
   log: PagedList<LogEntry>;

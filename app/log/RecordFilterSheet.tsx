@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 
 import { OptionSheet } from '@/components/modals';
 import { EmptyState, SkeletonList } from '@/components/ui';
-import { useLogFilterRecords } from '@/hooks/useLogFilterRecords';
+import { useLogFilterRecords } from '@/hooks/log/useLogFilterRecords';
 import { joinParts } from '@/utils/formatText';
 import type {
   LogSelection,
   RecordChoice,
   RecordFilterName,
-} from '@/utils/logSelection';
+} from '@/utils/log/logSelection';
 
 interface RecordFilterSheetProps {
   name: RecordFilterName;

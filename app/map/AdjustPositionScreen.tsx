@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { MissingTrapScreen } from '@/app/traps/MissingTrapScreen';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useTrapPosition } from '@/hooks/useTrapPosition';
-import { useTrap } from '@/hooks/useTraps';
-import { useTrapSequence } from '@/hooks/useTrapSequence';
+import { useTrapPosition } from '@/hooks/map/useTrapPosition';
+import { useCloseScreen } from '@/hooks/navigation/useCloseScreen';
+import { useTrap } from '@/hooks/traps/useTraps';
+import { useTrapSequence } from '@/hooks/traps/useTrapSequence';
 import type { Trap } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 import { getPosition } from '@/utils/map/region';
-import { isUnplaced } from '@/utils/trapSetup';
+import { isUnplaced } from '@/utils/traps/trapSetup';
 
 import { PositionEditor } from './PositionEditor';
 

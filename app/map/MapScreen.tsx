@@ -7,7 +7,7 @@ import {
 import { MapUnavailable } from '@/components/map/MapUnavailable';
 import { Button } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { useTraps } from '@/hooks/useTraps';
+import { useTraps } from '@/hooks/traps/useTraps';
 import type { TabScreenProps } from '@/types/navigation';
 
 import { TrapMap } from './TrapMap';

@@ -14,12 +14,12 @@ import { SelectedMarker, TrapMarkers } from '@/components/map/TrapMarkers';
 import { SequenceButtons } from '@/components/traps/SequenceButtons';
 import { Button, CompactTextScope, Notice } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { useCustomer } from '@/hooks/useCustomers';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import {
   usePositionEditor,
   type PositionSubject,
-} from '@/hooks/usePositionEditor';
+} from '@/hooks/map/usePositionEditor';
 import { spacing } from '@/theme';
 import type { Position } from '@/types/api';
 import { formatNumber, joinParts } from '@/utils/formatText';

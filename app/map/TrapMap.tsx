@@ -3,8 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createAddressOption } from '@/components/customers/addressOption';
 
+import { createAddressOption } from '@/components/customers/addressOption';
 import { LocationHint } from '@/components/map/LocationHint';
 import { MapFilters } from '@/components/map/MapFilters';
 import { MapOverlay } from '@/components/map/MapOverlay';
@@ -17,12 +17,12 @@ import { CompactTextScope, IconButton } from '@/components/ui';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { useCurrentLocation } from '@/hooks/useCurrentLocation';
-import { useCustomers } from '@/hooks/useCustomers';
+import { useCustomers } from '@/hooks/customers/useCustomers';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useCurrentLocation } from '@/hooks/map/useCurrentLocation';
+import { useTrapMap, type MapFocus } from '@/hooks/map/useTrapMap';
+import { useOpenTab } from '@/hooks/navigation/useOpenTab';
 import { useNow } from '@/hooks/useNow';
-import { useOpenTab } from '@/hooks/useOpenTab';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { useTrapMap, type MapFocus } from '@/hooks/useTrapMap';
 import { formatCount } from '@/utils/formatText';
 
 interface TrapMapProps {

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
 import { ScreenBannerContext } from '@/contexts/ScreenBannerContext';
 import { useThemeScheme } from '@/contexts/ThemeContext';
-import { useSessionStatus } from '@/hooks/useSession';
+import { useSessionStatus } from '@/hooks/auth/useSession';
 
 import { createNavigationTheme } from './navigationTheme';
 import { signedInScreens, signedOutScreens, Stack } from './stackScreens';

@@ -6,10 +6,10 @@ import { LogScreen } from '@/app/log/LogScreen';
 import { MapScreen } from '@/app/map/MapScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TabBar, type TabIcons } from '@/components/layout';
-import { useAccountTasks } from '@/hooks/useAccountTasks';
-import { useAlertToasts } from '@/hooks/useAlertToasts';
-import { useNotifications } from '@/hooks/useNotifications';
-import { useOutboxToasts } from '@/hooks/useOutboxToasts';
+import { useAlertToasts } from '@/hooks/alerts/useAlertToasts';
+import { useNotifications } from '@/hooks/alerts/useNotifications';
+import { useAccountTasks } from '@/hooks/auth/useAccountTasks';
+import { useOutboxToasts } from '@/hooks/outbox/useOutboxToasts';
 import type { TabParamList } from '@/types/navigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();

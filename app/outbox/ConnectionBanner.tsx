@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { StatusBanner } from '@/components/outbox/StatusBanner';
-import { useConnection } from '@/hooks/useConnection';
-import { useOutboxCounts } from '@/hooks/useOutboxCounts';
+import { useConnection } from '@/hooks/data/useConnection';
+import { useOutboxCounts } from '@/hooks/outbox/useOutboxCounts';
 
 const APPEARANCES = {
   offline: {

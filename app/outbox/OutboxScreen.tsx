@@ -8,9 +8,9 @@ import {
 import { OutboxItemCard } from '@/components/outbox/OutboxItemCard';
 import { UnreadableItemCard } from '@/components/outbox/UnreadableItemCard';
 import { EmptyState, SectionHeader } from '@/components/ui';
-import { useConnection } from '@/hooks/useConnection';
+import { useConnection } from '@/hooks/data/useConnection';
+import { useOutbox, type UnreadableItem } from '@/hooks/outbox/useOutbox';
 import { useNow } from '@/hooks/useNow';
-import { useOutbox, type UnreadableItem } from '@/hooks/useOutbox';
 import type { OutboxItem } from '@/services/outbox/outboxFormat';
 import type { RootScreenProps } from '@/types/navigation';
 import { describeError } from '@/utils/describeError';

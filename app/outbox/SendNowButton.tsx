@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui';
-import { useSendNow } from '@/hooks/useOutbox';
+import { useSendNow } from '@/hooks/outbox/useOutbox';
 
 export function SendNowButton() {
   const { sendNow, isSending } = useSendNow();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { createAddressOption } from '@/components/customers/addressOption';
 
+import { createAddressOption } from '@/components/customers/addressOption';
 import { SelectField } from '@/components/forms';
 import { PeriodSheet } from '@/components/log/PeriodSheet';
 import { OptionSheet } from '@/components/modals';

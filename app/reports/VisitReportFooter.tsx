@@ -1,5 +1,5 @@
 import { ShareFooter } from '@/components/reports/ShareFooter';
-import { useShareVisitReport } from '@/hooks/useShareVisitReport';
+import { useShareVisitReport } from '@/hooks/reports/useShareVisitReport';
 import type { Visit } from '@/types/api';
 
 export function VisitReportFooter({ visit }: { visit: Visit }) {

@@ -17,15 +17,15 @@ import {
   ListGroup,
   ListRow,
 } from '@/components/ui';
-import { useCustomers } from '@/hooks/useCustomers';
+import { useSession } from '@/hooks/auth/useSession';
+import { useCustomers } from '@/hooks/customers/useCustomers';
+import { useSites } from '@/hooks/customers/useSites';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { usePendingTrapIds } from '@/hooks/outbox/useUnsentVisits';
+import { useServiceDue } from '@/hooks/service/useServiceDue';
+import { useTrapTypes } from '@/hooks/trapTypes/useTrapTypes';
 import { useNow } from '@/hooks/useNow';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { useServiceDue } from '@/hooks/useServiceDue';
-import { useSession } from '@/hooks/useSession';
-import { useSites } from '@/hooks/useSites';
-import { useTrapTypes } from '@/hooks/useTrapTypes';
-import { usePendingTrapIds } from '@/hooks/useUnsentVisits';
-import { useVisitDrafts } from '@/hooks/useVisitDrafts';
+import { useVisitDrafts } from '@/hooks/visits/useVisitDrafts';
 import { spacing } from '@/theme';
 import type { ServiceNeed, Trap } from '@/types/api';
 import { formatCount } from '@/utils/formatText';
@@ -33,7 +33,7 @@ import {
   createServiceDueRows,
   describeSupplies,
   type ServiceDueListRow,
-} from '@/utils/serviceDue';
+} from '@/utils/service/serviceDue';
 
 export function ServiceDueList() {
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { OptionSheet, type SheetOption } from '@/components/modals';
 import { ListRow } from '@/components/ui';
-import { useAppearance } from '@/hooks/useAppearance';
+import { useAppearance } from '@/hooks/settings/useAppearance';
 import type { AppearancePreference } from '@/stores/appearanceStore';
 
 const options: SheetOption<AppearancePreference>[] = [

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListRow } from '@/components/ui';
-import { useGatewayStatus } from '@/hooks/useGatewayStatus';
-import { useInvites } from '@/hooks/useInvites';
-import { useMembers } from '@/hooks/useMembers';
+import { useGatewayStatus } from '@/hooks/gateway/useGatewayStatus';
+import { useQuarantinedDevices } from '@/hooks/gateway/useQuarantinedDevices';
+import { useInvites } from '@/hooks/settings/useInvites';
+import { useMembers } from '@/hooks/settings/useMembers';
+import { useTrapTypes } from '@/hooks/trapTypes/useTrapTypes';
 import { useNow } from '@/hooks/useNow';
-import { useQuarantinedDevices } from '@/hooks/useQuarantinedDevices';
-import { useTrapTypes } from '@/hooks/useTrapTypes';
 import type { GatewayStatus } from '@/types/api';
 import { formatCount, formatNumber, joinParts } from '@/utils/formatText';
 import { formatTimeAgo } from '@/utils/formatTime';

@@ -1,8 +1,8 @@
 import { pushProblemTexts } from '@/components/settings/pushTexts';
 import { Button, Notice } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useDeliveryCoverage } from '@/hooks/useDeliveryCoverage';
-import { useProfile } from '@/hooks/useProfile';
+import { useAction } from '@/hooks/forms/useAction';
+import { useDeliveryCoverage } from '@/hooks/push/useDeliveryCoverage';
+import { useProfile } from '@/hooks/settings/useProfile';
 
 import { PushPermissionButton } from './PushPermissionButton';
 

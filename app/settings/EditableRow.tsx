@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ListRow, type IconName } from '@/components/ui';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
 
 interface EditableRowProps {
   title: string;

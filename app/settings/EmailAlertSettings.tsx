@@ -1,9 +1,9 @@
-import { emailInputProps } from '@/components/forms/accountFields';
-import { FieldSheet } from '@/components/settings/FieldSheet';
+import { emailInputProps } from '@/components/forms';
+import { FieldSheet } from '@/components/modals';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListRow } from '@/components/ui';
 import type { Member, UpdateMemberRequest } from '@/types/api';
-import { emailSchema } from '@/utils/fieldSchemas';
+import { emailSchema } from '@/utils/forms/fieldSchemas';
 
 import { EditableRow } from './EditableRow';
 import { SettingSwitchRow } from './SettingSwitchRow';

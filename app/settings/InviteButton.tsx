@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { emailInputProps } from '@/components/forms/accountFields';
-import { FieldSheet } from '@/components/settings/FieldSheet';
+import { emailInputProps } from '@/components/forms';
+import { FieldSheet } from '@/components/modals';
 import { Button } from '@/components/ui';
-import { useInviteActions } from '@/hooks/useInviteActions';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { emailSchema } from '@/utils/fieldSchemas';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useInviteActions } from '@/hooks/settings/useInviteActions';
+import { emailSchema } from '@/utils/forms/fieldSchemas';
 
 const errorTexts = {
   email_taken:

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { ActionSheet } from '@/components/modals';
 import { InviteRow } from '@/components/settings/InviteRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { useInviteActions } from '@/hooks/useInviteActions';
-import { useInvites } from '@/hooks/useInvites';
+import { useSession } from '@/hooks/auth/useSession';
+import { useInviteActions } from '@/hooks/settings/useInviteActions';
+import { useInvites } from '@/hooks/settings/useInvites';
 import { useNow } from '@/hooks/useNow';
-import { useSession } from '@/hooks/useSession';
 import type { Invite } from '@/types/api';
 
 export function InviteList() {

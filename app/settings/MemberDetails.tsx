@@ -1,8 +1,8 @@
 import { MemberRow } from '@/components/settings/MemberRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListGroup, ListRow } from '@/components/ui';
-import { useMemberActions } from '@/hooks/useMemberActions';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/auth/useSession';
+import { useMemberActions } from '@/hooks/settings/useMemberActions';
 import type { Member } from '@/types/api';
 
 import { EmailAlertSettings } from './EmailAlertSettings';

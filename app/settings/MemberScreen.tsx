@@ -1,7 +1,7 @@
 import { Screen, ScrollContent, StackHeader } from '@/components/layout';
 import { Button, EmptyState } from '@/components/ui';
-import { useMembers } from '@/hooks/useMembers';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/auth/useSession';
+import { useMembers } from '@/hooks/settings/useMembers';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { MemberDetails } from './MemberDetails';

@@ -1,7 +1,7 @@
 import { Screen, ScrollContent, StackHeader } from '@/components/layout';
 import { Button } from '@/components/ui';
-import { useProfile } from '@/hooks/useProfile';
-import { useTestAlert } from '@/hooks/useTestAlert';
+import { useTestAlert } from '@/hooks/push/useTestAlert';
+import { useProfile } from '@/hooks/settings/useProfile';
 
 import { DeliveryCoverageNotice } from './DeliveryCoverageNotice';
 import { EmailAlertSettings } from './EmailAlertSettings';

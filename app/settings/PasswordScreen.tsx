@@ -1,9 +1,8 @@
-import { PasswordField } from '@/components/forms/accountFields';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+import { getNextFieldProps, PasswordField } from '@/components/forms';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { Button, Notice } from '@/components/ui';
-import { usePasswordForm } from '@/hooks/usePasswordForm';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/auth/useSession';
+import { usePasswordForm } from '@/hooks/settings/usePasswordForm';
 import type { PasswordOffer, RootScreenProps } from '@/types/navigation';
 
 const noticesByOffer: Record<

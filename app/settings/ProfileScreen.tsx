@@ -1,12 +1,12 @@
-import { personNameInputProps } from '@/components/forms/accountFields';
+import { personNameInputProps } from '@/components/forms';
 import { Screen, ScrollContent, StackHeader } from '@/components/layout';
-import { FieldSheet } from '@/components/settings/FieldSheet';
+import { FieldSheet } from '@/components/modals';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListRow } from '@/components/ui';
-import { useProfile } from '@/hooks/useProfile';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useProfile } from '@/hooks/settings/useProfile';
 import type { RootScreenProps } from '@/types/navigation';
-import { personNameSchema } from '@/utils/accountSchemas';
+import { personNameSchema } from '@/utils/auth/accountSchemas';
 
 import { EditableRow } from './EditableRow';
 

@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui';
-import { usePushStatus } from '@/hooks/usePushStatus';
+import { usePushStatus } from '@/hooks/push/usePushStatus';
 
 /** Shows the system's prompt or, once that is no longer possible, its settings. */
 export function PushPermissionButton() {

@@ -1,10 +1,10 @@
 import { pushProblemTexts } from '@/components/settings/pushTexts';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { Notice } from '@/components/ui';
-import { useDeliveryCoverage } from '@/hooks/useDeliveryCoverage';
-import { useProfile } from '@/hooks/useProfile';
-import { usePushStatus } from '@/hooks/usePushStatus';
-import type { PushStatus } from '@/utils/pushStatus';
+import { useDeliveryCoverage } from '@/hooks/push/useDeliveryCoverage';
+import { usePushStatus } from '@/hooks/push/usePushStatus';
+import { useProfile } from '@/hooks/settings/useProfile';
+import type { PushStatus } from '@/utils/push/pushStatus';
 
 import { PushPermissionButton } from './PushPermissionButton';
 import { SettingSwitchRow } from './SettingSwitchRow';

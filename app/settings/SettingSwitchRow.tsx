@@ -1,8 +1,8 @@
 import { useState, type ComponentProps } from 'react';
 
 import { SwitchRow } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useAction } from '@/hooks/forms/useAction';
 
 interface SettingSwitchRowProps extends Omit<
   ComponentProps<typeof SwitchRow>,

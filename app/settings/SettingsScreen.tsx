@@ -5,11 +5,11 @@ import { MemberRow } from '@/components/settings/MemberRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { AppText, ListGroup, ListRow } from '@/components/ui';
 import { getAppConfig } from '@/config/appConfig';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useConnection } from '@/hooks/useConnection';
-import { useDeliveryCoverage } from '@/hooks/useDeliveryCoverage';
-import { useOutboxCounts } from '@/hooks/useOutboxCounts';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/auth/useSession';
+import { useConnection } from '@/hooks/data/useConnection';
+import { useOutboxCounts } from '@/hooks/outbox/useOutboxCounts';
+import { useDeliveryCoverage } from '@/hooks/push/useDeliveryCoverage';
+import { useAccountActions } from '@/hooks/settings/useAccountActions';
 import type { TabScreenProps } from '@/types/navigation';
 
 import { AppearanceRow } from './AppearanceRow';

@@ -1,8 +1,8 @@
-import { FieldSheet } from '@/components/settings/FieldSheet';
+import { FieldSheet } from '@/components/modals';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { AppText } from '@/components/ui';
-import { useProfile } from '@/hooks/useProfile';
-import { companyTimeoutSchema } from '@/utils/accountSchemas';
+import { useProfile } from '@/hooks/settings/useProfile';
+import { companyTimeoutSchema } from '@/utils/auth/accountSchemas';
 import { joinParts } from '@/utils/formatText';
 import { formatTimeout } from '@/utils/formatTime';
 

@@ -1,4 +1,4 @@
-import { companyNameInputProps } from '@/components/forms/accountFields';
+import { companyNameInputProps } from '@/components/forms';
 import {
   Footer,
   PendingContent,
@@ -6,16 +6,16 @@ import {
   ScrollContent,
   StackHeader,
 } from '@/components/layout';
-import { FieldSheet } from '@/components/settings/FieldSheet';
+import { FieldSheet } from '@/components/modals';
 import { MemberRow } from '@/components/settings/MemberRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListGroup, type BadgeProps } from '@/components/ui';
-import { useConnection } from '@/hooks/useConnection';
-import { useMembers } from '@/hooks/useMembers';
-import { useProfile } from '@/hooks/useProfile';
+import { useConnection } from '@/hooks/data/useConnection';
+import { useMembers } from '@/hooks/settings/useMembers';
+import { useProfile } from '@/hooks/settings/useProfile';
 import type { Member } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
-import { companyNameSchema } from '@/utils/accountSchemas';
+import { companyNameSchema } from '@/utils/auth/accountSchemas';
 
 import { EditableRow } from './EditableRow';
 import { InviteButton } from './InviteButton';

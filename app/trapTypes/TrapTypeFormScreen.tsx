@@ -13,12 +13,12 @@ import {
   Notice,
   SwitchRow,
 } from '@/components/ui';
-import { useSession } from '@/hooks/useSession';
-import { useTrapTypeForm } from '@/hooks/useTrapTypeForm';
-import { useTrapType } from '@/hooks/useTrapTypes';
+import { useSession } from '@/hooks/auth/useSession';
+import { useTrapTypeForm } from '@/hooks/trapTypes/useTrapTypeForm';
+import { useTrapType } from '@/hooks/trapTypes/useTrapTypes';
 import type { TrapType } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
-import { CONSUMABLE_KINDS } from '@/utils/trapTypeSchema';
+import { CONSUMABLE_KINDS } from '@/utils/trapTypes/trapTypeSchema';
 
 function describeDetection(trapType: TrapType | undefined): string {
   if (!trapType) return 'For LoRaWAN traps. Save the type first.';

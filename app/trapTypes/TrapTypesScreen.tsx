@@ -8,10 +8,10 @@ import {
 } from '@/components/layout';
 import { TrapTypeRow } from '@/components/trapTypes/TrapTypeRow';
 import { AppText, IconButton, ListGroup, SectionLabel } from '@/components/ui';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { useSession } from '@/hooks/useSession';
-import { useTraps } from '@/hooks/useTraps';
-import { useTrapTypes } from '@/hooks/useTrapTypes';
+import { useSession } from '@/hooks/auth/useSession';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useTraps } from '@/hooks/traps/useTraps';
+import { useTrapTypes } from '@/hooks/trapTypes/useTrapTypes';
 import type { TrapType } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 import { groupBy } from '@/utils/collections';

@@ -1,9 +1,9 @@
 import { FormSection, FormTextField } from '@/components/forms';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { Button, Chip, ChipRow, Notice } from '@/components/ui';
-import { useCounterResetForm } from '@/hooks/useCounterResetForm';
-import { useCustomer } from '@/hooks/useCustomers';
-import { useTrap } from '@/hooks/useTraps';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useCounterResetForm } from '@/hooks/traps/useCounterResetForm';
+import { useTrap } from '@/hooks/traps/useTraps';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatNumber, joinParts } from '@/utils/formatText';
 

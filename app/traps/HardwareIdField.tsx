@@ -1,10 +1,9 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { FormTextField } from '@/components/forms';
-import type { FormTextFieldProps } from '@/components/forms/TextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/forms';
 import { DeviceSuggestions } from '@/components/traps/DeviceSuggestions';
+import { useQuarantinedDevices } from '@/hooks/gateway/useQuarantinedDevices';
 import { useNow } from '@/hooks/useNow';
-import { useQuarantinedDevices } from '@/hooks/useQuarantinedDevices';
 
 /** The hardware ID, with the unknown devices that match what is typed. */
 export function HardwareIdField<Values extends FieldValues, Output>(

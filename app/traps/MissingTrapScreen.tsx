@@ -1,6 +1,6 @@
-import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { useOpenTab } from '@/hooks/useOpenTab';
-import { useTrapLookup } from '@/hooks/useRecordLookup';
+import { MissingRecordScreen } from '@/components/layout';
+import { useTrapLookup } from '@/hooks/data/useRecordLookup';
+import { useOpenTab } from '@/hooks/navigation/useOpenTab';
 
 export function MissingTrapScreen({ trapId }: { trapId: string }) {
   const lookup = useTrapLookup(trapId);

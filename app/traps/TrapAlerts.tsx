@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { alertAppearance } from '@/components/alerts/alertAppearance';
 import { Button, ListGroup, ListRow, useIsLargeText } from '@/components/ui';
-import { useConfirmAlerts } from '@/hooks/useConfirmAlerts';
-import { useNotifications } from '@/hooks/useNotifications';
+import { useConfirmAlerts } from '@/hooks/alerts/useConfirmAlerts';
+import { useNotifications } from '@/hooks/alerts/useNotifications';
 import { formatCount, joinParts } from '@/utils/formatText';
 import { formatRecentTime } from '@/utils/formatTime';
 

@@ -1,10 +1,14 @@
-import { FieldRow, FormSection, FormTextField } from '@/components/forms';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+import {
+  FieldRow,
+  FormSection,
+  FormTextField,
+  getNextFieldProps,
+} from '@/components/forms';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { LabelPreview } from '@/components/traps/LabelPreview';
 import { Button } from '@/components/ui';
-import { useCustomer } from '@/hooks/useCustomers';
-import { useTrapBatchForm } from '@/hooks/useTrapBatchForm';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useTrapBatchForm } from '@/hooks/traps/useTrapBatchForm';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatCount } from '@/utils/formatText';
 

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Footer, ListContent, Screen, StackHeader } from '@/components/layout';
-import { PagedListFooter } from '@/components/layout/PagedListFooter';
+import {
+  Footer,
+  ListContent,
+  PagedListFooter,
+  Screen,
+  StackHeader,
+} from '@/components/layout';
 import { Button, GroupedItem, IconButton } from '@/components/ui';
-import { useCustomer } from '@/hooks/useCustomers';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useTrapDetail } from '@/hooks/traps/useTrapDetail';
+import { useTrap } from '@/hooks/traps/useTraps';
+import { useTrapType } from '@/hooks/trapTypes/useTrapTypes';
 import { useNow } from '@/hooks/useNow';
-import { useTrapDetail } from '@/hooks/useTrapDetail';
-import { useTrap } from '@/hooks/useTraps';
-import { useTrapType } from '@/hooks/useTrapTypes';
 import type { Trap } from '@/types/api';
 import type { RootScreenProps } from '@/types/navigation';
 import { joinParts } from '@/utils/formatText';

@@ -3,16 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import {
   ListContent,
+  PagedListFooter,
   PendingContent,
   Screen,
   StackHeader,
 } from '@/components/layout';
-import { PagedListFooter } from '@/components/layout/PagedListFooter';
 import { TrapEventRow } from '@/components/traps/TrapEventRow';
 import { AppText, Button, EmptyState, GroupedItem } from '@/components/ui';
+import { useTrapEvents } from '@/hooks/traps/useTrapEvents';
+import { useTrap } from '@/hooks/traps/useTraps';
 import { useNow } from '@/hooks/useNow';
-import { useTrapEvents } from '@/hooks/useTrapEvents';
-import { useTrap } from '@/hooks/useTraps';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 import { joinParts } from '@/utils/formatText';

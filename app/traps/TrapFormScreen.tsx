@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { FormSection, FormTextField, SelectField } from '@/components/forms';
-import { getNextFieldProps } from '@/components/forms/focusChain';
+import {
+  FormSection,
+  FormTextField,
+  getNextFieldProps,
+  SelectField,
+} from '@/components/forms';
 import { FormScreen, StackHeader } from '@/components/layout';
 import { Button, Notice } from '@/components/ui';
-import { useCustomers } from '@/hooks/useCustomers';
-import { useTrapForm } from '@/hooks/useTrapForm';
-import { useTrap } from '@/hooks/useTraps';
+import { useCustomers } from '@/hooks/customers/useCustomers';
+import { useTrapForm } from '@/hooks/traps/useTrapForm';
+import { useTrap } from '@/hooks/traps/useTraps';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatCoordinates } from '@/utils/formatText';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { LogEntryRow } from '@/components/log/LogEntryRow';
 import { VisitRow } from '@/components/visits/VisitRow';
-import type { TrapHistoryItem } from '@/hooks/useTrapDetail';
+import type { TrapHistoryItem } from '@/hooks/traps/useTrapDetail';
 import { formatClockTime, formatDate } from '@/utils/formatTime';
 
 interface TrapHistoryRowProps {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet } from '@/components/modals';
-import { useDeleteTrap } from '@/hooks/useDeleteTrap';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useDeleteTrap } from '@/hooks/traps/useDeleteTrap';
 import type { Trap } from '@/types/api';
-import { isUnplaced } from '@/utils/trapSetup';
+import { isUnplaced } from '@/utils/traps/trapSetup';
 
 interface TrapMenuProps {
   trap: Trap;

@@ -5,14 +5,14 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { createAddressOption } from '@/components/customers/addressOption';
 
+import { createAddressOption } from '@/components/customers/addressOption';
 import { SelectField } from '@/components/forms';
 import { OptionSheet } from '@/components/modals';
 import { TrapTypePicker } from '@/components/traps/TrapTypePicker';
-import { useCustomers } from '@/hooks/useCustomers';
-import { useCustomerSites } from '@/hooks/useSites';
-import { useTrapTypes } from '@/hooks/useTrapTypes';
+import { useCustomers } from '@/hooks/customers/useCustomers';
+import { useCustomerSites } from '@/hooks/customers/useSites';
+import { useTrapTypes } from '@/hooks/trapTypes/useTrapTypes';
 
 interface BoundFieldProps<Values extends FieldValues, Output, Value> {
   control: Control<Values, unknown, Output>;

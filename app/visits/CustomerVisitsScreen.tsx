@@ -1,18 +1,18 @@
 import {
   Footer,
   ListContent,
+  PagedListFooter,
   PendingContent,
   Screen,
   StackHeader,
 } from '@/components/layout';
-import { PagedListFooter } from '@/components/layout/PagedListFooter';
 import { Button, GroupedItem } from '@/components/ui';
 import { NoVisitsState } from '@/components/visits/NoVisitsState';
 import { VisitRow } from '@/components/visits/VisitRow';
-import { useCustomer } from '@/hooks/useCustomers';
+import { useCustomer } from '@/hooks/customers/useCustomers';
 import { useNow } from '@/hooks/useNow';
-import { useOpenVisit } from '@/hooks/useOpenVisit';
-import { useVisitHistory } from '@/hooks/useVisitHistory';
+import { useOpenVisit } from '@/hooks/visits/useOpenVisit';
+import { useVisitHistory } from '@/hooks/visits/useVisitHistory';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function CustomerVisitsScreen({

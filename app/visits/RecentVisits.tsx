@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { PendingState } from '@/components/layout';
 
+import { PendingState } from '@/components/layout';
 import { Button, ListGroup } from '@/components/ui';
 import { NoVisitsState } from '@/components/visits/NoVisitsState';
 import { VisitRow } from '@/components/visits/VisitRow';
 import { useNow } from '@/hooks/useNow';
-import { useOpenVisit } from '@/hooks/useOpenVisit';
-import { useVisitHistory } from '@/hooks/useVisitHistory';
+import { useOpenVisit } from '@/hooks/visits/useOpenVisit';
+import { useVisitHistory } from '@/hooks/visits/useVisitHistory';
 import { spacing } from '@/theme';
 
 interface RecentVisitsProps {

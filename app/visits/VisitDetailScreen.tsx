@@ -8,18 +8,18 @@ import {
   Screen,
   StackHeader,
 } from '@/components/layout';
-import { FieldSheet } from '@/components/settings/FieldSheet';
+import { FieldSheet } from '@/components/modals';
 import { Button, GroupedItem, SectionHeader } from '@/components/ui';
 import { VisitSummaryCard } from '@/components/visits/VisitSummaryCard';
 import { VisitTrapRow } from '@/components/visits/VisitTrapRow';
-import { useCustomer } from '@/hooks/useCustomers';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useRequireConnection } from '@/hooks/data/useRequireConnection';
+import { useTraps } from '@/hooks/traps/useTraps';
 import { useNow } from '@/hooks/useNow';
-import { useRequireConnection } from '@/hooks/useRequireConnection';
-import { useTraps } from '@/hooks/useTraps';
-import { useVisitDetail } from '@/hooks/useVisitDetail';
+import { useVisitDetail } from '@/hooks/visits/useVisitDetail';
 import { spacing } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
-import { reasonSchema } from '@/utils/fieldSchemas';
+import { reasonSchema } from '@/utils/forms/fieldSchemas';
 
 const reasonPresets = ['Wrong customer', 'Wrong traps', 'Duplicate'].map(
   text => ({ label: text, text })

@@ -7,8 +7,11 @@ import { NoteCount } from '@/components/visits/NoteCount';
 import { describeReactivation } from '@/components/visits/visitWording';
 import { WorkSection } from '@/components/visits/WorkSection';
 import { useNow } from '@/hooks/useNow';
-import { useVisitDraft, type VisitFormParams } from '@/hooks/useVisitDraft';
-import { useVisitSubmit } from '@/hooks/useVisitSubmit';
+import {
+  useVisitDraft,
+  type VisitFormParams,
+} from '@/hooks/visits/useVisitDraft';
+import { useVisitSubmit } from '@/hooks/visits/useVisitSubmit';
 import type { VisitDraft } from '@/services/outbox/visitDraftFormat';
 import { formatCount, formatNameList, joinParts } from '@/utils/formatText';
 import { formatDateTime } from '@/utils/formatTime';
@@ -17,14 +20,14 @@ import {
   getActionCoverage,
   hasContent,
   setSharedAction,
-} from '@/utils/visitDraft';
+} from '@/utils/visits/visitDraft';
 import {
   getRejectionErrors,
   validateNote,
   validateVisitDraft,
   validateVisitTime,
   type VisitErrors,
-} from '@/utils/visitValidation';
+} from '@/utils/visits/visitValidation';
 
 import { VisitTimeField } from './VisitTimeField';
 import { VisitTrapsSection } from './VisitTrapsSection';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { PendingContent, Screen, StackHeader } from '@/components/layout';
-import { useCustomer } from '@/hooks/useCustomers';
-import { useTraps } from '@/hooks/useTraps';
+import { useCustomer } from '@/hooks/customers/useCustomers';
+import { useTraps } from '@/hooks/traps/useTraps';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { VisitForm } from './VisitForm';

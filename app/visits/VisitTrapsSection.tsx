@@ -7,7 +7,7 @@ import { BulkSelectButtons } from '@/components/visits/BulkSelectButtons';
 import { TrapAdjustmentSheet } from '@/components/visits/TrapAdjustmentSheet';
 import { TrapOptionRow } from '@/components/visits/TrapOptionRow';
 import { TrapPickerSheet } from '@/components/visits/TrapPickerSheet';
-import type { VisitDraftState } from '@/hooks/useVisitDraft';
+import type { VisitDraftState } from '@/hooks/visits/useVisitDraft';
 import { formatNumber } from '@/utils/formatText';
 import {
   isOptionDue,
@@ -16,7 +16,7 @@ import {
   setTrapsSelected,
   updateTraps,
   type TrapOption,
-} from '@/utils/visitDraft';
+} from '@/utils/visits/visitDraft';
 
 interface VisitTrapsSectionProps {
   state: VisitDraftState;

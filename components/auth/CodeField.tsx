@@ -5,7 +5,7 @@ import { FieldFrame } from '@/components/forms';
 import { AppText } from '@/components/ui';
 import { createThemedStyles, useThemeScheme } from '@/contexts/ThemeContext';
 import { COMPACT_MAX_FONT_SCALE, radii } from '@/theme';
-import { CODE_LENGTH, extractCode } from '@/utils/oneTimeCode';
+import { CODE_LENGTH, extractCode } from '@/utils/auth/oneTimeCode';
 
 interface CodeFieldProps {
   code: string;

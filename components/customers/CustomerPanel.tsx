@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import { brandColors, spacing } from '@/theme';
 import type { Customer, Trap } from '@/types/api';
-import { createEmailUrl, createPhoneUrl } from '@/utils/contactLinks';
+import { createEmailUrl, createPhoneUrl } from '@/utils/customers/contactLinks';
 import { formatCount, joinParts } from '@/utils/formatText';
 
 import { getCustomerBadges } from './customerBadges';

@@ -3,7 +3,7 @@ import type { BadgeProps } from '@/components/ui';
 import type { Tone } from '@/theme';
 import type { Trap } from '@/types/api';
 import { formatNumber } from '@/utils/formatText';
-import { isUnplaced } from '@/utils/trapSetup';
+import { isUnplaced } from '@/utils/traps/trapSetup';
 
 interface TrapCondition {
   text: string;

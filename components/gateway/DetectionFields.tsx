@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 
 import { Notice, SegmentedControl } from '@/components/ui';
-import type { UplinkMappingControl } from '@/hooks/useUplinkMappingForm';
+import type { UplinkMappingControl } from '@/hooks/gateway/useUplinkMappingForm';
 import type { UplinkField } from '@/types/api';
 
 import { StateValuesInput } from './StateValuesInput';

@@ -7,7 +7,7 @@ import {
   formatExampleRequest,
   gatewaySetups,
   type GatewayNetwork,
-} from '@/utils/gatewaySetup';
+} from '@/utils/gateway/gatewaySetup';
 
 import { CopyRow } from './CopyRow';
 import { SetupSteps } from './SetupSteps';

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 
 import { FieldFrame } from '@/components/forms';
 import { Chip, ChipRow } from '@/components/ui';
-import type { UplinkMappingControl } from '@/hooks/useUplinkMappingForm';
+import type { UplinkMappingControl } from '@/hooks/gateway/useUplinkMappingForm';
 import { formatTimeout } from '@/utils/formatTime';
 import {
   getSignalTimeoutMin,
   REPORT_INTERVALS_MIN,
-} from '@/utils/uplinkMappingSchema';
+} from '@/utils/gateway/uplinkMappingSchema';
 
 interface ReportIntervalFieldProps {
   control: UplinkMappingControl;

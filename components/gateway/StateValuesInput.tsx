@@ -2,8 +2,11 @@ import { useController } from 'react-hook-form';
 
 import { FormTextField } from '@/components/forms';
 import { Chip, ChipRow } from '@/components/ui';
-import type { UplinkMappingControl } from '@/hooks/useUplinkMappingForm';
-import { formatValueList, parseValueList } from '@/utils/uplinkMappingSchema';
+import type { UplinkMappingControl } from '@/hooks/gateway/useUplinkMappingForm';
+import {
+  formatValueList,
+  parseValueList,
+} from '@/utils/gateway/uplinkMappingSchema';
 
 interface StateValuesInputProps {
   control: UplinkMappingControl;

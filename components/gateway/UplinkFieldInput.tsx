@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 
 import { FormTextField, InputButton } from '@/components/forms';
 import { OptionSheet } from '@/components/modals';
-import type { UplinkMappingControl } from '@/hooks/useUplinkMappingForm';
+import type { UplinkMappingControl } from '@/hooks/gateway/useUplinkMappingForm';
 import type { UplinkField } from '@/types/api';
-import { formatValueList } from '@/utils/uplinkMappingSchema';
+import { formatValueList } from '@/utils/gateway/uplinkMappingSchema';
 
 interface UplinkFieldInputProps {
   control: UplinkMappingControl;

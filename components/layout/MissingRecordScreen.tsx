@@ -1,5 +1,5 @@
 import { Button, EmptyState } from '@/components/ui';
-import type { RecordLookup } from '@/hooks/useRecordLookup';
+import type { RecordLookup } from '@/hooks/data/useRecordLookup';
 
 import { PendingContent } from './PendingContent';
 import { Screen } from './Screen';

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components/ui';
 import { usePalette } from '@/contexts/ThemeContext';
-import type { PagedList } from '@/hooks/usePagedList';
+import type { PagedList } from '@/hooks/data/usePagedList';
 import { spacing } from '@/theme';
 import { describeError } from '@/utils/describeError';
 

@@ -1,6 +1,10 @@
+export { ErrorBoundary } from './ErrorBoundary';
 export { Footer } from './Footer';
 export { FormScreen } from './FormScreen';
+export { ListCell } from './ListCell';
 export { CardSeparator, ListContent } from './ListContent';
+export { MissingRecordScreen } from './MissingRecordScreen';
+export { PagedListFooter } from './PagedListFooter';
 export { PageHeader } from './PageHeader';
 export { PendingContent, PendingState } from './PendingContent';
 export { Screen } from './Screen';

@@ -6,7 +6,7 @@ import {
   describeFilters,
   type LogFilterName,
   type LogSelection,
-} from '@/utils/logSelection';
+} from '@/utils/log/logSelection';
 
 interface LogFilterBarProps {
   selection: LogSelection;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { BottomSheet } from '@/components/modals';
 import { Button, ListGroup, ListRow, SelectionMark } from '@/components/ui';
-import { LOG_TYPES, type LogType } from '@/utils/logSelection';
+import { LOG_TYPES, type LogType } from '@/utils/log/logSelection';
 
 import { appearanceByKind } from './LogEntryRow';
 

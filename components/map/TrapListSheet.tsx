@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 
-import { ListCell } from '@/components/layout/ListCell';
+import { ListCell } from '@/components/layout';
 import { BottomSheet } from '@/components/modals';
 import { trapStateAppearance } from '@/components/traps/trapStateAppearance';
 import { AppText, GroupedItem, ListGroup, ListRow } from '@/components/ui';

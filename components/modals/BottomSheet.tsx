@@ -12,8 +12,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, CompactTextScope, IconButton } from '@/components/ui';
-import { MaxFontScaleContext } from '@/components/ui/AppText';
+import {
+  AppText,
+  CompactTextScope,
+  IconButton,
+  MaxFontScaleContext,
+} from '@/components/ui';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { MAX_FONT_SCALE, radii, spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { SearchField } from '@/components/forms';
-import { ListCell } from '@/components/layout/ListCell';
+import { ListCell } from '@/components/layout';
 import {
   GroupedItem,
   ListGroup,

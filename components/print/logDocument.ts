@@ -1,7 +1,7 @@
 import type { LogEntry, LogKind } from '@/types/api';
 import { formatNumber, joinParts } from '@/utils/formatText';
 import type { Html } from '@/utils/html';
-import type { LogSelection } from '@/utils/logSelection';
+import type { LogSelection } from '@/utils/log/logSelection';
 import { formatDayRange, resolvePeriod } from '@/utils/period';
 
 import { formatPrintedTime, renderDocument } from './layout';

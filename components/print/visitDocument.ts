@@ -1,7 +1,7 @@
 import { describeAction } from '@/components/visits/visitWording';
 import type { Customer, Visit, VisitTrap } from '@/types/api';
 import { markup, type Html, type HtmlValue } from '@/utils/html';
-import { countActions, countCatches } from '@/utils/serviceActions';
+import { countActions, countCatches } from '@/utils/service/serviceActions';
 
 import {
   formatPrintedTime,

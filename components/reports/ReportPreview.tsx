@@ -15,7 +15,7 @@ import { spacing } from '@/theme';
 import type { CustomerReport, DurationSummary } from '@/types/api';
 import { formatCount, formatNumber } from '@/utils/formatText';
 import { formatDayRange } from '@/utils/period';
-import { isUnplaced } from '@/utils/trapSetup';
+import { isUnplaced } from '@/utils/traps/trapSetup';
 
 import { MonthlyChart } from './MonthlyChart';
 import {

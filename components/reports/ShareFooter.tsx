@@ -1,6 +1,6 @@
 import { Footer } from '@/components/layout';
 import { Button } from '@/components/ui';
-import type { ExportState } from '@/hooks/useExport';
+import type { ExportState } from '@/hooks/reports/useExport';
 
 import { ExportErrorNotice, ExportProgressRow } from './ExportStatus';
 

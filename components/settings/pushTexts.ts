@@ -1,4 +1,4 @@
-import type { PushProblem } from '@/utils/pushStatus';
+import type { PushProblem } from '@/utils/push/pushStatus';
 
 export const pushProblemTexts: Record<PushProblem, string> = {
   noRelay: 'This server cannot send push, so a closed app gets none.',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldRow, FormTextField } from '@/components/forms';
 import { consumableAppearance } from '@/components/service/serviceAppearance';
 import { AppText, SwitchRow } from '@/components/ui';
-import type { TrapTypeControl } from '@/hooks/useTrapTypeForm';
+import type { TrapTypeControl } from '@/hooks/trapTypes/useTrapTypeForm';
 import type { ConsumableKind } from '@/types/api';
 
 interface ConsumableRuleFieldsProps {

@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 
 import { FormTextField } from '@/components/forms';
 import { AppText, Chip, ChipRow } from '@/components/ui';
-import type { TrapTypeControl } from '@/hooks/useTrapTypeForm';
+import type { TrapTypeControl } from '@/hooks/trapTypes/useTrapTypeForm';
 import { formatTimeout } from '@/utils/formatTime';
-import { typeTimeoutSchema } from '@/utils/trapTypeSchema';
+import { typeTimeoutSchema } from '@/utils/trapTypes/trapTypeSchema';
 
 interface SignalTimeoutFieldProps {
   control: TrapTypeControl;

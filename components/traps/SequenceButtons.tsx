@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DISCARD_DIALOG } from '@/components/modals/discardDialog';
+import { DISCARD_DIALOG } from '@/components/modals';
 import { Button } from '@/components/ui';
 import { useDialog } from '@/contexts/DialogContext';
 import { spacing } from '@/theme';

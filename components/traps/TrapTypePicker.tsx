@@ -2,8 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { FieldFrame, SelectField } from '@/components/forms';
-import { useControlStyles } from '@/components/forms/controlStyles';
+import { FieldFrame, SelectField, useControlStyles } from '@/components/forms';
 import { BottomSheet } from '@/components/modals';
 import { describeConsumables } from '@/components/trapTypes/describeConsumables';
 import { trapTypeIcons } from '@/components/trapTypes/trapTypeIcons';

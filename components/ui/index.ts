@@ -1,4 +1,4 @@
-export { AppText, CompactTextScope } from './AppText';
+export { AppText, CompactTextScope, MaxFontScaleContext } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge, BadgeRow, type BadgeProps } from './Badge';
 export { BadgeList } from './BadgeList';

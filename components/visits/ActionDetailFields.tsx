@@ -7,8 +7,8 @@ import {
 import { AppText, Chip, ChipRow } from '@/components/ui';
 import type { DraftDetails } from '@/services/outbox/visitDraftFormat';
 import type { ServiceActionKind } from '@/types/api';
-import { FINDINGS } from '@/utils/serviceActions';
-import { validateDetails } from '@/utils/visitValidation';
+import { FINDINGS } from '@/utils/service/serviceActions';
+import { validateDetails } from '@/utils/visits/visitValidation';
 
 import { findingLabels } from './visitWording';
 

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui';
 import { MAX_NOTE_LENGTH } from '@/config/limits';
-import { countCharacters } from '@/utils/fieldSchemas';
 import { formatNumber } from '@/utils/formatText';
+import { countCharacters } from '@/utils/forms/fieldSchemas';
 
 interface NoteCountProps {
   note: string;

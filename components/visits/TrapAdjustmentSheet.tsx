@@ -9,8 +9,12 @@ import type {
   DraftTrap,
 } from '@/services/outbox/visitDraftFormat';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme';
-import { addActions, setAction, type TrapOption } from '@/utils/visitDraft';
-import { validateNote } from '@/utils/visitValidation';
+import {
+  addActions,
+  setAction,
+  type TrapOption,
+} from '@/utils/visits/visitDraft';
+import { validateNote } from '@/utils/visits/visitValidation';
 
 import { ActionDetailFields } from './ActionDetailFields';
 import { ActionGrid } from './ActionGrid';

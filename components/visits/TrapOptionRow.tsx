@@ -17,9 +17,9 @@ import { spacing } from '@/theme';
 import type { ServiceActionKind } from '@/types/api';
 import { hasSameItems } from '@/utils/collections';
 import { joinParts } from '@/utils/formatText';
-import { getSharedActions, type TrapOption } from '@/utils/visitDraft';
-import { detailsSchema, pickDetails } from '@/utils/visitRequest';
-import { getFirstError, validateTrap } from '@/utils/visitValidation';
+import { getSharedActions, type TrapOption } from '@/utils/visits/visitDraft';
+import { detailsSchema, pickDetails } from '@/utils/visits/visitRequest';
+import { getFirstError, validateTrap } from '@/utils/visits/visitValidation';
 
 import { describeAction } from './visitWording';
 

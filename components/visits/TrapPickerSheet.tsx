@@ -8,7 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { SearchField } from '@/components/forms';
-import { ListCell } from '@/components/layout/ListCell';
+import { ListCell } from '@/components/layout';
 import { BottomSheet } from '@/components/modals';
 import {
   Button,
@@ -21,7 +21,7 @@ import { groupBy } from '@/utils/collections';
 import { formatNumber } from '@/utils/formatText';
 import { sortNaturally } from '@/utils/naturalOrder';
 import { createSearchIndex } from '@/utils/search';
-import type { TrapOption } from '@/utils/visitDraft';
+import type { TrapOption } from '@/utils/visits/visitDraft';
 
 interface TrapPickerSheetProps extends PropsWithChildren {
   options: readonly TrapOption[];

@@ -5,7 +5,7 @@ import {
   type BadgeProps,
   type IconName,
 } from '@/components/ui';
-import type { VisitSummary } from '@/hooks/useVisitHistory';
+import type { VisitSummary } from '@/hooks/visits/useVisitHistory';
 import { formatCount, joinParts } from '@/utils/formatText';
 import { formatDateTime } from '@/utils/formatTime';
 

@@ -10,7 +10,7 @@ import {
   formatDateTime,
   formatDayHeading,
 } from '@/utils/formatTime';
-import { countCatches } from '@/utils/serviceActions';
+import { countCatches } from '@/utils/service/serviceActions';
 
 import { describeWork } from './visitWording';
 

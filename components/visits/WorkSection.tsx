@@ -3,7 +3,7 @@ import { AppText } from '@/components/ui';
 import type { DraftDetails } from '@/services/outbox/visitDraftFormat';
 import type { ServiceActionKind } from '@/types/api';
 import { formatCount, formatNumber } from '@/utils/formatText';
-import type { ActionCoverage } from '@/utils/visitDraft';
+import type { ActionCoverage } from '@/utils/visits/visitDraft';
 
 import { ActionDetailFields } from './ActionDetailFields';
 import { ActionGrid, type ActionChoice } from './ActionGrid';

@@ -7,7 +7,7 @@ import {
   joinParts,
 } from '@/utils/formatText';
 import { formatDateTime } from '@/utils/formatTime';
-import { countActions, SERVICE_ACTIONS } from '@/utils/serviceActions';
+import { countActions, SERVICE_ACTIONS } from '@/utils/service/serviceActions';
 
 export const actionLabels: Record<ServiceActionKind, string> = {
   inspection: 'Inspection',

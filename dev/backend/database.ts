@@ -1,7 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
-
 import { Client, escapeIdentifier, type QueryResultRow } from 'pg';
 
 import { ROOT_DIRECTORY } from './paths';

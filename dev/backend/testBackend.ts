@@ -1,15 +1,14 @@
 import { randomBytes } from 'node:crypto';
-
 import type { QueryResultRow } from 'pg';
 
 import type { LoginRequest, SignupRequest } from '@/types/api';
 
-import { startPushRelayFake } from '../pushRelay/pushRelayFake';
 import { signIn, signUp } from './apiAccount';
 import { buildRequiredEnv, startApiServer } from './apiServer';
 import { createDatabase, dropDatabase, queryDatabase } from './database';
 import type { MailSink } from './mailSink';
 import { findFreePort } from './network';
+import { startPushRelayFake } from '../pushRelay/pushRelayFake';
 
 export interface TestBackendOptions {
   mail: MailSink;

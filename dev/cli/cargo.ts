@@ -1,4 +1,4 @@
-import { runCargo } from '../backend/cargo';
 import { runMain } from './runMain';
+import { runCargo } from '../backend/cargo';
 
 runMain(async () => runCargo(process.argv.slice(2)));

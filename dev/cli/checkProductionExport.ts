@@ -2,10 +2,10 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { runMain } from './runMain';
 import { getPackageBinaryPath, ROOT_DIRECTORY } from '../backend/paths';
 import { runCommand } from '../backend/processes';
 import { DEMO_OWNER } from '../demo/logins';
-import { runMain } from './runMain';
 
 const PLATFORMS = ['ios', 'android'];
 const ENTRY_SOURCE = '/index.ts';

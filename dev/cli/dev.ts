@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
-
 import concurrently, { type CloseEvent } from 'concurrently';
 
+import { runMain } from './runMain';
 import { buildRequiredEnv, startApiServer } from '../backend/apiServer';
 import { runCargo } from '../backend/cargo';
 import {
@@ -19,7 +19,6 @@ import { loadDemoCompany } from '../demo/loadDemoCompany';
 import { DEMO_OWNER, DEMO_TECHNICIAN } from '../demo/logins';
 import { startPushRelayFake } from '../pushRelay/pushRelayFake';
 import { signInAsDemoOwner, startDemoGateway } from '../simulator/demoGateway';
-import { runMain } from './runMain';
 
 /** The address at which a phone on the same network reaches this computer. */
 function getLanHost(): string {

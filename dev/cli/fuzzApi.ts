@@ -2,11 +2,11 @@ import path from 'node:path';
 
 import type { GatewayKey } from '@/types/api';
 
+import { runMain } from './runMain';
 import { startMailSink } from '../backend/mailSink';
 import { SERVER_DIRECTORY } from '../backend/paths';
 import { runCommand } from '../backend/processes';
 import { startTestBackend, type TestBackend } from '../backend/testBackend';
-import { runMain } from './runMain';
 
 /** Creates the credentials and records that server/schemathesis.toml names. */
 async function createFuzzEnv(backend: TestBackend) {

@@ -1,13 +1,12 @@
 import path from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from '@/e2e/support/chromium';
 import { logoShape } from '@/theme/logoShape';
 import { brandColors } from '@/theme/palette';
 
-import { ROOT_DIRECTORY } from '../backend/paths';
 import { runMain } from './runMain';
+import { ROOT_DIRECTORY } from '../backend/paths';
 
 interface Icon {
   name: string;

@@ -1,8 +1,7 @@
 // Draws assets/markers/ and writes the module that requires each image.
 import { readFile, writeFile } from 'node:fs/promises';
-
-import glyphCodes from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { chromium } from '@playwright/test';
+import glyphCodes from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 
 import { trapStateAppearance } from '@/components/traps/trapStateAppearance';
 import { getLaunchOptions } from '@/e2e/support/chromium';
@@ -12,6 +11,7 @@ import {
   CLUSTER_STATES,
   formatClusterCount,
 } from '@/utils/map/clusterAppearance';
+
 import { runMain } from './runMain';
 
 interface MarkerDrawing {

@@ -1,3 +1,4 @@
+import { runMain } from './runMain';
 import { createApiClient } from '../backend/apiClient';
 import { buildLoopbackUrl } from '../backend/network';
 import { getPort } from '../backend/ports';
@@ -5,7 +6,6 @@ import { readSecrets } from '../backend/secrets';
 import { getDemoTrap } from '../demo/company';
 import { REQUEST_BUILDERS } from '../simulator/formats';
 import { parseSimulatorOptions, USAGE } from '../simulator/options';
-import { runMain } from './runMain';
 
 function getDemoHardwareId(label: string): string {
   const { hardwareId, type } = getDemoTrap(label);

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';

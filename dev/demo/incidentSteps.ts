@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { buildThingsStackUplink } from '../simulator/formats';
 import { getDemoTrap, listReportingTraps, SILENT_TRAP_LABEL } from './company';
 import { getDayTime } from './historySteps';
 import { buildTrapCreation } from './setUpSteps';
@@ -15,6 +13,7 @@ import {
   type Step,
 } from './steps';
 import { DEMO_TRAP_TYPES } from './trapTypes';
+import { buildThingsStackUplink } from '../simulator/formats';
 
 const LOW_BATTERY_LABEL = 'T-09';
 const UNKNOWN_HARDWARE_ID = '70B3D57ED0061F4C';

@@ -2,10 +2,6 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { buildRequiredEnv } from '../backend/apiServer';
-import type { MailSink } from '../backend/mailSink';
-import { getCargoBinaryPath } from '../backend/paths';
-import { runCommand } from '../backend/processes';
 import {
   buildHistorySteps,
   getDayTime,
@@ -14,6 +10,10 @@ import {
 import { buildIncidentSteps } from './incidentSteps';
 import { buildSetUpSteps } from './setUpSteps';
 import type { Step } from './steps';
+import { buildRequiredEnv } from '../backend/apiServer';
+import type { MailSink } from '../backend/mailSink';
+import { getCargoBinaryPath } from '../backend/paths';
+import { runCommand } from '../backend/processes';
 
 export const getReplayBinaryPath = () =>
   getCargoBinaryPath('examples/replay_scenario');

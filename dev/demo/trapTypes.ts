@@ -1,5 +1,5 @@
 import type { CreateTrapTypeRequest } from '@/types/api';
-import { XIGNAL_MAPPING } from '@/utils/uplinkMappingSchema';
+import { XIGNAL_MAPPING } from '@/utils/gateway/uplinkMappingSchema';
 
 export interface DemoTrapType {
   name: string;

@@ -6,7 +6,6 @@ import {
 } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-
 import { z } from 'zod';
 
 import { buildLoopbackUrl, listenOnLoopback } from '../backend/network';

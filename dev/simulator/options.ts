@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-
 import { z } from 'zod';
 
 export const USAGE = `Usage: npm run simulate -- [activation|heartbeat|battery] [options]

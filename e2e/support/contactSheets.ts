@@ -6,7 +6,6 @@ import {
   statSync,
 } from 'node:fs';
 import path from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from './chromium';

@@ -1,6 +1,6 @@
 import type { Account } from '@/dev/backend/apiAccount';
 import type { Page, Trap } from '@/types/api';
-import { createLabelSequence } from '@/utils/trapLabels';
+import { createLabelSequence } from '@/utils/traps/trapLabels';
 
 export const SERIES_LABELS = createLabelSequence('T-01', 40);
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { StoredFormat } from '@/services/storage/durableStorage';
 import type { CreateVisitRequest } from '@/types/api';
-import { FINDINGS, SERVICE_ACTIONS } from '@/utils/serviceActions';
+import { FINDINGS, SERVICE_ACTIONS } from '@/utils/service/serviceActions';
 
 const visitTrapSchema = z.object({
   trapId: z.string(),

@@ -1,8 +1,9 @@
 import { confirmNotification } from '@/services/notifications.service';
-import type { OutboxItem } from '@/services/outbox/outboxFormat';
 import { createVisit } from '@/services/visits.service';
 import type { Visit } from '@/types/api';
 import { ApiError, hasErrorCode, isConnectionError } from '@/types/errors';
+
+import type { OutboxItem } from './outboxFormat';
 
 export type SendResult =
   | { outcome: 'visit_stored'; visit: Visit }

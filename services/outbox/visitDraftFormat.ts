@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { StoredFormat } from '@/services/storage/durableStorage';
-import { FINDINGS, SERVICE_ACTIONS } from '@/utils/serviceActions';
+import { FINDINGS, SERVICE_ACTIONS } from '@/utils/service/serviceActions';
 
 const actionsSchema = z.array(z.enum(SERVICE_ACTIONS));
 

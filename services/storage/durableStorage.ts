@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { clearCache } from '@/services/storage/recordCache';
-import { listKeys } from '@/services/storage/storageKeys';
 import { StorageError } from '@/types/errors';
 import { parseJson } from '@/utils/json';
+
+import { clearCache } from './recordCache';
+import { listKeys } from './storageKeys';
 
 export interface StoredFormat<Value> {
   schema: z.ZodType<Value>;

@@ -1,13 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import {
-  CACHE_KEY_PREFIX,
-  removeKeysByPrefix,
-} from '@/services/storage/storageKeys';
+import { createTaskQueue } from '@/utils/async/taskQueue';
 import { groupBy, hasSameItems } from '@/utils/collections';
 import { isJsonObject, parseJson } from '@/utils/json';
-import { createTaskQueue } from '@/utils/taskQueue';
+
+import { CACHE_KEY_PREFIX, removeKeysByPrefix } from './storageKeys';
 
 /** Increment when a cached API type changes: older chunks are then discarded. */
 export const CACHE_VERSION = 1;

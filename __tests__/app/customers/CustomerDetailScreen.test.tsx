@@ -2,16 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { MAX_BATCH_TRAP_COUNT } from '@/config/limits';
-import { createLabelSequence } from '@/utils/trapLabels';
+import { createLabelSequence } from '@/utils/traps/trapLabels';
 
 import { setUpBackend } from '../../support/backend';
-import { fillField, openTab, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import {
   createSite,
   openCustomer,
   signUpWithCustomer,
 } from '../../support/trapSteps';
+import { fillField, openTab, pressButton } from '../../support/userActions';
 
 const backend = setUpBackend();
 
@@ -75,7 +75,7 @@ it('keeps the traps of a deleted site', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByRole('button', { name: /^T-01,/ })).toBeVisible();
-  expect(screen.queryByText('Shop')).toBeNull();
+  expect(screen.queryByText('Shop')).not.toBeOnTheScreen();
 });
 
 it('mounts only part of a long trap list, and finds the rest by search', async () => {
@@ -88,7 +88,7 @@ it('mounts only part of a long trap list, and finds the rest by search', async (
   await renderApp(backend, { account });
   await openCustomer();
   await screen.findByText('T-001');
-  expect(screen.queryByText('T-200')).toBeNull();
+  expect(screen.queryByText('T-200')).not.toBeOnTheScreen();
 
   await fillField('Search traps', 't200');
 

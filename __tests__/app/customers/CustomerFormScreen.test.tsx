@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { Account } from '@/dev/backend/apiAccount';
 
 import { setUpBackend } from '../../support/backend';
-import { fillField, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import {
   openCustomer,
   signUpWithCustomer,
   signUpWithTrap,
 } from '../../support/trapSteps';
+import { fillField, pressButton } from '../../support/userActions';
 
 const backend = setUpBackend();
 
@@ -68,7 +68,9 @@ it('refuses to delete a customer that has traps', async () => {
   expect(
     await screen.findByText('Harbour Bakery still has 1 trap')
   ).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Delete' })
+  ).not.toBeOnTheScreen();
 });
 
 it('deletes a customer after confirmation and returns to the list', async () => {

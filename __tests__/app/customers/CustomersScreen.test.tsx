@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpBackend } from '../../support/backend';
-import { fillField, openTab, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import { signUpWithCustomer } from '../../support/trapSteps';
+import { fillField, openTab, pressButton } from '../../support/userActions';
 
 const SEARCH_LABEL = 'Search customers or traps';
 const backend = setUpBackend();
@@ -65,5 +65,5 @@ it('does not open the customer form while offline', async () => {
   expect(
     await screen.findByText('Adding a customer needs a connection')
   ).toBeOnTheScreen();
-  expect(screen.queryByText('New customer')).toBeNull();
+  expect(screen.queryByText('New customer')).not.toBeOnTheScreen();
 });

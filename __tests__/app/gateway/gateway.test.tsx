@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { createApiClient } from '@/dev/backend/apiClient';
 import type { Account } from '@/dev/backend/apiAccount';
+import { createApiClient } from '@/dev/backend/apiClient';
 import type { Trap } from '@/types/api';
-import { openSetting } from '../../support/accountSteps';
 
+import { openSetting } from '../../support/accountSteps';
 import { setUpBackend } from '../../support/backend';
 import { renderApp } from '../../support/renderApp';
 import { openTrap, signUpWithCustomer } from '../../support/trapSteps';

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { createTraps } from '@/dev/backend/trapBatches';
-import type { LogItem } from '@/utils/logItems';
+import type { LogItem } from '@/utils/log/logItems';
 
 import { setUpBackend } from '../../support/backend';
 import {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';

@@ -61,13 +61,13 @@ describe('closing the name sheet', () => {
 
     await pressButton('Discard');
 
-    expect(screen.queryByLabelText('Your name')).toBeNull();
+    expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen();
   });
 
   it('asks nothing when the text is unchanged', async () => {
     await closeNameSheet('Alex Morgan');
 
-    expect(screen.queryByLabelText('Your name')).toBeNull();
+    expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen();
   });
 });
 
@@ -133,7 +133,7 @@ it('deletes the account', async () => {
   await pressButton('Delete');
 
   await screen.findByText('Your account is deleted');
-  expect(screen.queryByText('Your session has ended')).toBeNull();
+  expect(screen.queryByText('Your session has ended')).not.toBeOnTheScreen();
   await expect(fetchUser(account)).rejects.toMatchObject({ status: 401 });
 });
 

@@ -53,7 +53,9 @@ it('shows the signal timeout read-only to a technician', async () => {
   await openNotificationSettings(await addTechnician(backend, account));
 
   expect(screen.getByText('1 hour')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Signal timeout/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^Signal timeout/ })
+  ).not.toBeOnTheScreen();
 });
 
 it('warns when push is turned off while e-mail is off', async () => {

@@ -73,7 +73,9 @@ describe('registration', () => {
     await openSetting('Notifications');
 
     await screen.findByText('Push notifications');
-    expect(screen.queryByText('No alerts while the app is closed')).toBeNull();
+    expect(
+      screen.queryByText('No alerts while the app is closed')
+    ).not.toBeOnTheScreen();
   });
 
   it('falls back to a local notification when the phone has no token', async () => {

@@ -37,7 +37,7 @@ it('lets a technician read the types but not change them', async () => {
 
   expect(
     screen.queryByRole('button', { name: /^(Add trap type|Glue board)/ })
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });
 
 it('adds a type', async () => {

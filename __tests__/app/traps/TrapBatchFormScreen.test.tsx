@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpBackend } from '../../support/backend';
-import { fillField, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import { openCustomer, signUpWithCustomer } from '../../support/trapSteps';
+import { fillField, pressButton } from '../../support/userActions';
 
 const backend = setUpBackend();
 

@@ -6,13 +6,13 @@ import type { Trap } from '@/types/api';
 
 import { setUpBackend } from '../../support/backend';
 import { expectLogTitles } from '../../support/logSteps';
-import { fillField, pressButton } from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import {
   openTrap,
   selectTrapAction,
   signUpWithCustomer,
 } from '../../support/trapSteps';
+import { fillField, pressButton } from '../../support/userActions';
 import { toggleCheckbox } from '../../support/visitSteps';
 
 const backend = setUpBackend();
@@ -54,7 +54,7 @@ it('shows visits instead of device readings for a manual trap', async () => {
   await renderTrapDetail({ hardwareId: null });
 
   expect(screen.getByLabelText('Last visit, None yet')).toBeOnTheScreen();
-  expect(screen.queryByText('Last heartbeat')).toBeNull();
+  expect(screen.queryByText('Last heartbeat')).not.toBeOnTheScreen();
 });
 
 it('shows the inspection date of a connected trap whose type has an interval', async () => {
@@ -140,7 +140,7 @@ it('leaves the detection fix to the owner', async () => {
   await openTrap();
 
   expect(await screen.findByText(/Ask the account owner/)).toBeOnTheScreen();
-  expect(screen.queryByText('Set up detection')).toBeNull();
+  expect(screen.queryByText('Set up detection')).not.toBeOnTheScreen();
 });
 
 it('loads older history when the list reaches its end', async () => {

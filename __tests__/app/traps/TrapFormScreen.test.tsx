@@ -4,11 +4,6 @@ import type { Account } from '@/dev/backend/apiAccount';
 import type { Trap } from '@/types/api';
 
 import { setUpBackend } from '../../support/backend';
-import {
-  fillField,
-  pressButton,
-  selectOption,
-} from '../../support/userActions';
 import { renderApp } from '../../support/renderApp';
 import {
   createSite,
@@ -19,6 +14,11 @@ import {
   signUpWithCustomer,
   signUpWithTrap,
 } from '../../support/trapSteps';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '../../support/userActions';
 
 const HELD_HARDWARE_ID = '70B3D57ED0000001';
 const backend = setUpBackend();

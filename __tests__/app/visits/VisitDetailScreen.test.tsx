@@ -77,5 +77,7 @@ it('requires a reason to void', async () => {
 it('does not let a technician void the visit of another member', async () => {
   await openVisit(await addTechnician(backend, await arrangeVisit()));
 
-  expect(screen.queryByRole('button', { name: 'Void this visit' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Void this visit' })
+  ).not.toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ it('offers no gas change for a glue board', async () => {
   await openFormForTrap('Glue board');
 
   expect(screen.getByText('Trap emptied')).toBeOnTheScreen();
-  expect(screen.queryByText(/^Gas canister changed/)).toBeNull();
+  expect(screen.queryByText(/^Gas canister changed/)).not.toBeOnTheScreen();
 });
 
 it('says how many of the selected traps an action covers', async () => {
@@ -164,7 +164,9 @@ describe('when an emptied trap fires after the visit time', () => {
     const { account, fetchTrap } = await arrangeLateActivation();
 
     await pressButton('Set time to now');
-    await waitFor(() => expect(screen.queryByText(/has fired/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(/has fired/)).not.toBeOnTheScreen()
+    );
     await saveVisit(account);
 
     expect(await fetchTrap()).toMatchObject({ state: 'ok' });

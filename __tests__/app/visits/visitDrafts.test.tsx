@@ -64,7 +64,7 @@ it('leaves no draft behind after a save', async () => {
   await openTab('Visits');
 
   await screen.findByText('“Typed just before saving”');
-  expect(screen.queryByText('Draft')).toBeNull();
+  expect(screen.queryByText('Draft')).not.toBeOnTheScreen();
 });
 
 it('leaves no draft behind after a discard', async () => {
@@ -96,7 +96,7 @@ it('returns to the open form when a second one is requested', async () => {
   await pressButton('Register service');
 
   expect(await screen.findByDisplayValue('Wax block')).toBeOnTheScreen();
-  expect(screen.queryByText('Continuing your draft')).toBeNull();
+  expect(screen.queryByText('Continuing your draft')).not.toBeOnTheScreen();
 });
 
 it('closes only the form after a double tap on Save', async () => {

@@ -3,6 +3,7 @@ import {
   describeServiceNeed,
 } from '@/components/service/describeServiceStatus';
 import type { ConsumableStatus } from '@/types/api';
+
 import {
   buildConsumable,
   buildNeed,

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { File, Paths } from 'expo-file-system';
 
 /** The file holds the HTML, so that a test can read what was printed. */

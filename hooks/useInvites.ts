@@ -1,7 +1,0 @@
-import { useRecords } from '@/hooks/useResource';
-import { invitesStore } from '@/stores/resourceStores';
-
-export function useInvites() {
-  const { items, status, error, refresh } = useRecords(invitesStore);
-  return { invites: items, status, error, refresh };
-}
