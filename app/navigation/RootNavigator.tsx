@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
@@ -12,6 +12,14 @@ import { createNavigationTheme } from './navigationTheme';
 import { signedInScreens, signedOutScreens, Stack } from './stackScreens';
 
 const banner = <ConnectionBanner />;
+
+// A covered screen must keep its layout, or its FlashList measures every row as
+// 0 points high and renders them all. The stack removes that layout when it
+// detaches the screen, and on a phone also when `animation` is 'none'.
+const reducedMotionAnimation = Platform.select<'fade'>({
+  ios: 'fade',
+  android: 'fade',
+});
 
 export function RootNavigator() {
   const colorScheme = useThemeScheme();
@@ -26,10 +34,11 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <ScreenBannerContext value={isSignedIn ? banner : null}>
         <Stack.Navigator
+          detachInactiveScreens={false}
           screenOptions={{
             headerShown: false,
             cardStyle: styles.card,
-            animation: isMotionReduced ? 'none' : undefined,
+            animation: isMotionReduced ? reducedMotionAnimation : undefined,
           }}
         >
           {isSignedIn ? signedInScreens : signedOutScreens}
