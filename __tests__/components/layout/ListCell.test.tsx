@@ -14,6 +14,9 @@ function createList(data: string[]) {
   );
 }
 
+// FlashList finishes loading on an animation frame, which must not fire outside `act`.
+jest.useFakeTimers();
+
 it('ignores a layout event of a row that has been removed', async () => {
   render(createList(['T-01', 'T-02', 'T-03']));
   await screen.findByText('T-03');
