@@ -1,6 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
+import {
+  CardStyleInterpolators,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ConnectionBanner } from '@/app/outbox/ConnectionBanner';
@@ -16,10 +20,14 @@ const banner = <ConnectionBanner />;
 // A covered screen must keep its layout, or its FlashList measures every row as
 // 0 points high and renders them all. The stack removes that layout when it
 // detaches the screen, and on a phone also when `animation` is 'none'.
-const reducedMotionAnimation = Platform.select<'fade'>({
-  ios: 'fade',
-  android: 'fade',
-});
+const instantTransition = {
+  animation: 'timing',
+  config: { duration: 0 },
+} as const;
+const reducedMotionOptions: StackNavigationOptions = {
+  cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
+  transitionSpec: { open: instantTransition, close: instantTransition },
+};
 
 export function RootNavigator() {
   const colorScheme = useThemeScheme();
@@ -38,7 +46,7 @@ export function RootNavigator() {
           screenOptions={{
             headerShown: false,
             cardStyle: styles.card,
-            animation: isMotionReduced ? reducedMotionAnimation : undefined,
+            ...(isMotionReduced && reducedMotionOptions),
           }}
         >
           {isSignedIn ? signedInScreens : signedOutScreens}
