@@ -35,6 +35,9 @@ CREATE INDEX log_entries_trap_idx ON log_entries (trap_id, at, id) WHERE trap_id
 CREATE INDEX log_entries_kind_idx ON log_entries (company_id, kind, at, id);
 -- For a rare kind at a busy customer. It leaves out the kind that ingestion writes, which is never rare there.
 CREATE INDEX log_entries_customer_kind_idx ON log_entries (customer_id, kind, at, id) WHERE kind <> 'notification';
+-- A site implies its customer and company. Taking them as independent, the planner expects too few rows, and sorts a
+-- site's whole history for each page.
+CREATE STATISTICS log_entries_owner_stats (dependencies) ON company_id, customer_id, site_id, trap_id FROM log_entries;
 
 -- A visit's own entries have no trap_id, and no site_id when it spans sites. These rows add them to the history
 -- of each trap and site that the visit covered. at, id and kind are the entry's.
