@@ -14,7 +14,7 @@ use tokio::sync::watch;
 
 pub use attempt::attempt_delivery;
 pub use enqueue::{AlertGroup, enqueue_alerts, enqueue_invite};
-pub use queue::{Channel, lease_next_delivery};
+pub use queue::{Channel, LeasedDelivery, lease_deliveries};
 pub use routes::routes;
 pub use worker::start;
 

@@ -1,5 +1,8 @@
 //! Leases. A delivery whose worker dies is attempted again when its lease ends, so each is sent at
 //! least once.
+//!
+//! The queue is usually empty, so a cached plan would scan the table, and keep scanning it for every
+//! message of a burst. These statements are not persistent, and are planned for its current size.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;
@@ -21,6 +24,7 @@ pub enum Channel {
     Push,
 }
 
+#[derive(sqlx::FromRow)]
 pub struct LeasedDelivery {
     pub id: i64,
     pub company_id: Uuid,
@@ -40,27 +44,29 @@ impl LeasedDelivery {
     }
 }
 
-/// Leases the channel's oldest due delivery.
-pub async fn lease_next_delivery(
+/// Leases up to `limit` of the channel's oldest due deliveries.
+pub async fn lease_deliveries(
     pool: &PgPool,
     channel: Channel,
+    limit: usize,
     now: DateTime<Utc>,
-) -> sqlx::Result<Option<LeasedDelivery>> {
-    sqlx::query_as!(
-        LeasedDelivery,
-        r#"UPDATE deliveries SET attempt_count = attempt_count + 1, next_attempt_at = $3
-           WHERE id = (SELECT id FROM deliveries
-                       WHERE channel = $1 AND status = 'pending' AND next_attempt_at <= $2
-                       ORDER BY next_attempt_at, id
-                       LIMIT 1
-                       FOR UPDATE SKIP LOCKED)
-           RETURNING id, company_id, channel AS "channel: Channel", user_id, invite_id, notification_ids,
-                     attempt_count, reached_tokens"#,
-        channel as Channel,
-        now,
-        now + LEASE_DURATION,
+) -> sqlx::Result<Vec<LeasedDelivery>> {
+    sqlx::query_as(
+        "UPDATE deliveries SET attempt_count = attempt_count + 1, next_attempt_at = $3
+         WHERE id = ANY(ARRAY(
+             SELECT id FROM deliveries
+             WHERE channel = $1 AND status = 'pending' AND next_attempt_at <= $2
+             ORDER BY next_attempt_at, id
+             LIMIT $4
+             FOR UPDATE SKIP LOCKED))
+         RETURNING *",
     )
-    .fetch_optional(pool)
+    .bind(channel)
+    .bind(now)
+    .bind(now + LEASE_DURATION)
+    .bind(limit as i64)
+    .persistent(false)
+    .fetch_all(pool)
     .await
 }
 
@@ -77,6 +83,7 @@ pub async fn schedule_retry(
         retry_at,
         &delivery.reached_tokens,
     )
+    .persistent(false)
     .execute(pool)
     .await?;
     Ok(())
@@ -84,6 +91,7 @@ pub async fn schedule_retry(
 
 pub async fn delete_delivery(pool: &PgPool, id: i64) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM deliveries WHERE id = $1", id)
+        .persistent(false)
         .execute(pool)
         .await?;
     Ok(())

@@ -3,10 +3,10 @@
 use std::sync::Arc;
 use std::time::Duration;
 
-use tokio::sync::Semaphore;
+use tokio::sync::{AcquireError, OwnedSemaphorePermit, Semaphore};
 use tokio::time::{sleep, timeout};
 
-use super::{Channel, attempt_delivery, lease_next_delivery};
+use super::{Channel, attempt_delivery, lease_deliveries};
 use crate::state::AppState;
 
 /// SMTP providers limit concurrent connections.
@@ -28,22 +28,26 @@ pub fn start(state: &AppState) {
 }
 
 async fn run_worker(state: AppState, channel: Channel, max_concurrency: usize) {
-    let permits = Arc::new(Semaphore::new(max_concurrency));
+    let semaphore = Arc::new(Semaphore::new(max_concurrency));
     let mut queue_changed = state.delivery.queue_changed.subscribe();
-    while let Ok(permit) = permits.clone().acquire_owned().await {
-        match lease_next_delivery(&state.pool, channel, state.clock.now()).await {
-            Ok(Some(delivery)) => {
-                let task_state = state.clone();
-                state.tasks.spawn(async move {
-                    if let Err(error) = attempt_delivery(&task_state, delivery).await {
-                        tracing::warn!(%error, ?channel, "cannot record a delivery attempt");
-                    }
-                    drop(permit);
-                });
-            }
-            Ok(None) => {
+    // One statement leases a delivery for every free permit, because each lease waits for a commit.
+    while let Ok(mut permits) = acquire_free_permits(&semaphore).await {
+        let limit = permits.num_permits();
+        match lease_deliveries(&state.pool, channel, limit, state.clock.now()).await {
+            Ok(deliveries) if deliveries.is_empty() => {
                 sleep(MIN_IDLE_TIME).await;
                 timeout(POLL_INTERVAL, queue_changed.changed()).await.ok();
+            }
+            Ok(deliveries) => {
+                for delivery in deliveries {
+                    let (task_state, permit) = (state.clone(), permits.split(1));
+                    state.tasks.spawn(async move {
+                        if let Err(error) = attempt_delivery(&task_state, delivery).await {
+                            tracing::warn!(%error, ?channel, "cannot record a delivery attempt");
+                        }
+                        drop(permit);
+                    });
+                }
             }
             Err(error) => {
                 tracing::warn!(%error, ?channel, "cannot read the delivery queue");
@@ -51,4 +55,15 @@ async fn run_worker(state: AppState, channel: Channel, max_concurrency: usize) {
             }
         }
     }
+}
+
+/// Waits until at least one permit is free.
+async fn acquire_free_permits(
+    semaphore: &Arc<Semaphore>,
+) -> Result<OwnedSemaphorePermit, AcquireError> {
+    let permit_count = semaphore.available_permits().max(1);
+    semaphore
+        .clone()
+        .acquire_many_owned(permit_count as u32)
+        .await
 }

@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
-use trapward_server::delivery::{Channel, attempt_delivery, lease_next_delivery};
+use trapward_server::delivery::{Channel, attempt_delivery, lease_deliveries};
 
 use super::AlertFixture;
 
@@ -126,10 +126,11 @@ async fn switching_alerts_off_cancels_a_queued_mail(pool: PgPool) {
 
 #[sqlx::test]
 async fn mail_of_a_crashed_worker_is_sent_when_its_lease_ends(pool: PgPool) {
-    let fixture = create_fixture_with_queued_mail(pool.clone()).await;
-    lease_next_delivery(&pool, Channel::Email, fixture.app.now())
+    let fixture = create_fixture_with_queued_mail(pool).await;
+    fixture
+        .app
+        .lease_next_delivery(Channel::Email)
         .await
-        .unwrap()
         .unwrap();
 
     for (elapsed_seconds, expected_mail_count) in [(59, 0), (1, 1)] {
@@ -143,11 +144,26 @@ async fn mail_of_a_crashed_worker_is_sent_when_its_lease_ends(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn lease_takes_at_most_its_limit_and_no_delivery_twice(pool: PgPool) {
+    let fixture = AlertFixture::new(pool.clone()).await;
+    fixture.owner.enable_email_alerts().await;
+    fixture.post_activations(3).await;
+
+    for expected_count in [2, 1, 0] {
+        let deliveries = lease_deliveries(&pool, Channel::Email, 2, fixture.app.now())
+            .await
+            .unwrap();
+        assert_eq!(deliveries.len(), expected_count);
+    }
+}
+
+#[sqlx::test]
 async fn worker_that_lost_its_lease_does_not_change_the_status(pool: PgPool) {
-    let fixture = create_fixture_with_queued_mail(pool.clone()).await;
-    let stalled = lease_next_delivery(&pool, Channel::Email, fixture.app.now())
+    let fixture = create_fixture_with_queued_mail(pool).await;
+    let stalled = fixture
+        .app
+        .lease_next_delivery(Channel::Email)
         .await
-        .unwrap()
         .unwrap();
     fixture.app.send_all_retries().await;
     fixture

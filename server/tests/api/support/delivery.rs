@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
-use trapward_server::delivery::{Channel, attempt_delivery, lease_next_delivery};
+use trapward_server::delivery::{Channel, LeasedDelivery, attempt_delivery, lease_deliveries};
 
 use super::{Client, SmtpSink, TestApp};
 
@@ -16,14 +16,18 @@ impl TestApp {
         )
     }
 
+    pub async fn lease_next_delivery(&self, channel: Channel) -> Option<LeasedDelivery> {
+        lease_deliveries(&self.state.pool, channel, 1, self.now())
+            .await
+            .unwrap()
+            .pop()
+    }
+
     /// Does the workers' job until no delivery is due, so that a test can assert that nothing else
     /// is sent.
     pub async fn send_due_deliveries(&self) {
         for channel in [Channel::Email, Channel::Push] {
-            while let Some(delivery) = lease_next_delivery(&self.state.pool, channel, self.now())
-                .await
-                .unwrap()
-            {
+            while let Some(delivery) = self.lease_next_delivery(channel).await {
                 attempt_delivery(&self.state, delivery).await.unwrap();
             }
         }
