@@ -22,10 +22,11 @@ CREATE TABLE trap_events (
     requires_emptying boolean NOT NULL,
     hardware_key text COLLATE "C" NOT NULL,
     payload jsonb,
-    PRIMARY KEY (trap_id, id)
+    -- The duplicate key. device_time precedes hardware_key, so that a company's new events share index pages.
+    PRIMARY KEY (company_id, device_time, hardware_key, kind, activation_index)
 );
-CREATE UNIQUE INDEX trap_events_duplicate_key
-    ON trap_events (company_id, hardware_key, device_time, kind, activation_index);
+-- An index that starts with trap_id costs each insert a random page, so an event is in only one of these two.
+CREATE INDEX trap_events_status_idx ON trap_events (trap_id, id) WHERE kind <> 'activation';
 -- A trap's rows are scattered over the table, so a report reads this index and notifications_trap_idx alone.
 CREATE INDEX trap_events_activation_idx ON trap_events (trap_id, occurred_at)
     INCLUDE (id, customer_id, site_id, received_at, requires_emptying) WHERE kind = 'activation';

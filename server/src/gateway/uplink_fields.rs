@@ -45,7 +45,8 @@ pub async fn load_uplink_fields(
                WHERE company_id = $1 AND type_id = $2 AND deleted_at IS NULL AND uplink_paths <> '{}'
                ORDER BY last_seen_at DESC LIMIT $3
            ) t, LATERAL (
-               SELECT id, payload -> 'decoded' AS decoded FROM trap_events WHERE trap_id = t.id ORDER BY id DESC LIMIT $4
+               SELECT id, payload -> 'decoded' AS decoded FROM trap_events
+               WHERE trap_id = t.id AND kind <> 'activation' ORDER BY id DESC LIMIT $4
            ) e
            WHERE e.decoded IS NOT NULL ORDER BY e.id DESC"#,
         company_id,

@@ -31,11 +31,20 @@ pub async fn list_events(
     trap_id: Uuid,
     page: &PageRequest<Uuid>,
 ) -> sqlx::Result<Page<TrapEvent>> {
+    // Each branch matches one partial index.
     let events = sqlx::query_as!(
         TrapEvent,
-        r#"SELECT id, trap_id, kind AS "kind: EventKind", received_at, device_time, occurred_at, battery_pct,
+        r#"SELECT id AS "id!", trap_id AS "trap_id!", kind AS "kind!: EventKind", received_at AS "received_at!",
+                  device_time AS "device_time!", occurred_at AS "occurred_at!", battery_pct,
                   coalesce(payload, 'null') AS "payload!"
-           FROM trap_events WHERE trap_id = $1 AND id < $2 ORDER BY id DESC LIMIT $3"#,
+           FROM (
+               (SELECT * FROM trap_events
+                WHERE trap_id = $1 AND kind = 'activation' AND id < $2 ORDER BY id DESC LIMIT $3)
+               UNION ALL
+               (SELECT * FROM trap_events
+                WHERE trap_id = $1 AND kind <> 'activation' AND id < $2 ORDER BY id DESC LIMIT $3)
+           ) events
+           ORDER BY id DESC LIMIT $3"#,
         trap_id,
         page.after.unwrap_or(Uuid::max()),
         page.get_fetch_limit(),

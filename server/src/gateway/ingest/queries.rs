@@ -60,7 +60,7 @@ pub async fn insert_events<'a>(
          SELECT $1, * FROM unnest(
              $2::uuid[], $3::uuid[], $4::uuid[], $5::uuid[], $6::uuid[], $7::text[], $8::event_kind[],
              $9::timestamptz[], $10::int[], $11::timestamptz[], $12::int[], $13::bool[], $14::jsonb[])
-         ON CONFLICT (company_id, hardware_key, device_time, kind, activation_index) DO NOTHING
+         ON CONFLICT (company_id, device_time, hardware_key, kind, activation_index) DO NOTHING
          RETURNING id",
         received_at,
         &collect_column(&events, |event| event.id),
