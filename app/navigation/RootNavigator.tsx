@@ -17,9 +17,8 @@ import { signedInScreens, signedOutScreens, Stack } from './stackScreens';
 
 const banner = <ConnectionBanner />;
 
-// A covered screen must keep its layout, or its FlashList measures every row as
-// 0 points high and renders them all. The stack removes that layout when it
-// detaches the screen, and on a phone also when `animation` is 'none'.
+// With `animation: 'none'` the stack removes a covered screen's layout, and its
+// FlashList then measures every row as 0 points high and renders them all.
 const instantTransition = {
   animation: 'timing',
   config: { duration: 0 },
@@ -42,7 +41,6 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <ScreenBannerContext value={isSignedIn ? banner : null}>
         <Stack.Navigator
-          detachInactiveScreens={false}
           screenOptions={{
             headerShown: false,
             cardStyle: styles.card,
